@@ -1,0 +1,30 @@
+/** A number scaled by 10^18: exact for sums, and far finer than any coin after a conversion. */
+export type Decimal = bigint;
+
+const PLACES = 18;
+export const ONE: Decimal = 10n ** BigInt(PLACES);
+
+const DECIMAL_TEXT = /^(-?)(\d+)(?:\.(\d+))?(?:e([+-]?\d{1,3}))?$/;
+
+/** Reads a decimal string from the wire, or a JSON number such as an exchange rate. */
+export function toDecimal(value: string | number): Decimal {
+  const match = DECIMAL_TEXT.exec(String(value));
+  if (!match) throw new RangeError('Not a decimal number');
+  const [, sign, whole, fraction = '', exponent = '0'] = match;
+  const places = Math.max(0, PLACES + Number(exponent));
+  return BigInt(`${sign}${whole}${fraction.padEnd(places, '0').slice(0, places)}`);
+}
+
+export const magnitude = (value: Decimal): Decimal => (value < 0n ? -value : value);
+
+/** Rounds half away from zero, to exactly `places` decimals. Zero never has a minus sign. */
+export function toFixed(value: Decimal, places: number): string {
+  const step = 10n ** BigInt(PLACES - places);
+  const rounded = (magnitude(value) + step / 2n) / step;
+  const digits = rounded.toString().padStart(places + 1, '0');
+  const sign = value < 0n && rounded > 0n ? '-' : '';
+  return places === 0 ? sign + digits : `${sign}${digits.slice(0, -places)}.${digits.slice(-places)}`;
+}
+
+/** The shortest exact decimal string. */
+export const toDecimalText = (value: Decimal): string => toFixed(value, PLACES).replace(/\.?0+$/, '');
