@@ -29,7 +29,7 @@ module.exports = {
       to: ['^apps/server/src/(platform/|config\\.ts)'],
     }),
     forbid('logic-knows-no-routes', '^apps/server/src/', 'routes\\.ts$', {
-      from: ['routes\\.ts$', '^apps/server/src/(app|features)\\.ts$'],
+      from: ['(routes|feature)\\.ts$', '^apps/server/src/(app|features)\\.ts$'],
     }),
     forbid('route-files-only-name-screens', '^apps/mobile/src/app/', '^(apps|packages)/', {
       to: ['^apps/mobile/src/features/'],

@@ -1,0 +1,4 @@
+import type { Feature } from '../platform/feature';
+import { adminRoutes } from './routes';
+
+export const admin: Feature = { routes: adminRoutes };

@@ -1,0 +1,29 @@
+import type { Context } from '../platform/context';
+import type { App } from '../platform/http/app-type';
+import { ApiError } from '../platform/http/errors';
+import { readAccessToken } from './access-token';
+import { isSessionLive } from './sessions';
+
+export const signedOut = (): ApiError => new ApiError(401, 'signed_out', 'Please sign in again.');
+
+/** Closes every route that does not declare itself public, before its body is read. */
+export function guardRoutes(app: App, ctx: Context): void {
+  const { ADMIN_TOKEN } = ctx.config;
+  app.decorateRequest('ownerId', '');
+  app.decorateRequest('sessionId', '');
+
+  app.addHook('onRequest', async (request) => {
+    const { access = 'owner' } = request.routeOptions.config;
+    if (access === 'public' || request.is404) return;
+    const token = /^Bearer (.+)$/i.exec(request.headers.authorization ?? '')?.[1] ?? '';
+
+    if (access === 'admin') {
+      if (ADMIN_TOKEN && ctx.keys.matches('admin', token, ctx.keys.digest('admin', ADMIN_TOKEN))) return;
+      throw new ApiError(401, 'admin_only', 'Send the ADMIN_TOKEN as a Bearer token.');
+    }
+    const bearer = await readAccessToken(ctx, token);
+    if (!bearer || !(await isSessionLive(ctx, bearer))) throw signedOut();
+    request.ownerId = bearer.ownerId;
+    request.sessionId = bearer.sessionId;
+  });
+}

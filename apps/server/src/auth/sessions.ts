@@ -1,0 +1,94 @@
+import { randomUUID } from 'node:crypto';
+import type { Tokens } from '@organizer/core/api/sessions';
+import { DAY, MINUTE } from '@organizer/core/dates/instant';
+import type { Context } from '../platform/context';
+import type { Db } from '../platform/db/database';
+import { type Bearer, signAccessToken } from './access-token';
+
+/** Longer than the longest handover period, so that opening the app is always enough to check in. */
+export const SESSION_IDLE_LIMIT = 400 * DAY;
+const REPEAT_GRACE = MINUTE;
+
+export type TokenPair = Required<Tokens>;
+
+// The token is a signed position in the session, so no token is stored and a repeat gets the same successor.
+async function tokensFor(ctx: Context, bearer: Bearer): Promise<TokenPair> {
+  const position = `${bearer.sessionId}.${bearer.generation}`;
+  return {
+    ownerId: bearer.ownerId,
+    accessToken: await signAccessToken(ctx, bearer),
+    refreshToken: `${position}.${ctx.keys.digest('refresh', position)}`,
+  };
+}
+
+function readRefreshToken(ctx: Context, token: string) {
+  const [sessionId = '', generation, signature = ''] = token.split('.');
+  const isGenuine = ctx.keys.matches('refresh', `${sessionId}.${generation}`, signature);
+  return isGenuine ? { sessionId, generation: Number(generation) } : null;
+}
+
+export async function startSession(ctx: Context, db: Db, ownerId: string): Promise<TokenPair> {
+  const [id, now] = [randomUUID(), ctx.clock.now()];
+  await db
+    .insertInto('sessions')
+    .values({ id, owner_id: ownerId, generation: 0, received_at: now, signed_in_at: now, refreshed_at: now })
+    .execute();
+  return tokensFor(ctx, { ownerId, sessionId: id, generation: 0 });
+}
+
+/**
+ * The grace for a repeat runs from the successor's first use, not from its issue:
+ * a device that lost the reply and then stayed offline for a week is still signed in.
+ */
+export async function rotateSession(ctx: Context, refreshToken: string): Promise<TokenPair | null> {
+  const token = readRefreshToken(ctx, refreshToken);
+  if (!token) return null;
+  const { sessionId } = token;
+  const [now, generation] = [ctx.clock.now(), token.generation + 1];
+
+  // Also accepts a token from ahead of the database, which is what devices hold after a restore.
+  await ctx.db
+    .updateTable('sessions')
+    .set({ generation, received_at: null, refreshed_at: now })
+    .where('id', '=', sessionId)
+    .where('generation', '<', generation)
+    .where('refreshed_at', '>', now - SESSION_IDLE_LIMIT)
+    .execute();
+  const session = await ctx.db
+    .selectFrom('sessions')
+    .selectAll()
+    .where('id', '=', sessionId)
+    .executeTakeFirst();
+  if (
+    session?.generation === generation &&
+    now - session.refreshed_at < SESSION_IDLE_LIMIT &&
+    now - (session.received_at ?? now) <= REPEAT_GRACE
+  ) {
+    return tokensFor(ctx, { ownerId: session.owner_id, sessionId, generation });
+  }
+  await endSession(ctx, refreshToken);
+  return null;
+}
+
+export async function endSession(ctx: Context, refreshToken: string): Promise<void> {
+  const token = readRefreshToken(ctx, refreshToken);
+  if (token) await ctx.db.deleteFrom('sessions').where('id', '=', token.sessionId).execute();
+}
+
+/** Asked on every request, so that signing a device out works at once. */
+export async function isSessionLive(ctx: Context, { sessionId, generation }: Bearer): Promise<boolean> {
+  const session = await ctx.db
+    .selectFrom('sessions')
+    .select(['generation', 'received_at'])
+    .where('id', '=', sessionId)
+    .executeTakeFirst();
+  if (session?.generation === generation && session.received_at === null) {
+    await ctx.db
+      .updateTable('sessions')
+      .set({ received_at: ctx.clock.now() })
+      .where('id', '=', sessionId)
+      .where('generation', '=', generation)
+      .execute();
+  }
+  return session !== undefined;
+}

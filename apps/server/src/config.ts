@@ -1,0 +1,83 @@
+import { isAbsolute, join, relative, resolve } from 'node:path';
+import envPaths from 'env-paths';
+import { z } from 'zod';
+import { OperatorError } from './platform/operator-error';
+
+const folders = envPaths('asset-organizer', { suffix: '' });
+const path = z.string().transform((value) => resolve(value));
+
+const settingsSchema = z.object({
+  HOST: z.string().default('127.0.0.1'),
+  PORT: z.coerce.number('must be a port number').int().min(1).max(65535).default(3000),
+  PUBLIC_URL: z
+    .url({
+      protocol: /^https?$/,
+      error: 'must be an address such as https://organizer.example.com',
+      abort: true,
+    })
+    .refine(
+      (url) => new URL(url).pathname === '/',
+      'must have no path: the server needs a host name of its own',
+    )
+    .optional(),
+  DATA_DIR: path.default(join(folders.data, 'data')),
+  MASTER_KEY_FILE: path.default(join(folders.config, 'master-key.json')),
+  WEB_DIR: path.optional(),
+  SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must start with smtp:// or smtps://' }).optional(),
+  MAIL_FROM: z.string().optional(),
+  ALLOWED_SIGN_UPS: z.string().optional(),
+  ADMIN_TOKEN: z.string().optional(),
+  TEST_HOOKS: z.stringbool('must be 1 or 0').default(false),
+  LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
+});
+
+export type Environment = Record<string, string | undefined>;
+export type Config = ReturnType<typeof readConfig>;
+
+export const isLoopback = (host: string): boolean => /^(localhost|127(\.\d+){3}|::1|\[::1\])$/.test(host);
+
+function isInside(folder: string, file: string): boolean {
+  const route = relative(folder, file);
+  return !route.startsWith('..') && !isAbsolute(route);
+}
+
+export function readConfig(environment: Environment) {
+  const parsed = settingsSchema.safeParse(
+    Object.fromEntries(Object.entries(environment).filter(([, value]) => value)),
+  );
+  if (!parsed.success) {
+    throw new OperatorError(
+      parsed.error.issues.map(({ path, message }) => `${path.join()}: ${message}`).join('\n'),
+    );
+  }
+  const settings = parsed.data;
+  const { HOST, PORT } = settings;
+  const publicUrl = new URL(
+    settings.PUBLIC_URL ?? `http://${HOST.includes(':') ? `[${HOST}]` : HOST}:${PORT}`,
+  );
+  const isLocal = isLoopback(HOST) && isLoopback(publicUrl.hostname);
+
+  const faults = [
+    !isLocal &&
+      !settings.SMTP_URL &&
+      'Set SMTP_URL. Others can reach this server, so its mail must really be sent.',
+    !isLocal &&
+      !settings.ALLOWED_SIGN_UPS &&
+      'Set ALLOWED_SIGN_UPS to the addresses or domains that may sign up, or to * for anyone.',
+    !isLocal &&
+      settings.TEST_HOOKS &&
+      'Unset TEST_HOOKS. They can force a release, so they are for local servers only.',
+    ['0.0.0.0', '[::]'].includes(publicUrl.hostname) &&
+      'Set PUBLIC_URL to the address that people use. Links in mail lead there.',
+    isInside(settings.DATA_DIR, settings.MASTER_KEY_FILE) &&
+      'Put MASTER_KEY_FILE outside DATA_DIR, so that a copy of the data does not hold its key.',
+  ].filter(Boolean);
+  if (faults.length > 0) throw new OperatorError(faults.join('\n'));
+
+  return {
+    ...settings,
+    PUBLIC_URL: publicUrl.origin,
+    MAIL_FROM: settings.MAIL_FROM ?? `Personal Asset Organizer <no-reply@${publicUrl.hostname}>`,
+    isLocal,
+  };
+}

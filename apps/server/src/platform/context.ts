@@ -1,0 +1,65 @@
+import type { Config } from '../config';
+import type { Clock } from './clock';
+import { type Db, migrate } from './db/database';
+import { openSqlite } from './db/sqlite';
+import type { Feature } from './feature';
+import { type Keys, openKeys } from './keys/keys';
+import { createLog, describeError, type Log } from './log';
+import { type Courier, createCourier } from './mail/courier';
+import { createMailer, type Mailer } from './mail/mailer';
+
+/** All that a handler or a job needs. */
+export interface Context {
+  config: Config;
+  clock: Clock;
+  db: Db;
+  keys: Keys;
+  mailer: Mailer;
+  courier: Courier;
+  features: readonly Feature[];
+  log: Log;
+  /** Records an unexpected failure. `during` is fixed text, never anything that a user wrote. */
+  report(error: unknown, during: string): void;
+  close(): Promise<void>;
+}
+
+export type ContextParts = Pick<Context, 'clock' | 'features'> &
+  Partial<Pick<Context, 'mailer' | 'log' | 'report'>>;
+
+export async function openContext(config: Config, parts: ContextParts): Promise<Context> {
+  const log = parts.log ?? createLog(config);
+  const db = openSqlite(config.DATA_DIR);
+  try {
+    await migrate(db);
+    const ctx: Context = {
+      config,
+      clock: parts.clock,
+      features: parts.features,
+      db,
+      log,
+      keys: await openKeys(db, config.MASTER_KEY_FILE),
+      mailer: parts.mailer ?? (await createMailer(config)),
+      courier: createCourier(() => ctx),
+      report:
+        parts.report ?? ((error, during) => log.error({ error: describeError(error), during }, 'failed')),
+      async close() {
+        await ctx.courier.stop();
+        await db.destroy();
+      },
+    };
+    return ctx;
+  } catch (error) {
+    await db.destroy();
+    throw error;
+  }
+}
+
+/** Gives each context its own copy of a cache or a worker, made when it is first needed. */
+export function perContext<T>(create: (ctx: Context) => T): (ctx: Context) => T {
+  const made = new WeakMap<Context, T>();
+  return (ctx) => {
+    const value = made.get(ctx) ?? create(ctx);
+    made.set(ctx, value);
+    return value;
+  };
+}

@@ -1,0 +1,13 @@
+import type { Migration } from 'kysely';
+import { accounts } from './010-accounts';
+import { server } from './020-server';
+import { mail } from './030-mail';
+import { sync } from './040-sync';
+
+/** Run in order of name. A released migration never changes. */
+export const migrations: Record<string, Migration> = {
+  '010-accounts': accounts,
+  '020-server': server,
+  '030-mail': mail,
+  '040-sync': sync,
+};

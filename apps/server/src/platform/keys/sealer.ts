@@ -1,0 +1,54 @@
+import { createCipheriv, createDecipheriv, hkdfSync, randomBytes } from 'node:crypto';
+
+const FORMAT = 1;
+const NONCE_BYTES = 12;
+const TAG_BYTES = 16;
+export const KEY_BYTES = 32;
+
+/**
+ * AES-256-GCM under one key, stored as: format byte, nonce, ciphertext, tag.
+ * `binding` names the record, so that ciphertext moved to another row does not open.
+ */
+export class Sealer {
+  readonly #key: Buffer;
+
+  constructor(key: Buffer) {
+    this.#key = key;
+  }
+
+  sealBytes(binding: string, plain: Buffer): Buffer {
+    const nonce = randomBytes(NONCE_BYTES);
+    const cipher = createCipheriv('aes-256-gcm', this.#key, nonce).setAAD(Buffer.from(binding));
+    return Buffer.concat([
+      Buffer.of(FORMAT),
+      nonce,
+      cipher.update(plain),
+      cipher.final(),
+      cipher.getAuthTag(),
+    ]);
+  }
+
+  openBytes(binding: string, sealed: Buffer): Buffer {
+    if (sealed[0] !== FORMAT) throw new Error('Unknown ciphertext format');
+    const nonce = sealed.subarray(1, 1 + NONCE_BYTES);
+    const decipher = createDecipheriv('aes-256-gcm', this.#key, nonce, { authTagLength: TAG_BYTES })
+      .setAAD(Buffer.from(binding))
+      .setAuthTag(sealed.subarray(-TAG_BYTES));
+    const plain = decipher.update(sealed.subarray(1 + NONCE_BYTES, -TAG_BYTES));
+    decipher.final();
+    return plain;
+  }
+
+  seal(binding: string, value: unknown): Buffer {
+    return this.sealBytes(binding, Buffer.from(JSON.stringify(value)));
+  }
+
+  open<T>(binding: string, sealed: Buffer): T {
+    return JSON.parse(this.openBytes(binding, sealed).toString());
+  }
+
+  /** An independent key for one purpose, such as one file. */
+  derive(purpose: string, salt: Buffer | string = ''): Buffer {
+    return Buffer.from(hkdfSync('sha256', this.#key, salt, purpose, KEY_BYTES));
+  }
+}

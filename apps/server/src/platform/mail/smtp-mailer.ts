@@ -1,0 +1,51 @@
+import { SECOND } from '@organizer/core/dates/instant';
+import { createTransport } from 'nodemailer';
+import { isLoopback } from '../../config';
+import { type Mailer, NoSuchMailbox } from './mailer';
+
+// Enhanced status codes of RFC 3463 and RFC 7505, and the usual words of servers that send none.
+const MAILBOX_GONE =
+  /\b5\.(1\.(1|6|10)|2\.1)\b|no such (user|mailbox|recipient)|(user|mailbox|recipient) (unknown|not found|does not exist|disabled)|unknown (user|recipient)/i;
+// Some servers save their complaints about the sender until the recipient is named.
+const OUR_OWN_FAULT = /\b5\.7\.\d|sender|relay(ing| access| not)|authenticat/i;
+
+function isClosedMailbox(error: unknown): boolean {
+  const {
+    command,
+    responseCode = 0,
+    response = '',
+  } = error as { command?: string; responseCode?: number; response?: string };
+  const words = response.replace(/\S+@\S+/g, '');
+  return (
+    command === 'RCPT TO' && responseCode >= 500 && MAILBOX_GONE.test(words) && !OUR_OWN_FAULT.test(words)
+  );
+}
+
+export function createSmtpMailer(smtpUrl: string): Mailer {
+  const url = new URL(smtpUrl);
+  const defaults = {
+    // Codes and links cross a network only under TLS.
+    requireTLS: !isLoopback(url.hostname),
+    connectionTimeout: 15 * SECOND,
+    greetingTimeout: 15 * SECOND,
+    socketTimeout: 30 * SECOND,
+  };
+  if (url.port === '465') url.protocol = 'smtps:';
+  for (const [name, value] of Object.entries(defaults)) {
+    if (!url.searchParams.has(name)) url.searchParams.set(name, String(value));
+  }
+  const transport = createTransport(url.href);
+
+  return {
+    transport: 'smtp',
+    async send(message) {
+      try {
+        await transport.sendMail({ ...message, headers: { 'Auto-Submitted': 'auto-generated' } });
+      } catch (error) {
+        throw isClosedMailbox(error)
+          ? new NoSuchMailbox('The mailbox does not exist', { cause: error })
+          : error;
+      }
+    },
+  };
+}
