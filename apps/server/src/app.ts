@@ -6,12 +6,14 @@ import type { Context } from './platform/context';
 import type { App } from './platform/http/app-type';
 import { answerErrors } from './platform/http/errors';
 import { serveOpenApi } from './platform/http/openapi';
+import { limitRequestRate } from './platform/http/request-rate';
 import { sendSecurityHeaders } from './platform/http/security-headers';
 import { serveWebApp } from './platform/http/web-app';
 
 /** Builds the server without listening. `onRoute` sees every route as it is added. */
 export async function buildApp(ctx: Context, onRoute?: (route: RouteOptions) => void): Promise<App> {
   const app = Fastify({
+    trustProxy: ctx.config.TRUST_PROXY,
     bodyLimit: 2 ** 20,
     routerOptions: { maxParamLength: 500 },
     schemaController: {
@@ -25,6 +27,7 @@ export async function buildApp(ctx: Context, onRoute?: (route: RouteOptions) => 
 
   sendSecurityHeaders(app, ctx.config);
   answerErrors(app, ctx);
+  await limitRequestRate(app, ctx.config);
   guardRoutes(app, ctx);
   await app.register(cookie);
   await serveOpenApi(app);

@@ -26,6 +26,7 @@ const settingsSchema = z.object({
   SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must start with smtp:// or smtps://' }).optional(),
   MAIL_FROM: z.string().optional(),
   ALLOWED_SIGN_UPS: z.string().optional(),
+  TRUST_PROXY: z.string().default('loopback'),
   ADMIN_TOKEN: z.string().optional(),
   TEST_HOOKS: z.stringbool('must be 1 or 0').default(false),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),

@@ -1,7 +1,23 @@
+import { account } from './account/feature';
 import { admin } from './admin/feature';
 import { auth } from './auth/feature';
+import { contacts } from './contacts/feature';
+import { documents } from './documents/feature';
+import { handover } from './handover/feature';
 import type { Feature } from './platform/feature';
+import { rates } from './rates/feature';
+import { release } from './release/feature';
 import { sync } from './sync/feature';
 
 /** The job runs their chores in this order. */
-export const features: readonly Feature[] = [auth, sync, admin];
+export const features: readonly Feature[] = [
+  handover,
+  release,
+  contacts,
+  documents,
+  sync,
+  rates,
+  auth,
+  account,
+  admin,
+];

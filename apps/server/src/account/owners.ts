@@ -12,7 +12,8 @@ export interface Owner extends Profile {
   id: string;
 }
 
-const emailDigest = (ctx: Context, email: string) => ctx.keys.digest('email', email.toLowerCase());
+export const emailDigest = (ctx: Context, email: string): string =>
+  ctx.keys.digest('email', email.toLowerCase());
 
 export async function createOwner(ctx: Context, trx: Db, profile: Profile): Promise<Owner> {
   const id = randomUUID();

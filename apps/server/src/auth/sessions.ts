@@ -3,6 +3,7 @@ import type { Tokens } from '@organizer/core/api/sessions';
 import { DAY, MINUTE } from '@organizer/core/dates/instant';
 import type { Context } from '../platform/context';
 import type { Db } from '../platform/db/database';
+import { readToken, signToken } from '../platform/keys/codes';
 import { type Bearer, signAccessToken } from './access-token';
 
 /** Longer than the longest handover period, so that opening the app is always enough to check in. */
@@ -17,14 +18,13 @@ async function tokensFor(ctx: Context, bearer: Bearer): Promise<TokenPair> {
   return {
     ownerId: bearer.ownerId,
     accessToken: await signAccessToken(ctx, bearer),
-    refreshToken: `${position}.${ctx.keys.digest('refresh', position)}`,
+    refreshToken: signToken(ctx.keys, 'refresh', position),
   };
 }
 
 function readRefreshToken(ctx: Context, token: string) {
-  const [sessionId = '', generation, signature = ''] = token.split('.');
-  const isGenuine = ctx.keys.matches('refresh', `${sessionId}.${generation}`, signature);
-  return isGenuine ? { sessionId, generation: Number(generation) } : null;
+  const [sessionId, generation] = readToken(ctx.keys, 'refresh', token);
+  return sessionId ? { sessionId, generation: Number(generation) } : null;
 }
 
 export async function startSession(ctx: Context, db: Db, ownerId: string): Promise<TokenPair> {

@@ -3,6 +3,8 @@ import type { Clock } from './clock';
 import { type Db, migrate } from './db/database';
 import { openSqlite } from './db/sqlite';
 import type { Feature } from './feature';
+import { createDiskStore } from './files/disk-store';
+import type { FileStore } from './files/file-store';
 import { type Keys, openKeys } from './keys/keys';
 import { createLog, describeError, type Log } from './log';
 import { type Courier, createCourier } from './mail/courier';
@@ -14,6 +16,7 @@ export interface Context {
   clock: Clock;
   db: Db;
   keys: Keys;
+  files: FileStore;
   mailer: Mailer;
   courier: Courier;
   features: readonly Feature[];
@@ -38,6 +41,7 @@ export async function openContext(config: Config, parts: ContextParts): Promise<
       db,
       log,
       keys: await openKeys(db, config.MASTER_KEY_FILE),
+      files: createDiskStore(config.DATA_DIR),
       mailer: parts.mailer ?? (await createMailer(config)),
       courier: createCourier(() => ctx),
       report:

@@ -1,9 +1,13 @@
 import { type Context, perContext } from './context';
 import { forgetOldMail, retryMailNow } from './mail/outbox';
+import { forgetOldThrottles } from './throttle';
 
 async function runOnce(ctx: Context): Promise<void> {
   const chores = ctx.features.flatMap((feature) => Object.entries(feature.chores ?? {}));
-  for (const [name, chore] of [...chores, ...Object.entries({ forgetOldMail, retryMailNow })]) {
+  for (const [name, chore] of [
+    ...chores,
+    ...Object.entries({ forgetOldMail, forgetOldThrottles, retryMailNow }),
+  ]) {
     await chore(ctx).catch((error) => ctx.report(error, name));
   }
   await ctx.courier.deliver();

@@ -1,7 +1,5 @@
-import { randomUUID } from 'node:crypto';
 import { type Context, perContext } from '../platform/context';
-import type { Db } from '../platform/db/database';
-import { readState, writeState } from '../platform/db/server-state';
+import { readState } from '../platform/db/server-state';
 
 /** Read once: the epoch changes only at a restore, while no server runs. */
 const syncEpoch = perContext((): { value?: string } => ({}));
@@ -11,6 +9,3 @@ export async function currentEpoch(ctx: Context): Promise<string | undefined> {
   epoch.value ??= await readState(ctx.db, 'sync_epoch');
   return epoch.value;
 }
-
-/** Makes every device pull afresh and push back what the server lacks. */
-export const startNewEpoch = (db: Db): Promise<void> => writeState(db, 'sync_epoch', randomUUID());

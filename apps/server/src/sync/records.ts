@@ -16,8 +16,10 @@ export async function loadRecords<Type extends RecordType>(
   let query = db.selectFrom('records').select(['type', 'id', 'sealed']).where('owner_id', '=', ownerId);
   if (only) query = query.where('type', '=', only.type as RecordType);
   if (only?.ids) query = query.where('id', 'in', only.ids);
+  const rows = await query.execute();
+  if (rows.length === 0) return [];
   const sealer = await ctx.keys.forOwner(db, ownerId);
-  return (await query.execute()).map((row) => sealer.open(bindingOf(row), row.sealed));
+  return rows.map((row) => sealer.open(bindingOf(row), row.sealed));
 }
 
 export const loadRegister = async (ctx: Context, db: Db, ownerId: string): Promise<Register> =>

@@ -20,7 +20,6 @@ export const documentFieldsSchema = z.strictObject({
   folder: z.enum(folders, 'Choose a folder.'),
   assetId: idSchema.nullable(),
   addedOn: calendarDateSchema.nullable(),
-  expiresOn: calendarDateSchema.nullable(),
 });
 export type DocumentFields = z.infer<typeof documentFieldsSchema>;
 
@@ -29,7 +28,6 @@ export const blankDocument: DocumentFields = {
   folder: 'other',
   assetId: null,
   addedOn: null,
-  expiresOn: null,
 };
 
 /** What the server found in the uploaded bytes. Only the server writes it. */

@@ -1,14 +1,13 @@
 import type { AssetRecord, DocumentRecord, StampedPoint, SyncRecord } from '../sync/record';
 import { type Asset, blankAsset } from './asset';
 import { blankDocument, type VaultDocument } from './document';
-import { blankPreferences, type OwnRate, type Preferences } from './preferences';
+import { blankPreferences, type Preferences } from './preferences';
 
 /** Everything that an owner keeps, as screens and packages read it. */
 export interface Register {
   assets: Map<string, Asset>;
   documents: Map<string, VaultDocument>;
   preferences: Preferences;
-  ownRates: Record<string, OwnRate>;
 }
 
 const compareText = (a: string, b: string) => (a < b ? -1 : a > b ? 1 : 0);
@@ -44,7 +43,6 @@ export function readRegister(records: Iterable<SyncRecord>): Register {
     assets: new Map(),
     documents: new Map(),
     preferences: blankPreferences,
-    ownRates: {},
   };
   const { assets, documents } = register;
 
@@ -52,13 +50,9 @@ export function readRegister(records: Iterable<SyncRecord>): Register {
     if (record.deleted) continue;
     if (record.type === 'asset') assets.set(record.id, readAsset(record));
     else if (record.type === 'document') documents.set(record.id, readDocument(record));
-    else if (record.type === 'preferences') register.preferences = { ...blankPreferences, ...record.fields };
-    else if (record.fields.rate) register.ownRates[record.id] = record.fields.rate;
+    else register.preferences = { ...blankPreferences, ...record.fields };
   }
 
-  for (const asset of assets.values()) {
-    if (asset.securedOn && !assets.has(asset.securedOn)) assets.set(asset.id, { ...asset, securedOn: null });
-  }
   for (const document of documents.values()) {
     if (document.assetId && !assets.has(document.assetId)) document.assetId = null;
   }

@@ -1,9 +1,8 @@
 import { z } from 'zod';
 import { limits } from '../limits';
-import { currencySchema } from '../money/money';
 import { assetFieldsSchema, valuePointSchema } from '../register/asset';
 import { documentFieldsSchema, storedFileSchema } from '../register/document';
-import { ownRateSchema, PREFERENCES_ID, preferencesSchema } from '../register/preferences';
+import { PREFERENCES_ID, preferencesSchema } from '../register/preferences';
 import { idSchema } from '../text/schemas';
 
 /** When a field was written, in server-corrected milliseconds. */
@@ -48,15 +47,7 @@ const preferencesRecordSchema = z.strictObject({
   stamps: stampsSchema,
 });
 
-// Withdrawn by setting null: a deletion would be for ever, and the id is the currency.
-const ownRateRecordSchema = z.strictObject({
-  type: z.literal('rate'),
-  id: currencySchema,
-  fields: z.strictObject({ rate: ownRateSchema.nullable() }).partial(),
-  stamps: stampsSchema,
-});
-
-const sharedSchemas = [assetRecordSchema, preferencesRecordSchema, ownRateRecordSchema] as const;
+const sharedSchemas = [assetRecordSchema, preferencesRecordSchema] as const;
 
 /** A change is a record that holds only what was edited. Merging it twice does no harm. */
 export const changeSchema = z

@@ -4,6 +4,7 @@ const FORMAT = 1;
 const NONCE_BYTES = 12;
 const TAG_BYTES = 16;
 export const KEY_BYTES = 32;
+export const SEAL_OVERHEAD = 1 + NONCE_BYTES + TAG_BYTES;
 
 /**
  * AES-256-GCM under one key, stored as: format byte, nonce, ciphertext, tag.

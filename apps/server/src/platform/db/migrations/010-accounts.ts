@@ -8,6 +8,7 @@ export const accounts: Migration = {
       .addColumn('id', 'text', primaryKey)
       .addColumn('email_digest', 'text', (column) => column.notNull().unique())
       .addColumn('sealed', 'bytea', required)
+      .addColumn('sealed_password', 'bytea')
       .addColumn('created_at', 'bigint', required)
       .execute();
     await schema
@@ -20,5 +21,16 @@ export const accounts: Migration = {
       .addColumn('refreshed_at', 'bigint', required)
       .execute();
     await schema.createIndex('sessions_by_owner').on('sessions').column('owner_id').execute();
+    await schema
+      .createTable('email_codes')
+      .addColumn('id', 'text', primaryKey)
+      .addColumn('email_digest', 'text', required)
+      .addColumn('purpose', 'text', required)
+      .addColumn('code_digest', 'text', required)
+      .addColumn('sealed', 'bytea')
+      .addColumn('tries', 'integer', required)
+      .addColumn('created_at', 'bigint', required)
+      .execute();
+    await schema.createIndex('email_codes_by_address').on('email_codes').column('email_digest').execute();
   },
 };

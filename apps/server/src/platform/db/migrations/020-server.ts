@@ -11,6 +11,12 @@ export const server: Migration = {
       .execute();
     await db.insertInto('server_state').values({ name: 'sync_epoch', value: randomUUID() }).execute();
     await db.schema
+      .createTable('throttles')
+      .addColumn('key', 'text', primaryKey)
+      .addColumn('count', 'integer', required)
+      .addColumn('resets_at', 'bigint', required)
+      .execute();
+    await db.schema
       .createTable('data_keys')
       .addColumn('id', 'text', primaryKey)
       .addColumn('owner_id', 'text', (column) => partOf('owners.id')(column).unique())

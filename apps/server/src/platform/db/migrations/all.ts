@@ -3,6 +3,8 @@ import { accounts } from './010-accounts';
 import { server } from './020-server';
 import { mail } from './030-mail';
 import { sync } from './040-sync';
+import { documents } from './050-documents';
+import { handover } from './060-handover';
 
 /** Run in order of name. A released migration never changes. */
 export const migrations: Record<string, Migration> = {
@@ -10,4 +12,6 @@ export const migrations: Record<string, Migration> = {
   '020-server': server,
   '030-mail': mail,
   '040-sync': sync,
+  '050-documents': documents,
+  '060-handover': handover,
 };

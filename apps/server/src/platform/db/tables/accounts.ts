@@ -1,5 +1,21 @@
 export interface AccountTables {
-  owners: { id: string; email_digest: string; sealed: Buffer; created_at: number };
+  owners: {
+    id: string;
+    email_digest: string;
+    sealed: Buffer;
+    sealed_password: Buffer | null;
+    created_at: number;
+  };
+  email_codes: {
+    id: string;
+    email_digest: string;
+    purpose: 'sign-in' | 'reset';
+    code_digest: string;
+    /** The sign-up that this code completes. */
+    sealed: Buffer | null;
+    tries: number;
+    created_at: number;
+  };
   sessions: {
     id: string;
     owner_id: string;

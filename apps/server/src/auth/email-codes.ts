@@ -1,0 +1,110 @@
+import { DAY } from '@organizer/core/dates/instant';
+import { v7 as orderedId } from 'uuid';
+import { emailDigest } from '../account/owners';
+import type { Context } from '../platform/context';
+import { transact } from '../platform/db/database';
+import { fieldError } from '../platform/http/errors';
+import { randomCode } from '../platform/keys/codes';
+import { queueMail } from '../platform/mail/outbox';
+import { CODE_LIFETIME, codeMail } from './mails';
+
+const MAX_TRIES = 5;
+const KEEP_UNFINISHED_SIGN_UPS = 7 * DAY;
+
+/** An account that exists only once its code is entered. */
+export interface SignUp {
+  name: string;
+  baseCurrency?: string;
+  passwordHash?: string;
+}
+
+type Purpose = 'sign-in' | 'reset';
+type Addressee = { ownerId: string } | { signUp: SignUp };
+
+const signUpIn = (ctx: Context, row?: { id: string; sealed: Buffer | null }) =>
+  row?.sealed ? ctx.keys.server.open<SignUp>(`sign-up/${row.id}`, row.sealed) : undefined;
+
+/** Gives back the code's id. */
+export async function mailCode(
+  ctx: Context,
+  email: string,
+  purpose: Purpose,
+  addressee: Addressee,
+): Promise<string> {
+  const [id, code] = [orderedId(), randomCode(6)];
+  const isSignUp = 'signUp' in addressee;
+  await transact(ctx.db, async (trx) => {
+    await trx
+      .insertInto('email_codes')
+      .values({
+        id,
+        email_digest: emailDigest(ctx, email),
+        purpose,
+        code_digest: ctx.keys.digest(`code/${id}`, code),
+        sealed: isSignUp ? ctx.keys.server.seal(`sign-up/${id}`, addressee.signUp) : null,
+        tries: 0,
+        created_at: ctx.clock.now(),
+      })
+      .execute();
+    const occasion = isSignUp && purpose === 'sign-in' ? 'sign-up' : purpose;
+    await queueMail(
+      ctx,
+      trx,
+      codeMail,
+      { to: email, code, occasion },
+      { ownerId: isSignUp ? null : addressee.ownerId },
+    );
+  });
+  return id;
+}
+
+/** Uses the code up, with every other code for that address, and gives back the sign-up that it was for. */
+export async function redeemCode(
+  ctx: Context,
+  purpose: Purpose,
+  { email, code, codeId }: { email: string; code: string; codeId?: string },
+): Promise<SignUp | undefined> {
+  const address = emailDigest(ctx, email);
+  // The try is counted first, so that guesses made in parallel are counted too.
+  const live = await ctx.db
+    .updateTable('email_codes')
+    .set((row) => ({ tries: row('tries', '+', 1) }))
+    .where('email_digest', '=', address)
+    .where('purpose', '=', purpose)
+    .where('tries', '<', MAX_TRIES)
+    .where('created_at', '>', ctx.clock.now() - CODE_LIFETIME)
+    .returningAll()
+    .execute();
+  const match = live.find(
+    ({ id, code_digest }) => id === (codeId ?? id) && ctx.keys.matches(`code/${id}`, code, code_digest),
+  );
+  const used =
+    match &&
+    (await ctx.db.deleteFrom('email_codes').where('email_digest', '=', address).returning('id').execute());
+  if (!used?.some(({ id }) => id === match?.id)) {
+    throw fieldError(
+      401,
+      'wrong_code',
+      'code',
+      'That code doesn’t match, or it has expired. Check the latest e-mail.',
+    );
+  }
+  return signUpIn(ctx, match);
+}
+
+export async function latestSignUp(ctx: Context, email: string): Promise<SignUp | undefined> {
+  const row = await ctx.db
+    .selectFrom('email_codes')
+    .select(['id', 'sealed'])
+    .where('email_digest', '=', emailDigest(ctx, email))
+    .orderBy('id', 'desc')
+    .executeTakeFirst();
+  return signUpIn(ctx, row);
+}
+
+export async function forgetOldCodes({ db, clock }: Context): Promise<void> {
+  await db
+    .deleteFrom('email_codes')
+    .where('created_at', '<', clock.now() - KEEP_UNFINISHED_SIGN_UPS)
+    .execute();
+}

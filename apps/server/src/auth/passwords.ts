@@ -1,0 +1,30 @@
+import { hash, verify } from '@node-rs/argon2';
+import type { Context } from '../platform/context';
+import type { Db } from '../platform/db/database';
+
+/** argon2id, at the library's defaults. Normalized, as keyboards compose accents in different ways. */
+export const hashPassword = (password: string): Promise<string> => hash(password.normalize('NFKC'));
+
+/** Takes as long without a hash as with one, so that the time does not tell who has an account. */
+export const isPassword = (password: string, passwordHash: string | undefined): Promise<boolean> =>
+  passwordHash ? verify(passwordHash, password.normalize('NFKC')) : hashPassword(password).then(() => false);
+
+export async function storePasswordHash(
+  ctx: Context,
+  db: Db,
+  ownerId: string,
+  passwordHash: string,
+): Promise<void> {
+  const sealed_password = (await ctx.keys.forOwner(db, ownerId)).seal(`password/${ownerId}`, passwordHash);
+  await db.updateTable('owners').set({ sealed_password }).where('id', '=', ownerId).execute();
+}
+
+export async function loadPasswordHash(ctx: Context, ownerId: string): Promise<string | undefined> {
+  const row = await ctx.db
+    .selectFrom('owners')
+    .select('sealed_password')
+    .where('id', '=', ownerId)
+    .executeTakeFirst();
+  if (!row?.sealed_password) return undefined;
+  return (await ctx.keys.forOwner(ctx.db, ownerId)).open(`password/${ownerId}`, row.sealed_password);
+}

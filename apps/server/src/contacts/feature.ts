@@ -1,0 +1,13 @@
+import type { Feature } from '../platform/feature';
+import type { App } from '../platform/http/app-type';
+import { invitationRoutes } from './invitation-routes';
+import { invitationMail, stillNamedMail } from './mails';
+import { contactRoutes } from './routes';
+
+export const contacts: Feature = {
+  routes(app, ctx) {
+    contactRoutes(app, ctx);
+    app.register((pages: App) => invitationRoutes(pages, ctx));
+  },
+  mails: [invitationMail, stillNamedMail],
+};

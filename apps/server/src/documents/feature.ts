@@ -1,0 +1,21 @@
+import type { Feature } from '../platform/feature';
+import { queueRemoval, removeDeletedFiles } from './removal';
+import { documentRoutes } from './routes';
+
+export const documents: Feature = {
+  routes: documentRoutes,
+  chores: { removeDeletedFiles, sweepUploads: (ctx) => ctx.files.sweep() },
+  async onDocumentsDeleted(ctx, trx, ownerId, documentIds) {
+    await trx
+      .deleteFrom('files')
+      .where('owner_id', '=', ownerId)
+      .where('document_id', 'in', documentIds)
+      .execute();
+    await queueRemoval(
+      ctx,
+      trx,
+      documentIds.map((id) => `${ownerId}/${id}`),
+    );
+  },
+  onAccountDeleted: (ctx, trx, ownerId) => queueRemoval(ctx, trx, [ownerId]),
+};

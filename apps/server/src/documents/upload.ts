@@ -1,0 +1,118 @@
+import { createHash } from 'node:crypto';
+import type { announceDocument } from '@organizer/core/api/documents';
+import { utcDateOf } from '@organizer/core/dates/calendar-date';
+import { limits } from '@organizer/core/limits';
+import type { StoredFile } from '@organizer/core/register/document';
+import { fileExtensions, fileSizeProblem } from '@organizer/core/register/file-types';
+import { stampAll } from '@organizer/core/sync/stamps';
+import { formatFileSize } from '@organizer/core/text/file-size';
+import type { z } from 'zod';
+import type { Context } from '../platform/context';
+import { type Chunk, inChunks, sealChunks } from '../platform/files/sealed-stream';
+import { ApiError, fieldError, notFound } from '../platform/http/errors';
+import { loadRecords } from '../sync/records';
+import { writeRegister } from '../sync/register-writer';
+import { claimRoom } from './quota';
+
+type Announcement = z.output<typeof announceDocument.schema.body>;
+
+export function checkSize(bytes: number): void {
+  const problem = fileSizeProblem(bytes);
+  if (problem)
+    throw fieldError(
+      bytes === 0 ? 400 : 413,
+      bytes === 0 ? 'empty_file' : 'file_too_large',
+      'sizeBytes',
+      problem,
+    );
+}
+
+/** Says whether the file is already there. */
+export function announce(
+  ctx: Context,
+  ownerId: string,
+  { id, title, folder, assetId, sizeBytes }: Announcement,
+): Promise<boolean> {
+  checkSize(sizeBytes);
+  return writeRegister(ctx, ctx.db, ownerId, async (register) => {
+    const known = await register.find('document', id);
+    if (known?.deleted) throw notFound('document');
+    if (known?.file) return true;
+    if (!known) {
+      if (assetId && !(await register.find('asset', assetId)))
+        throw fieldError(404, 'not_found', 'assetId', 'That asset was not found.');
+      const fields = { title, folder, assetId: assetId ?? null, addedOn: utcDateOf(ctx.clock.now()) };
+      // The oldest stamp, so that any edit from a device outranks it.
+      const refusal = await register.apply({ type: 'document', id, fields, stamps: stampAll(fields, 0) });
+      if (refusal) throw new ApiError(409, refusal.code, refusal.message);
+    }
+    await claimRoom(ctx, register.trx, { ownerId, documentId: id, bytes: sizeBytes });
+    return false;
+  });
+}
+
+async function typeOf(head: Buffer): Promise<string> {
+  checkSize(head.length);
+  const { fileTypeFromBuffer } = await import('file-type');
+  const { mime = '' } = (await fileTypeFromBuffer(head)) ?? {};
+  if (mime in fileExtensions) return mime;
+  throw new ApiError(
+    415,
+    'unsupported_file',
+    'This kind of file cannot be kept. Choose a PDF, or a JPEG, PNG, WebP, HEIC or TIFF image.',
+  );
+}
+
+export async function receiveFile(
+  ctx: Context,
+  ownerId: string,
+  id: string,
+  body: AsyncIterable<Buffer>,
+): Promise<StoredFile> {
+  const [announced] = await loadRecords(ctx, ctx.db, ownerId, { type: 'document', ids: [id] });
+  if (!announced || announced.deleted) throw notFound('document');
+
+  const file: StoredFile = { mimeType: '', sizeBytes: 0 };
+  const hash = createHash('sha256');
+  async function* inspected(): AsyncGenerator<Chunk> {
+    for await (const chunk of inChunks(body)) {
+      file.mimeType ||= await typeOf(chunk.bytes);
+      file.sizeBytes += chunk.bytes.length;
+      if (file.sizeBytes > limits.fileBytes) {
+        throw new ApiError(
+          413,
+          'file_too_large',
+          `This file is over the limit of ${formatFileSize(limits.fileBytes)}.`,
+        );
+      }
+      hash.update(chunk.bytes);
+      yield chunk;
+    }
+  }
+  const draft = await ctx.files.draft(sealChunks(await ctx.keys.forOwner(ctx.db, ownerId), id, inspected()));
+  const digest = ctx.keys.digest(`file/${ownerId}`, hash.digest('hex'));
+
+  return writeRegister(ctx, ctx.db, ownerId, async ({ trx, find, put }) => {
+    const record = await find('document', id);
+    if (!record || record.deleted) throw notFound('document');
+    if (record.file) {
+      const stored = await trx
+        .selectFrom('files')
+        .select('digest')
+        .where('owner_id', '=', ownerId)
+        .where('document_id', '=', id)
+        .executeTakeFirst();
+      if (stored?.digest === digest) return file;
+      throw new ApiError(
+        409,
+        'already_uploaded',
+        'This document already has a file. Add the new one as another document.',
+      );
+    }
+    await claimRoom(ctx, trx, { ownerId, documentId: id, bytes: file.sizeBytes, digest });
+    const refusal = await put({ ...record, file });
+    if (refusal) throw new ApiError(409, refusal.code, refusal.message);
+    await draft.publish(`${ownerId}/${id}`);
+    return file;
+  }).finally(draft.discard);
+}

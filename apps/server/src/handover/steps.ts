@@ -1,0 +1,44 @@
+import { afterWarningQueued, type Plan, type Step } from '@organizer/core/handover/plan';
+import { contactsOf, updateContact } from '../contacts/contacts';
+import { stillNamedMail } from '../contacts/mails';
+import type { Context } from '../platform/context';
+import type { Db } from '../platform/db/database';
+import { cancelMail, queueMail } from '../platform/mail/outbox';
+import { grantPackage } from '../release/grants';
+import { releasedMail, warningMail } from './mails';
+
+/** Replaces a warning that is still waiting, so that they never pile up behind a broken mailer. */
+export async function warnOwner(ctx: Context, trx: Db, ownerId: string): Promise<void> {
+  await cancelMail(ctx, trx, { ownerId, kinds: [warningMail] });
+  await queueMail(ctx, trx, warningMail, { ownerId }, { ownerId });
+}
+
+/** Each does its step's work inside the plan's transaction, and gives back the plan as it then stands. */
+export const steps: Record<Step, (ctx: Context, trx: Db, ownerId: string, plan: Plan) => Promise<Plan>> = {
+  async warn(ctx, trx, ownerId, plan) {
+    await warnOwner(ctx, trx, ownerId);
+    for (const { id, verifiedAt, remindedAt } of await contactsOf(ctx, trx, ownerId)) {
+      if (!verifiedAt || remindedAt) continue;
+      await updateContact(trx, id, { reminded_at: ctx.clock.now() });
+      await queueMail(ctx, trx, stillNamedMail, { contactId: id }, { ownerId, topic: id });
+    }
+    return afterWarningQueued(plan);
+  },
+
+  async 'warn-unserved'(ctx, trx, ownerId, plan) {
+    ctx.log.warn({ ownerId }, 'a handover is due, but no contact has confirmed');
+    await warnOwner(ctx, trx, ownerId);
+    return { ...plan, unservedWarningAt: ctx.clock.now() };
+  },
+
+  async release(ctx, trx, ownerId, plan) {
+    const now = ctx.clock.now();
+    for (const contact of await contactsOf(ctx, trx, ownerId)) {
+      if (contact.servedAt || contact.readyAt === null || contact.readyAt > now) continue;
+      await grantPackage(ctx, trx, contact);
+      await updateContact(trx, contact.id, { served_at: now });
+    }
+    await queueMail(ctx, trx, releasedMail, { ownerId }, { ownerId });
+    return { ...plan, status: 'released' };
+  },
+};

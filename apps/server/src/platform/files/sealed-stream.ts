@@ -1,0 +1,63 @@
+import { randomBytes } from 'node:crypto';
+import { SEAL_OVERHEAD, Sealer } from '../keys/sealer';
+
+// A file is a random salt and then sealed chunks. Each chunk is bound to its place, and the last says that it
+// is the last, so that cut, reordered or swapped ciphertext does not open.
+const SALT_BYTES = 16;
+const CHUNK_BYTES = 2 ** 18;
+
+export interface Chunk {
+  bytes: Buffer;
+  isLast: boolean;
+}
+
+/** Regroups a stream into pieces of `size`, after a first piece of `firstSize`. The last may be shorter. */
+export async function* inChunks(
+  source: AsyncIterable<Buffer>,
+  size = CHUNK_BYTES,
+  firstSize = size,
+): AsyncGenerator<Chunk> {
+  let [held, heldBytes, wanted] = [[] as Buffer[], 0, firstSize];
+  for await (const piece of source) {
+    held.push(piece);
+    heldBytes += piece.length;
+    if (heldBytes <= wanted) continue;
+    let rest = Buffer.concat(held);
+    for (; rest.length > wanted; wanted = size) {
+      yield { bytes: rest.subarray(0, wanted), isLast: false };
+      rest = rest.subarray(wanted);
+    }
+    [held, heldBytes] = [[rest], rest.length];
+  }
+  yield { bytes: Buffer.concat(held), isLast: true };
+}
+
+const placeOf = (index: number, isLast: boolean) => `${index}${isLast ? '/last' : ''}`;
+const fileSealer = (owner: Sealer, documentId: string, salt: Buffer) =>
+  new Sealer(owner.derive(`file/${documentId}`, salt));
+
+export async function* sealChunks(
+  owner: Sealer,
+  documentId: string,
+  chunks: AsyncIterable<Chunk>,
+): AsyncGenerator<Buffer> {
+  const salt = randomBytes(SALT_BYTES);
+  const sealer = fileSealer(owner, documentId, salt);
+  let index = 0;
+  yield salt;
+  for await (const { bytes, isLast } of chunks) yield sealer.sealBytes(placeOf(index++, isLast), bytes);
+}
+
+export async function* openChunks(
+  owner: Sealer,
+  documentId: string,
+  source: AsyncIterable<Buffer>,
+): AsyncGenerator<Buffer> {
+  let sealer: Sealer | undefined;
+  let index = 0;
+  for await (const { bytes, isLast } of inChunks(source, CHUNK_BYTES + SEAL_OVERHEAD, SALT_BYTES)) {
+    if (sealer) yield sealer.openBytes(placeOf(index++, isLast), bytes);
+    else if (isLast) throw new Error('The stored file is cut short');
+    else sealer = fileSealer(owner, documentId, bytes);
+  }
+}

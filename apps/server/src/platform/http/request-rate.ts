@@ -1,0 +1,15 @@
+import { MINUTE } from '@organizer/core/dates/instant';
+import type { Config } from '../../config';
+import type { App } from './app-type';
+import { ApiError } from './errors';
+
+/** A local server hears only from its own computer, so it has nobody to hold back. */
+export async function limitRequestRate(app: App, config: Config): Promise<void> {
+  if (config.isLocal) return;
+  await app.register(import('@fastify/rate-limit'), {
+    max: 3_000,
+    timeWindow: MINUTE,
+    errorResponseBuilder: () =>
+      new ApiError(429, 'too_many_requests', 'Too many requests. Please wait a minute.'),
+  });
+}

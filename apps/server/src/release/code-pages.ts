@@ -1,0 +1,43 @@
+import { html } from '../platform/html';
+import { dayOf } from '../platform/mail/wording';
+import { type Page, plainPage } from '../platform/pages/page';
+
+// Until the code is accepted, these pages name no person and no item.
+
+const renewForm = (path: string, style: string) =>
+  html`<form method="post" action="${path}/new-code"><button class="${style}">Send me a new code</button></form>`;
+
+export const codePage = (options: {
+  path: string;
+  openUntil: number;
+  renewable: boolean;
+  typed?: string;
+  problem?: string;
+}): Page => ({
+  heading: 'Someone who trusts you has shared this with you',
+  body: html`<p class="muted">Enter the code from the e-mail we sent you. You don’t need an account.</p>
+<form method="post" action="${options.path}">
+<label for="code">Your code</label>
+<input id="code" name="code" value="${options.typed}" inputmode="numeric" autocomplete="one-time-code" maxlength="20" required ${options.problem && html`aria-invalid="true" aria-describedby="problem"`}>
+${options.problem && html`<p id="problem" class="error" role="alert">${options.problem}</p>`}
+<button>Open</button>
+</form>
+<p class="note">You don’t have to do this today. This page is open until <b>${dayOf(options.openUntil)}</b>.</p>
+<p><small>Can’t find the code? Look in your spam folder. We will never ask you for a password or a payment.</small></p>
+${options.renewable && renewForm(options.path, 'outline')}`,
+});
+
+export const expiredPage = (path: string): Page => ({
+  heading: 'Your code has expired',
+  body: html`<p class="muted">Nothing is lost. We can send a new code to the same address.</p>${renewForm(path, '')}`,
+});
+
+export const codeSentPage = (path: string): Page => ({
+  heading: 'A new code is on its way',
+  body: html`<p class="muted">It goes to the same address as before, and replaces the old one.</p><p><a href="${path}">Enter the code</a></p>`,
+});
+
+export const closedPage = plainPage(
+  'This page is closed',
+  'The link is no longer in use. If you have a newer e-mail from us, use the link in that one.',
+);

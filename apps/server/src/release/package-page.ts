@@ -1,0 +1,43 @@
+import type { Package, SharedAsset } from '@organizer/core/handover/package';
+import { describeSharedAsset } from '@organizer/core/handover/package-wording';
+import { describeFile } from '@organizer/core/register/file-types';
+import { countOf } from '@organizer/core/text/count';
+import { type Html, html } from '../platform/html';
+import { dayOf, LOCALE } from '../platform/mail/wording';
+import type { Page } from '../platform/pages/page';
+
+function assetRow(asset: SharedAsset): Html {
+  const { detail, amount, converted, lines } = describeSharedAsset(asset, LOCALE);
+  return html`<li><div>${asset.name}${[detail, ...lines].map((line) => html`<small>${line}</small>`)}</div>
+<div class="amount">${amount}<small>${asset.values ? converted : 'Value not shared'}</small></div></li>`;
+}
+
+const section = (noun: string, rows: Html[]) =>
+  rows.length > 0 && html`<h2>${countOf(rows.length, noun)}</h2><ul class="card">${rows}</ul>`;
+
+export function packagePage(
+  { message, assets, documents }: Package,
+  {
+    path,
+    ownerName,
+    contactName,
+    openUntil,
+  }: { path: string; ownerName: string; contactName: string; openUntil: number },
+): Page {
+  const documentRows = documents.map(
+    (document) => html`<li><div>${document.title}<small>${describeFile(document)}</small></div>
+<a href="${path}/documents/${document.id}" aria-label="Download ${document.title}">Download</a></li>`,
+  );
+  return {
+    heading: `${contactName}, this is from ${ownerName}`,
+    body: html`<p class="muted">${ownerName} asked us to share this with you after many months without a sign-in. That is all we know. If this is a hard time for you, we are sorry.</p>
+<p class="note">This page is open until <b>${dayOf(openUntil)}</b>. You can print it and download any documents to keep a copy.</p>
+${message && html`<div class="card message"><p>${message}</p><small>A message from ${ownerName}</small></div>`}
+${section('asset', assets.filter(({ isLiability }) => !isLiability).map(assetRow))}
+${section('loan', assets.filter(({ isLiability }) => isLiability).map(assetRow))}
+${section('document', documentRows)}
+${assets.length + documents.length === 0 && html`<h2>No assets or documents were shared</h2>`}
+<h2>Before you act</h2>
+<p class="muted">Try to reach ${ownerName}, or someone close. Silence is not proof that anything has happened, and this page is not a will.</p>`,
+  };
+}

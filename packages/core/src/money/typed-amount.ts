@@ -1,0 +1,50 @@
+import { countOf } from '../text/count';
+import { isCurrency, minorUnits } from './currencies';
+import { amountSchema } from './money';
+
+export type TypedAmount = { amount: string; negative: boolean } | { problem: string };
+
+const NOT_AN_AMOUNT = { problem: 'Enter an amount, such as 1250.50.' };
+// A sign or brackets, and a currency's symbol or code, may stand on either side of the digits.
+const AMOUNT = /^([-−(]?)(?:([A-Z]{3})|[A-Z]{0,2}\p{Sc})?([-−]?)([\d.,]+)(?:([A-Z]{3})|\p{Sc})?\)?$/u;
+
+/** The digits, read with one of the two marks as the decimal mark and the other between thousands. */
+function readWith(digits: string, decimalMark: '.' | ','): string | null {
+  const [whole = '', fraction = '', extra] = digits.split(decimalMark);
+  const isGrouped = /^(\d*|[1-9]\d{0,2}([.,]\d{3})+|[1-9]\d?([.,]\d{2})+[.,]\d{3})$/.test(whole);
+  if (!isGrouped || extra !== undefined || !/^\d*$/.test(fraction) || whole + fraction === '') return null;
+  const units = whole.replace(/[.,]/g, '').replace(/^0+/, '') || '0';
+  return fraction ? `${units}.${fraction}` : units;
+}
+
+const placesOf = (amount: string) => amount.split('.')[1]?.length ?? 0;
+
+/** Takes a point or a comma as the decimal mark in any language, since keypads offer only one of them. */
+export function readTypedAmount(text: string, currency: string, localDecimalMark: string): TypedAmount {
+  const match = AMOUNT.exec(text.replace(/[\s'’]/g, ''));
+  if (!match) return NOT_AN_AMOUNT;
+  const [, sign, codeBefore, innerSign, digits = '', codeAfter] = match;
+  const code = codeBefore ?? codeAfter ?? currency;
+  if (code !== currency)
+    return isCurrency(code)
+      ? { problem: `This says ${code}, but the currency is ${currency}.` }
+      : NOT_AN_AMOUNT;
+
+  const places = minorUnits(currency);
+  const local = readWith(digits, localDecimalMark === ',' ? ',' : '.');
+  const foreign = readWith(digits, localDecimalMark === ',' ? '.' : ',');
+  const amount = local ?? foreign;
+  if (amount === null) return NOT_AN_AMOUNT;
+  // Only "1.234" and "1,234" have two readings. The local one stands if the currency settles it or agrees.
+  if (foreign && foreign !== amount && placesOf(amount) > 0 !== places >= 3) {
+    const [whole, decimal] = placesOf(amount) > 0 ? [foreign, amount] : [amount, foreign];
+    return {
+      problem: `This could mean ${whole} or ${decimal}. Type it without a mark between the thousands.`,
+    };
+  }
+  if (placesOf(amount.replace(/(\.\d*?)0+$/, '$1')) > places) {
+    return { problem: `${currency} has ${places === 0 ? 'no decimals' : countOf(places, 'decimal')}.` };
+  }
+  const problem = amountSchema.safeParse(amount).error?.issues[0]?.message;
+  return problem ? { problem } : { amount, negative: Boolean(sign || innerSign) && /[1-9]/.test(amount) };
+}
