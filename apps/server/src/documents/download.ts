@@ -2,7 +2,7 @@ import { Readable } from 'node:stream';
 import { finished } from 'node:stream/promises';
 import type { StoredFile } from '@organizer/core/register/document';
 import { fileExtensions } from '@organizer/core/register/file-types';
-import contentDisposition from 'content-disposition';
+import { create as contentDisposition } from 'content-disposition';
 import type { FastifyReply } from 'fastify';
 import type { Context } from '../platform/context';
 import { openChunks } from '../platform/files/sealed-stream';

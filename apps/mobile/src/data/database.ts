@@ -1,0 +1,68 @@
+import { openDatabaseAsync } from 'expo-sqlite';
+import { databaseAccess } from '../platform/database-access';
+
+/** Run in order. A released step never changes. */
+const migrations = [
+  `create table records (key text primary key, json text not null);
+   create table changes (key text primary key, json text not null);
+   create table uploads (key text primary key, json text not null);
+   create table settings (key text primary key, json text not null);`,
+];
+
+const tables = ['records', 'changes', 'uploads', 'settings'] as const;
+export type Table = (typeof tables)[number];
+
+/** Rows to store by key. Undefined deletes one. */
+export type Writes = Partial<Record<Table, [key: string, value: unknown][]>>;
+
+export interface Database {
+  readAll<T>(table: Table): Promise<Map<string, T>>;
+  /** All or nothing. Calls must not overlap. */
+  write(writes: Writes): Promise<void>;
+  wipe(): Promise<void>;
+}
+
+export async function openDatabase(ownerId: string): Promise<Database> {
+  await databaseAccess.exclusively();
+  const db = await openDatabaseAsync(`owner-${ownerId}.db`);
+  const key = await databaseAccess.key();
+  if (key) await db.execAsync(`pragma key = "x'${key}'"`);
+  await db.execAsync('pragma secure_delete = on');
+
+  const version =
+    (await db.getFirstAsync<{ user_version: number }>('pragma user_version'))?.user_version ?? 0;
+  for (const [index, migration] of migrations.entries()) {
+    if (index >= version)
+      await db.withTransactionAsync(() => db.execAsync(`${migration} pragma user_version = ${index + 1}`));
+  }
+
+  async function writeTable(table: Table, rows: [string, unknown][]): Promise<void> {
+    // One statement for any number of rows: on the web each statement is a round trip to a worker.
+    const stored = rows.flatMap(([key, value]) => (value === undefined ? [] : [[key, value]]));
+    const deleted = rows.flatMap(([key, value]) => (value === undefined ? [key] : []));
+    if (deleted.length > 0)
+      await db.runAsync(
+        `delete from ${table} where key in (select value from json_each(?))`,
+        JSON.stringify(deleted),
+      );
+    if (stored.length > 0)
+      await db.runAsync(
+        `insert or replace into ${table} select value ->> 0, value -> 1 from json_each(?)`,
+        JSON.stringify(stored),
+      );
+  }
+
+  return {
+    async readAll(table) {
+      const rows = await db.getAllAsync<{ key: string; json: string }>(
+        `select key, json from ${table} order by key`,
+      );
+      return new Map(rows.map(({ key, json }) => [key, JSON.parse(json)]));
+    },
+    write: (writes) =>
+      db.withTransactionAsync(async () => {
+        for (const table of tables) await writeTable(table, writes[table] ?? []);
+      }),
+    wipe: () => db.execAsync(`${tables.map((table) => `delete from ${table};`).join('')} vacuum;`),
+  };
+}

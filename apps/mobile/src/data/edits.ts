@@ -1,0 +1,78 @@
+import { localDateOf } from '@organizer/core/dates/calendar-date';
+import type { AssetFields, ValuePoint } from '@organizer/core/register/asset';
+import type { DocumentFields } from '@organizer/core/register/document';
+import { PREFERENCES_ID, type Preferences } from '@organizer/core/register/preferences';
+import { keyOf, type RecordType, type SyncRecord } from '@organizer/core/sync/record';
+import { nextStamp, stampAll } from '@organizer/core/sync/stamps';
+import { randomUUID } from 'expo-crypto';
+import type { PickedFile } from '../platform/types';
+import type { Writes } from './database';
+import { queueing, type Snapshot, type Store } from './store';
+import { serverNow } from './sync-position';
+
+/** With an `id`, it corrects that value point. */
+export type Valuation = Omit<ValuePoint, 'id' | 'rank'> & { id?: string };
+
+function changeTo(snapshot: Snapshot, type: RecordType, id: string, fields: object) {
+  const stamp = nextStamp(snapshot.current.get(keyOf({ type, id })), serverNow(snapshot));
+  return { stamp, change: { type, id, fields, stamps: stampAll(fields, stamp) } as SyncRecord };
+}
+
+function pointFor(
+  snapshot: Snapshot,
+  assetId: string,
+  { id = randomUUID(), ...valuation }: Valuation,
+): ValuePoint {
+  const lastThatDay = snapshot.register.assets
+    .get(assetId)
+    ?.history.filter(({ date }) => date === valuation.date)
+    .at(-1);
+  const rank = lastThatDay && (lastThatDay.rank ?? 0) + Number(lastThatDay.id !== id);
+  return { id, ...valuation, ...(rank ? { rank } : {}) };
+}
+
+/** What the owner can do to the register. Each resolves once it is on disk, and never waits for the network. */
+export function editsOn(store: Store, onSaved: () => void) {
+  const save = (decide: (snapshot: Snapshot) => Writes) => store.update(decide).then(onSaved);
+  const queue = (make: (snapshot: Snapshot) => SyncRecord) =>
+    save((snapshot) => ({ changes: queueing(snapshot, [make(snapshot)]) }));
+
+  return {
+    /** Pass only the fields that changed, so that other devices' edits to the rest survive. */
+    async saveAsset(fields: Partial<AssetFields>, valuation?: Valuation, id = randomUUID()): Promise<string> {
+      await queue((snapshot) => {
+        const { change, stamp } = changeTo(snapshot, 'asset', id, fields);
+        return { ...change, ...(valuation && { points: [{ ...pointFor(snapshot, id, valuation), stamp }] }) };
+      });
+      return id;
+    },
+
+    async addDocument(details: Omit<DocumentFields, 'addedOn'>, file: PickedFile): Promise<void> {
+      const id = randomUUID();
+      await file.keepAs(id);
+      await save((snapshot) => ({
+        changes: queueing(snapshot, [
+          changeTo(snapshot, 'document', id, { ...details, addedOn: localDateOf(serverNow(snapshot)) })
+            .change,
+        ]),
+        uploads: [[id, { sizeBytes: file.sizeBytes }]],
+      }));
+    },
+
+    editDocument: (id: string, fields: Partial<DocumentFields>) =>
+      queue((snapshot) => changeTo(snapshot, 'document', id, fields).change),
+
+    retryUpload: (id: string) =>
+      save(({ uploads }) => ({
+        uploads: uploads.has(id) ? [[id, { ...uploads.get(id), failure: undefined }]] : [],
+      })),
+
+    remove: (type: 'asset' | 'document', id: string) =>
+      queue(() => ({ type, id, fields: {}, stamps: {}, deleted: true })),
+
+    setPreferences: (fields: Partial<Preferences>) =>
+      queue((snapshot) => changeTo(snapshot, 'preferences', PREFERENCES_ID, fields).change),
+
+    dismissRefusal: (changeId: string) => save(() => ({ changes: [[changeId, undefined]] })),
+  };
+}

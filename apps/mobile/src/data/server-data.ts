@@ -1,0 +1,68 @@
+import { listContacts } from '@organizer/core/api/contacts';
+import type { AnswerOf, Endpoint } from '@organizer/core/api/endpoint';
+import { getPlan } from '@organizer/core/api/plan';
+import { getRates } from '@organizer/core/api/rates';
+import { utcDateOf } from '@organizer/core/dates/calendar-date';
+import { DAY, SECOND } from '@organizer/core/dates/instant';
+import { bundledRates } from '@organizer/core/money/bundled-rates';
+import { converterTo } from '@organizer/core/money/convert';
+import { QueryClient, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useMemo } from 'react';
+import type { Input } from './http';
+import { api } from './session';
+import { useSnapshot, useVault } from './use-vault';
+
+// A change to the handover fails at once when offline: waiting in a queue, it would look safe when it is not.
+export const createQueryClient = () =>
+  new QueryClient({
+    defaultOptions: {
+      queries: { retry: 1, networkMode: 'offlineFirst' },
+      mutations: { networkMode: 'always' },
+    },
+  });
+
+/** What only the server knows. Its last answer is kept on the device, and shown until a fresh one arrives. */
+export function useServerData<E extends Endpoint>(endpoint: E, staleTime = 0) {
+  const vault = useVault();
+  return useQuery({
+    queryKey: [endpoint.url],
+    staleTime,
+    initialData: () => vault.snapshot.get().settings.get(endpoint.url) as AnswerOf<E> | undefined,
+    initialDataUpdatedAt: 0,
+    async queryFn(): Promise<AnswerOf<E>> {
+      const answer = await api(endpoint, ...([] as Input<E>));
+      await vault.remember(endpoint.url, answer);
+      return answer;
+    },
+  });
+}
+
+export function useRefreshHandover(): () => Promise<unknown> {
+  const queries = useQueryClient();
+  return useMemo(
+    () => () =>
+      Promise.all([getPlan, listContacts].map(({ url }) => queries.invalidateQueries({ queryKey: [url] }))),
+    [queries],
+  );
+}
+
+/** A change to the plan or a contact. It counts as done only once the screens show the server's new state. */
+export function useHandoverChange<E extends Endpoint>(endpoint: E) {
+  return useMutation({
+    mutationFn: (input: Input<E>[0]) => api(endpoint, ...([input] as Input<E>)),
+    onSuccess: useRefreshHandover(),
+  });
+}
+
+export function useRates() {
+  const { baseCurrency } = useSnapshot().register.preferences;
+  const { rates, timestamp } = useServerData(getRates, DAY).data ?? bundledRates;
+  return useMemo(
+    () => ({
+      baseCurrency,
+      convert: converterTo(baseCurrency, rates),
+      ratesDate: utcDateOf(timestamp * SECOND),
+    }),
+    [baseCurrency, rates, timestamp],
+  );
+}

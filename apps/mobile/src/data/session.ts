@@ -1,0 +1,89 @@
+import type { AnswerOf, Endpoint } from '@organizer/core/api/endpoint';
+import { refreshSession, signOut, type Tokens } from '@organizer/core/api/sessions';
+import { deviceStorage } from '../platform/device-storage';
+import { type Input, Refused, type RequestHeaders, send } from './http';
+import { observable } from './observable';
+
+/** An expired sign-in keeps the device's copy and its queue, for when the owner signs in again. */
+export type Session =
+  { status: 'loading' | 'signed-out' | 'expired' } | { status: 'signed-in'; ownerId: string };
+
+export const session = observable<Session>({ status: 'loading' });
+
+type Saved = Omit<Tokens, 'accessToken'>;
+
+const SAVED = 'session';
+let accessToken: Promise<string> | null = null;
+
+const readSaved = async (): Promise<Saved | null> => JSON.parse((await deviceStorage.get(SAVED)) ?? 'null');
+const save = ({ ownerId, refreshToken }: Tokens) =>
+  deviceStorage.set(SAVED, JSON.stringify({ ownerId, refreshToken }));
+const isSignedOut = (error: unknown) => error instanceof Refused && error.problem.code === 'signed_out';
+
+export async function restoreSession(): Promise<void> {
+  const saved = await readSaved();
+  session.set(saved ? { status: 'signed-in', ownerId: saved.ownerId } : { status: 'signed-out' });
+}
+
+export async function beginSession(tokens: Tokens): Promise<void> {
+  await save(tokens);
+  accessToken = Promise.resolve(tokens.accessToken);
+  session.set({ status: 'signed-in', ownerId: tokens.ownerId });
+}
+
+async function forgetSession(status: 'signed-out' | 'expired'): Promise<void> {
+  accessToken = null;
+  await deviceStorage.remove(SAVED);
+  session.set({ status });
+}
+
+export async function endSession(): Promise<void> {
+  // Signing out must work offline too. The server then ends the session when it has been idle.
+  await send(signOut, {}, { body: { refreshToken: (await readSaved())?.refreshToken } }).catch(() => {});
+  await forgetSession('signed-out');
+}
+
+async function refresh(): Promise<string> {
+  const before = session.get();
+  try {
+    const tokens = await send(
+      refreshSession,
+      {},
+      { body: { refreshToken: (await readSaved())?.refreshToken } },
+    );
+    // The owner signed out meanwhile, or another tab signed in as someone else: this copy must not sync with them.
+    if (session.get() !== before || before.status !== 'signed-in' || tokens.ownerId !== before.ownerId) {
+      throw new Refused(401, { code: 'signed_out', message: 'Please sign in again.' });
+    }
+    await save(tokens);
+    return tokens.accessToken;
+  } catch (error) {
+    if (session.get() !== before) throw error;
+    accessToken = null;
+    // Only the server's own word signs anyone out, never a network error.
+    if (isSignedOut(error) && before.status === 'signed-in') await forgetSession('expired');
+    throw error;
+  }
+}
+
+/** Runs a request as the owner. Requests that find the token stale at the same time share one refresh. */
+export async function authorized<T>(
+  request: (headers: RequestHeaders) => Promise<T>,
+  isRetry = false,
+): Promise<T> {
+  accessToken ??= refresh();
+  const used = accessToken;
+  const headers = { authorization: `Bearer ${await used}` };
+  try {
+    return await request(headers);
+  } catch (error) {
+    if (isRetry || !isSignedOut(error)) throw error;
+    if (accessToken === used) accessToken = null;
+    return authorized(request, true);
+  }
+}
+
+export const api = <E extends Endpoint>(endpoint: E, ...input: Input<E>): Promise<AnswerOf<E>> =>
+  endpoint.config?.access === 'public'
+    ? send(endpoint, {}, ...input)
+    : authorized((headers) => send(endpoint, headers, ...input));

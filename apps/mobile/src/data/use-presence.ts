@@ -1,0 +1,37 @@
+import { getPlan, type PlanView, postActivity } from '@organizer/core/api/plan';
+import { MINUTE } from '@organizer/core/dates/instant';
+import { useQueryClient } from '@tanstack/react-query';
+import { useCallback, useEffect, useRef } from 'react';
+import { onKeyPress } from '../platform/key-presses';
+import { useRefreshHandover } from './server-data';
+import { api } from './session';
+
+/**
+ * Tells the server that the owner is here, after a real touch or key press only: a tab left open would
+ * otherwise hold off the handover for ever. Gives back what to call on a touch.
+ */
+export function usePresence(): () => void {
+  const queries = useQueryClient();
+  const refreshHandover = useRefreshHandover();
+  const last = useRef({ at: 0, isUnderWay: false }).current;
+
+  const report = useCallback(() => {
+    const status = queries.getQueryData<PlanView>([getPlan.url])?.status;
+    const isDue = status === 'warning' || status === 'released' || Math.abs(Date.now() - last.at) > MINUTE;
+    if (!isDue || last.isUnderWay) return;
+    last.isUnderWay = true;
+    api(postActivity)
+      .then(() => {
+        last.at = Date.now();
+        return refreshHandover();
+      })
+      // Offline: the next touch tries again.
+      .catch(() => {})
+      .finally(() => {
+        last.isUnderWay = false;
+      });
+  }, [queries, refreshHandover, last]);
+
+  useEffect(() => onKeyPress(report), [report]);
+  return report;
+}

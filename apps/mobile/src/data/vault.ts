@@ -1,0 +1,61 @@
+import { addNetworkStateListener } from 'expo-network';
+import { AppState } from 'react-native';
+import { deviceFiles } from '../platform/device-files';
+import { openDatabase } from './database';
+import { editsOn } from './edits';
+import { keepTrying } from './keep-trying';
+import { observable } from './observable';
+import { pull } from './pull';
+import { pushBatch } from './push';
+import { endSession } from './session';
+import { openStore } from './store';
+import { sendUploads } from './uploads';
+
+/** One owner's copy on this device, and the work that keeps it in step with the server. */
+export async function openVault(ownerId: string) {
+  const store = await openStore(await openDatabase(ownerId));
+  const isOffline = observable(false);
+
+  // Pulling comes first, because it corrects the queue's stamps and notices a restored server.
+  const sync = keepTrying(async () => {
+    try {
+      do await pull(store);
+      while (await pushBatch(store));
+      isOffline.set(false);
+    } catch (error) {
+      isOffline.set(true);
+      throw error;
+    }
+  });
+  const uploads = keepTrying(() => sendUploads(store, sync.run));
+  const catchUp = () => void Promise.all([sync.run(), uploads.run()]);
+
+  return {
+    snapshot: store.snapshot,
+    isOffline,
+    edits: editsOn(store, catchUp),
+    remember: (name: string, value: unknown) => store.update(() => ({ settings: [[name, value]] })),
+
+    /** Gives back the way to stop, which is for good. */
+    start(): () => void {
+      const subscriptions = [
+        addNetworkStateListener(catchUp),
+        AppState.addEventListener('change', (state) => state === 'active' && catchUp()),
+      ];
+      catchUp();
+      return () => {
+        for (const subscription of subscriptions) subscription.remove();
+        sync.stop();
+        uploads.stop();
+      };
+    },
+
+    async signOut(): Promise<void> {
+      for (const id of store.snapshot.get().uploads.keys()) await deviceFiles.discard(id);
+      await store.wipe();
+      await endSession();
+    },
+  };
+}
+
+export type Vault = Awaited<ReturnType<typeof openVault>>;

@@ -1,0 +1,78 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { requestCode, requestReset, signIn } from '@organizer/core/api/auth';
+import { router } from 'expo-router';
+import { useForm } from 'react-hook-form';
+import { useObservable } from '../../data/observable';
+import { api, beginSession, session } from '../../data/session';
+import { Button } from '../../ui/button';
+import { emailInput, FormField } from '../../ui/form-field';
+import { Line } from '../../ui/stack';
+import { Banner } from '../../ui/status';
+import { Text } from '../../ui/text';
+import { submitting } from '../shell/submit';
+import { AuthScreen, PasswordField, signInMessageOf } from './auth-screen';
+import { awaitedCode } from './awaited-code';
+
+export function SignInScreen() {
+  const { status } = useObservable(session);
+  const form = useForm({
+    resolver: zodResolver(signIn.schema.body),
+    defaultValues: { email: '', password: '' },
+  });
+  const submit = submitting(form, async (body) => beginSession(await api(signIn, { body })), signInMessageOf);
+
+  async function mailCode(endpoint: typeof requestCode, next: '/code' | '/reset') {
+    form.clearErrors();
+    if (!(await form.trigger('email', { shouldFocus: true }))) return;
+    const email = form.getValues('email').trim();
+    try {
+      await api(endpoint, { body: { email } });
+      awaitedCode.set({ email });
+      router.push(next);
+    } catch (error) {
+      form.setError('root', { message: signInMessageOf(error) });
+    }
+  }
+
+  const otherWays = (
+    <>
+      <Button
+        variant="outline"
+        label="E-mail me a code instead"
+        onPress={() => mailCode(requestCode, '/code')}
+      />
+      <Button variant="text" label="Forgot your password?" onPress={() => mailCode(requestReset, '/reset')} />
+      <Line gap="xs" style={{ justifyContent: 'center' }}>
+        <Text color="muted">New here?</Text>
+        <Button variant="text" label="Create an account" onPress={() => router.push('/sign-up')} />
+      </Line>
+    </>
+  );
+  return (
+    <AuthScreen
+      isFirst
+      title={'Everything you own,\nin good order.'}
+      text="Sign in to your assets, documents and handover plan."
+      state={form.formState}
+      submitLabel="Sign in"
+      onSubmit={submit}
+      otherWays={otherWays}
+    >
+      {status === 'expired' && (
+        <Banner
+          icon="waiting"
+          lead="Your sign-in has ended."
+          text="Changes that were not sent yet are kept until you sign in again."
+        />
+      )}
+      <FormField control={form.control} name="email" label="E-mail" autoComplete="email" {...emailInput} />
+      <PasswordField
+        control={form.control}
+        name="password"
+        label="Password"
+        autoComplete="current-password"
+        onSubmitEditing={submit}
+      />
+    </AuthScreen>
+  );
+}

@@ -1,0 +1,79 @@
+import { previewPackage } from '@organizer/core/api/contacts';
+import type { Package, SharedAsset } from '@organizer/core/handover/package';
+import { describeSharedAsset } from '@organizer/core/handover/package-wording';
+import { describeFile } from '@organizer/core/register/file-types';
+import { countOf } from '@organizer/core/text/count';
+import { useQuery } from '@tanstack/react-query';
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { api } from '../../data/session';
+import { useSnapshot } from '../../data/use-vault';
+import { locale } from '../../platform/locale';
+import { Card, Rows, Section } from '../../ui/card';
+import { EmptyState } from '../../ui/placeholders';
+import { Row } from '../../ui/row';
+import { Screen } from '../../ui/screen';
+import { Amount, Text } from '../../ui/text';
+import { Loading } from './loading';
+
+function assetRow(asset: SharedAsset) {
+  const { detail, lines, amount, converted } = describeSharedAsset(asset, locale);
+  const value = asset.values ? (
+    <Amount value={amount ?? ''} converted={converted} />
+  ) : (
+    <Text variant="secondary">Value not shared</Text>
+  );
+  return <Row key={asset.id} title={asset.name} detail={[detail, ...lines].join('\n')} trailing={value} />;
+}
+
+const section = (noun: string, rows: ReactElement[]) =>
+  rows.length > 0 && (
+    <Section title={countOf(rows.length, noun)}>
+      <Rows>{rows}</Rows>
+    </Section>
+  );
+
+const Contents = ({ message, assets, documents }: Package) => (
+  <>
+    {message !== '' && (
+      <Card>
+        <Text>{message}</Text>
+        <Text variant="secondary">Your message</Text>
+      </Card>
+    )}
+    {section('asset', assets.filter(({ isLiability }) => !isLiability).map(assetRow))}
+    {section('loan', assets.filter(({ isLiability }) => isLiability).map(assetRow))}
+    {section(
+      'document',
+      documents.map((document) => (
+        <Row key={document.id} title={document.title} detail={describeFile(document)} />
+      )),
+    )}
+    {assets.length + documents.length === 0 && (
+      <EmptyState
+        icon="preview"
+        title="No assets or documents"
+        text="Go back and choose what they should receive."
+      />
+    )}
+  </>
+);
+
+export function PreviewScreen() {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  // Asked for again whenever an edit has reached the server, and never shown from memory.
+  const unsent = useSnapshot().pendingKeys.size;
+  const query = useQuery({
+    queryKey: [previewPackage.url, id, unsent],
+    gcTime: 0,
+    queryFn: () => api(previewPackage, { params: { id } }),
+  });
+  return (
+    <Screen title="What they will see" back={`/contact/${id}`}>
+      <Text color="muted">
+        With your name, this is all that they would receive today. Nothing is sent now.
+      </Text>
+      {query.data ? <Contents {...query.data} /> : <Loading query={query} />}
+    </Screen>
+  );
+}

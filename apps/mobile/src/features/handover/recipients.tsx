@@ -1,0 +1,27 @@
+import { listContacts } from '@organizer/core/api/contacts';
+import { assetFilter } from '@organizer/core/handover/disclosure';
+import type { Asset } from '@organizer/core/register/asset';
+import { useServerData } from '../../data/server-data';
+import { Rows, Section } from '../../ui/card';
+import { Row } from '../../ui/row';
+
+/** Who would receive an asset, which a whole-kind rule can decide before it is even saved. */
+export function Recipients({ asset }: { asset: Pick<Asset, 'id' | 'kind' | 'isLiability'> }) {
+  const recipients = useServerData(listContacts).data?.contacts.filter(({ disclosure }) =>
+    assetFilter(disclosure)(asset),
+  );
+  if (!recipients?.length) return null;
+  return (
+    <Section title="In your handover">
+      <Rows>
+        {recipients.map(({ id, name, disclosure }) => (
+          <Row
+            key={id}
+            title={`${name} will receive this`}
+            detail={`${disclosure.includeValues ? 'With' : 'Without'} its value, ${disclosure.includeNotes ? 'with' : 'without'} your notes`}
+          />
+        ))}
+      </Rows>
+    </Section>
+  );
+}

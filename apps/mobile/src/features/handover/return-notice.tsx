@@ -1,0 +1,53 @@
+import { listContacts, revokeGrant } from '@organizer/core/api/contacts';
+import { getPlan } from '@organizer/core/api/plan';
+import { useHandoverChange, useServerData } from '../../data/server-data';
+import { Card } from '../../ui/card';
+import { Banner } from '../../ui/status';
+import { Text } from '../../ui/text';
+import { DangerButton } from '../shell/danger-button';
+import { dateOfInstant } from '../shell/formats';
+
+/** What happened while the owner was away. */
+export function ReturnNotice() {
+  const returnedFrom = useServerData(getPlan).data?.returnedFrom;
+  const contacts = useServerData(listContacts).data?.contacts ?? [];
+  const revoke = useHandoverChange(revokeGrant);
+  return (
+    <>
+      {returnedFrom === 'warning' && (
+        <Banner
+          icon="confirmed"
+          tone="accent"
+          lead="Welcome back."
+          text="The release is canceled and nothing was shared."
+        />
+      )}
+      {returnedFrom === 'released' && (
+        <Banner
+          icon="warning"
+          tone="warn"
+          lead="Welcome back."
+          text="Your handover was released while you were away. No new codes will be sent."
+        />
+      )}
+      {contacts.map(
+        ({ id, name, grant }) =>
+          grant?.isOpen && (
+            <Card key={id} fill="warnSoft">
+              <Text variant="section">{`${name} can see what you chose`}</Text>
+              <Text variant="secondary">
+                {`Released ${dateOfInstant(grant.releasedAt)}. ${grant.openedAt ? `Opened ${dateOfInstant(grant.openedAt)}.` : 'Not opened yet.'}`}
+              </Text>
+              <DangerButton
+                label={`Close access for ${name}`}
+                title={`Close access for ${name}?`}
+                text="The link stops working at once. Anything already seen or downloaded cannot be taken back."
+                confirmLabel="Close access"
+                action={() => revoke.mutateAsync({ params: { id } })}
+              />
+            </Card>
+          ),
+      )}
+    </>
+  );
+}

@@ -1,0 +1,53 @@
+import { useNavigation } from 'expo-router';
+import { type NavigationAction, usePreventRemove } from 'expo-router/react-navigation';
+import { type ReactNode, useState } from 'react';
+import type { FieldValues, FormState } from 'react-hook-form';
+import { Button } from '../../ui/button';
+import { ConfirmDialog } from '../../ui/confirm-dialog';
+import { Screen, type ScreenProps } from '../../ui/screen';
+import { ErrorNote } from '../../ui/status';
+
+interface Props<Values extends FieldValues> extends ScreenProps {
+  state: FormState<Values>;
+  submitLabel: string;
+  onSubmit(): void;
+  secondary?: ReactNode;
+}
+
+/** A form with its button always in reach, which asks before anything typed is thrown away. */
+export function FormScreen<Values extends FieldValues>({
+  state,
+  submitLabel,
+  onSubmit,
+  secondary,
+  children,
+  ...screen
+}: Props<Values>) {
+  const { isDirty, isSubmitting, errors } = state;
+  const navigation = useNavigation();
+  const [leaving, setLeaving] = useState<NavigationAction>();
+  usePreventRemove(isDirty && !isSubmitting, ({ data }) => setLeaving(data.action));
+
+  const footer = (
+    <>
+      <ErrorNote message={errors.root?.message} />
+      <Button label={submitLabel} busy={isSubmitting} onPress={onSubmit} />
+      {secondary}
+    </>
+  );
+  return (
+    <Screen {...screen} footer={footer}>
+      {children}
+      {leaving && (
+        <ConfirmDialog
+          title="Leave without saving?"
+          text="What you changed here will be lost."
+          cancelLabel="Keep editing"
+          confirmLabel="Leave"
+          onCancel={() => setLeaving(undefined)}
+          onConfirm={() => navigation.dispatch(leaving)}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,12 @@
+import { type CalendarDate, localDateOf } from '@organizer/core/dates/calendar-date';
+import { formatDate } from '@organizer/core/dates/format';
+import type { Decimal } from '@organizer/core/money/decimal';
+import { formatMoney } from '@organizer/core/money/format';
+import { decimalMark, locale } from '../../platform/locale';
+
+export const money = (amount: Decimal, currency: string, places?: number): string =>
+  formatMoney(amount, currency, locale, places);
+export const date = (day: CalendarDate): string => formatDate(day, locale);
+export const dateOfInstant = (iso: string): string => date(localDateOf(Date.parse(iso)));
+export const percent = (permille: number): string =>
+  `${Math.floor(permille / 10)}${decimalMark}${permille % 10}%`;

@@ -1,0 +1,29 @@
+import { Stack } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect } from 'react';
+import { useObservable } from '../../data/observable';
+import { restoreSession, session } from '../../data/session';
+import { toasts } from '../../platform/toasts';
+
+export function RootLayout() {
+  const { status } = useObservable(session);
+  useEffect(() => void restoreSession(), []);
+  if (status === 'loading') return null;
+
+  return (
+    <>
+      <StatusBar style="auto" />
+      <Stack screenOptions={{ headerShown: false }}>
+        <Stack.Protected guard={status === 'signed-in'}>
+          <Stack.Screen name="(owner)" />
+        </Stack.Protected>
+        <Stack.Protected guard={status !== 'signed-in'}>
+          {['sign-in', 'sign-up', 'code', 'reset'].map((name) => (
+            <Stack.Screen key={name} name={name} />
+          ))}
+        </Stack.Protected>
+      </Stack>
+      <toasts.Toaster />
+    </>
+  );
+}

@@ -1,0 +1,42 @@
+import { keyOf } from '@organizer/core/sync/record';
+import type { ReactNode } from 'react';
+import { useObservable } from '../../data/observable';
+import type { Snapshot } from '../../data/store';
+import { syncPositionOf } from '../../data/sync-position';
+import { useSnapshot, useVault } from '../../data/use-vault';
+import { Button } from '../../ui/button';
+import { Skeleton } from '../../ui/placeholders';
+import { Banner, type Status } from '../../ui/status';
+
+export const pendingNote = ({ pendingKeys }: Snapshot, type: string, id: string): Status | false =>
+  pendingKeys.has(keyOf({ type, id })) && { icon: 'pending', text: 'Pending, waiting to connect' };
+
+/** Says how syncing stands, and holds back its content until the whole register has arrived once. */
+export function Synced({ children }: { children: ReactNode }) {
+  const { isOffline, edits } = useVault();
+  const snapshot = useSnapshot();
+  return (
+    <>
+      {useObservable(isOffline) && (
+        <Banner
+          icon="offline"
+          lead="You’re offline."
+          text="Changes are saved here and will sync when you reconnect."
+        />
+      )}
+      {[...snapshot.changes].map(([id, { refusal }]) =>
+        refusal ? (
+          <Banner
+            key={id}
+            icon="alert"
+            tone="danger"
+            lead="A change was not accepted."
+            text={refusal}
+            action={<Button variant="text" label="Dismiss" onPress={() => edits.dismissRefusal(id)} />}
+          />
+        ) : null,
+      )}
+      {syncPositionOf(snapshot).isComplete ? children : <Skeleton />}
+    </>
+  );
+}

@@ -1,0 +1,77 @@
+import { type BottomTabBarProps, Tabs } from 'expo-router/js-tabs';
+import { View } from 'react-native';
+import { Icon, IconTile } from '../../ui/icon';
+import { Text } from '../../ui/text';
+import { useColors, useLayout } from '../../ui/theme';
+import { radius, size, space } from '../../ui/tokens';
+import { Touchable } from '../../ui/touchable';
+
+const tabs = [
+  { route: 'index', label: 'Overview', icon: 'overview' },
+  { route: 'assets', label: 'Assets', icon: 'assets' },
+  { route: 'documents', label: 'Documents', icon: 'documents' },
+  { route: 'handover', label: 'Handover', icon: 'handover' },
+  { route: 'settings', label: 'Settings', icon: 'settings' },
+] as const;
+
+function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+  const colors = useColors();
+  const { hasRail } = useLayout();
+  const shape = hasRail
+    ? ({
+        width: size.rail,
+        gap: space.lg,
+        alignItems: 'center',
+        paddingTop: insets.top + space.xl,
+        borderRightWidth: 1,
+      } as const)
+    : ({
+        flexDirection: 'row',
+        paddingTop: space.xs,
+        paddingBottom: insets.bottom + space.sm,
+        borderTopWidth: 1,
+      } as const);
+
+  return (
+    <View role="tablist" style={{ ...shape, backgroundColor: colors.surface, borderColor: colors.line }}>
+      {hasRail && <IconTile name="logo" tone="brand" />}
+      {tabs.map(({ route, label, icon }) => {
+        const isCurrent = state.routes[state.index]?.name === route;
+        const color = isCurrent ? 'accent' : 'muted';
+        return (
+          <Touchable
+            key={route}
+            role="tab"
+            aria-selected={isCurrent}
+            onPress={() => navigation.navigate(route)}
+            style={{ flexGrow: hasRail ? 0 : 1, alignItems: 'center', gap: 2 }}
+          >
+            <View
+              style={{
+                paddingVertical: space.xs,
+                paddingHorizontal: space.lg,
+                borderRadius: radius.full,
+                backgroundColor: isCurrent ? colors.accentSoft : 'transparent',
+              }}
+            >
+              <Icon name={icon} color={color} size={24} />
+            </View>
+            <Text variant="caption" color={color} maxFontSizeMultiplier={1.2}>
+              {label}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+export function TabsLayout() {
+  const { hasRail } = useLayout();
+  return (
+    <Tabs
+      tabBar={(props) => <TabBar {...props} />}
+      screenOptions={{ headerShown: false, tabBarPosition: hasRail ? 'left' : 'bottom' }}
+    />
+  );
+}

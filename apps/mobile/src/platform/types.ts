@@ -1,0 +1,58 @@
+import type { use } from 'echarts/core';
+import type { ComponentType, Ref } from 'react';
+
+// Each of these has a phone form in x.ts and a browser form in x.web.ts.
+
+export interface ChartRenderer {
+  name: string;
+  renderer: Exclude<Parameters<typeof use>[0], unknown[]>;
+  Surface: ComponentType<{ ref: Ref<HTMLElement> }>;
+}
+
+export interface Connection {
+  serverUrl: string;
+  /** Browsers leave the refresh token in a cookie that scripts cannot read. */
+  usesCookie: boolean;
+}
+
+/** Small values that outlive the app: the keychain on phones. */
+export interface DeviceStorage {
+  get(name: string): Promise<string | null>;
+  set(name: string, value: string): Promise<void>;
+  remove(name: string): Promise<void>;
+}
+
+export interface DatabaseAccess {
+  /** The SQLCipher key, where the database can be encrypted. */
+  key(): Promise<string | null>;
+  /** Resolves once no other copy of the app has the database open. */
+  exclusively(): Promise<void>;
+  /** Asks the other copy to let go. */
+  takeOver(): void;
+}
+
+export interface PickedFile {
+  name: string;
+  sizeBytes: number;
+  /** Copies the file into the app's own storage, where it waits for its upload. */
+  keepAs(documentId: string): Promise<void>;
+}
+
+export interface DeviceFiles {
+  /** Null if the owner changes their mind. */
+  pick(mimeTypes: string[]): Promise<PickedFile | null>;
+  /** The kept file, as a way to send it. Null if it is no longer there. */
+  kept(
+    documentId: string,
+  ): Promise<((url: string, headers: Record<string, string>) => Promise<Response>) | null>;
+  discard(documentId: string): Promise<void>;
+  download(url: string): Promise<void>;
+}
+
+/** Calls back on each real key press. Gives back the way to stop. */
+export type OnKeyPress = (listener: () => void) => () => void;
+
+export interface Toasts {
+  Toaster: ComponentType;
+  show(message: string): void;
+}

@@ -1,0 +1,95 @@
+import { Children, isValidElement, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { Icon, type IconName } from './icon';
+import { Column, Line } from './stack';
+import { Text } from './text';
+import { useColors } from './theme';
+import { type Color, radius, space } from './tokens';
+
+export function Card({ fill = 'surface', children }: { fill?: Color; children: ReactNode }) {
+  const colors = useColors();
+  const borderColor = colors[fill === 'surface' ? 'line' : fill];
+  return (
+    <Column
+      gap="sm"
+      style={{
+        padding: space.lg,
+        borderRadius: radius.card,
+        borderWidth: 1,
+        borderColor,
+        backgroundColor: colors[fill],
+      }}
+    >
+      {children}
+    </Column>
+  );
+}
+
+/** One row's part of a card, for lists that draw their rows one at a time. */
+export function CardSlice({
+  isFirst,
+  isLast,
+  children,
+}: {
+  isFirst: boolean;
+  isLast: boolean;
+  children: ReactNode;
+}) {
+  const colors = useColors();
+  const [top, bottom] = [isFirst ? radius.card : 0, isLast ? radius.card : 0];
+  return (
+    <View
+      style={{
+        overflow: 'hidden',
+        backgroundColor: colors.surface,
+        borderColor: colors.line,
+        borderWidth: 1,
+        borderBottomWidth: isLast ? 1 : 0,
+        borderTopLeftRadius: top,
+        borderTopRightRadius: top,
+        borderBottomLeftRadius: bottom,
+        borderBottomRightRadius: bottom,
+      }}
+    >
+      {children}
+    </View>
+  );
+}
+
+/** A card of rows, with a line between each two. */
+export function Rows({ children }: { children: ReactNode }) {
+  const rows = Children.toArray(children).filter(isValidElement);
+  if (rows.length === 0) return null;
+  return (
+    <View>
+      {rows.map((row, index) => (
+        <CardSlice key={row.key} isFirst={index === 0} isLast={index === rows.length - 1}>
+          {row}
+        </CardSlice>
+      ))}
+    </View>
+  );
+}
+
+export interface SectionHeaderProps {
+  title: string;
+  icon?: IconName & Color;
+  aside?: ReactNode;
+}
+
+export const SectionHeader = ({ title, icon, aside }: SectionHeaderProps) => (
+  <Line style={{ minHeight: 36, paddingHorizontal: space.xs }}>
+    {icon && <Icon name={icon} color={icon} />}
+    <Text role="heading" aria-level={2} variant="section" style={{ flexGrow: 1 }}>
+      {title}
+    </Text>
+    {typeof aside === 'string' ? <Text variant="secondary">{aside}</Text> : aside}
+  </Line>
+);
+
+export const Section = ({ children, ...header }: SectionHeaderProps & { children: ReactNode }) => (
+  <Column gap="xs">
+    <SectionHeader {...header} />
+    {children}
+  </Column>
+);

@@ -1,0 +1,4 @@
+// ECharts types only its barrels, and Metro would bundle every chart in them.
+declare module 'echarts/lib/chart/pie/install.js' {
+  export const install: typeof import('echarts/charts').PieChart;
+}

@@ -1,0 +1,74 @@
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, ScrollView } from 'react-native';
+import { Button } from './button';
+import { Column } from './stack';
+import { ErrorNote } from './status';
+import { Text } from './text';
+import { useColors } from './theme';
+import { radius, space } from './tokens';
+
+export interface ConfirmDialogProps {
+  title: string;
+  text: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  busy?: boolean;
+  error?: string;
+  children?: ReactNode;
+  onConfirm(): void;
+  onCancel(): void;
+}
+
+export function ConfirmDialog({
+  title,
+  text,
+  confirmLabel,
+  cancelLabel = 'Cancel',
+  busy,
+  error,
+  children,
+  onConfirm,
+  onCancel,
+}: ConfirmDialogProps) {
+  const backgroundColor = useColors().surface;
+  return (
+    <Modal transparent aria-label={title} onRequestClose={onCancel}>
+      <KeyboardAvoidingView behavior="padding" style={{ flex: 1, backgroundColor: '#00000080' }}>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={{
+            flexGrow: 1,
+            alignItems: 'center',
+            justifyContent: 'center',
+            padding: space.xl,
+          }}
+        >
+          <Column
+            style={{
+              width: '100%',
+              maxWidth: 420,
+              padding: space.xl,
+              borderRadius: radius.card,
+              backgroundColor,
+            }}
+          >
+            <Text role="heading" aria-level={2} variant="heading">
+              {title}
+            </Text>
+            <Text color="muted">{text}</Text>
+            {children}
+            <ErrorNote message={error} />
+            <Button variant="soft" label={cancelLabel} onPress={onCancel} />
+            <Button
+              variant="danger"
+              label={confirmLabel}
+              busy={busy}
+              busyLabel="One moment…"
+              onPress={onConfirm}
+            />
+          </Column>
+        </ScrollView>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}

@@ -1,0 +1,64 @@
+import { type ReactNode, type Ref, useState } from 'react';
+import { TextInput, type TextInputProps } from 'react-native';
+import { Column, Line } from './stack';
+import { ErrorNote } from './status';
+import { fontFamily, Text } from './text';
+import { useColors } from './theme';
+import { radius, size, space } from './tokens';
+
+export interface FieldProps extends TextInputProps {
+  label: string;
+  /** For a search box, whose placeholder says the same. */
+  hideLabel?: boolean;
+  hint?: string;
+  error?: string;
+  trailing?: ReactNode;
+  ref?: Ref<TextInput>;
+}
+
+export function Field({ label, hideLabel, hint, error, trailing, onBlur, ...input }: FieldProps) {
+  const colors = useColors();
+  const [isFocused, setFocused] = useState(false);
+  const borderWidth = error || isFocused ? 2 : 1;
+  return (
+    <Column gap="xs">
+      {!hideLabel && <Text variant="label">{label}</Text>}
+      <Line
+        style={{
+          borderWidth,
+          // Makes up for the border, so that nothing moves when it thickens.
+          padding: 2 - borderWidth,
+          paddingRight: space.md - borderWidth,
+          borderRadius: radius.control,
+          borderColor: colors[error ? 'danger' : isFocused ? 'accent' : 'control'],
+          backgroundColor: colors.surface,
+        }}
+      >
+        <TextInput
+          aria-label={label}
+          aria-invalid={Boolean(error)}
+          placeholderTextColor={colors.muted}
+          {...input}
+          onFocus={() => setFocused(true)}
+          onBlur={(event) => {
+            setFocused(false);
+            onBlur?.(event);
+          }}
+          style={{
+            flex: 1,
+            minWidth: 0,
+            minHeight: input.multiline ? 110 : size.control - 4,
+            padding: space.md,
+            textAlignVertical: input.multiline ? 'top' : 'center',
+            fontFamily,
+            fontSize: 17,
+            color: colors.text,
+          }}
+        />
+        {trailing}
+      </Line>
+      {hint && !error ? <Text variant="secondary">{hint}</Text> : null}
+      <ErrorNote message={error} />
+    </Column>
+  );
+}

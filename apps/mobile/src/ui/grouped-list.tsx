@@ -1,0 +1,47 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { CardSlice, SectionHeader, type SectionHeaderProps } from './card';
+import { space } from './tokens';
+
+interface Props<Item> {
+  groups: (SectionHeaderProps & { items: Item[] })[];
+  renderRow(item: Item): ReactElement;
+  footer?: ReactElement;
+}
+
+/** Cards of rows under headings, of which only those in view are drawn. */
+export function GroupedList<Item extends { id: string }>({ groups, renderRow, footer }: Props<Item>) {
+  const entries = groups
+    .filter(({ items }) => items.length > 0)
+    .flatMap(({ items, ...header }) => [
+      { key: header.title, header },
+      ...items.map((item, index) => ({
+        key: item.id,
+        item,
+        isFirst: index === 0,
+        isLast: index === items.length - 1,
+      })),
+    ]);
+  return (
+    <FlashList
+      data={entries}
+      keyExtractor={({ key }) => key}
+      getItemType={(entry) => ('header' in entry ? 'header' : 'row')}
+      keyboardShouldPersistTaps="handled"
+      maintainVisibleContentPosition={{ disabled: true }}
+      ListFooterComponent={<View style={{ paddingBottom: space.xl }}>{footer}</View>}
+      renderItem={({ item: entry }) =>
+        'header' in entry ? (
+          <SectionHeader {...entry.header} />
+        ) : (
+          <View style={entry.isLast && { paddingBottom: space.md }}>
+            <CardSlice isFirst={entry.isFirst} isLast={entry.isLast}>
+              {renderRow(entry.item)}
+            </CardSlice>
+          </View>
+        )
+      }
+    />
+  );
+}

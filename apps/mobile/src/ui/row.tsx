@@ -1,0 +1,53 @@
+import type { ReactNode } from 'react';
+import { type PressableProps, View } from 'react-native';
+import { Icon } from './icon';
+import { Line } from './stack';
+import { Note, type Status } from './status';
+import { Text } from './text';
+import { useColors } from './theme';
+import { space } from './tokens';
+import { Touchable } from './touchable';
+
+export interface RowProps extends Pick<PressableProps, 'role' | 'aria-checked'> {
+  title: string;
+  detail?: string;
+  note?: Status | false;
+  leading?: ReactNode;
+  /** A row that can be pressed shows an arrow unless it is given something else, or null. */
+  trailing?: ReactNode;
+  isSelected?: boolean;
+  onPress?(): void;
+}
+
+export function Row({
+  title,
+  detail,
+  note,
+  leading,
+  onPress,
+  trailing = onPress && <Icon name="forward" />,
+  isSelected,
+  ...access
+}: RowProps) {
+  const colors = useColors();
+  const content = (
+    <Line gap="md" style={{ minHeight: 48, paddingHorizontal: space.lg, paddingVertical: 10 }}>
+      {leading}
+      {/* Wraps, so that with large text an amount moves below its name and is never cut. */}
+      <Line style={{ flex: 1, flexWrap: 'wrap', justifyContent: 'flex-end' }}>
+        <View style={{ flexGrow: 1, flexBasis: 110 }}>
+          <Text variant="row">{title}</Text>
+          {detail ? <Text variant="secondary">{detail}</Text> : null}
+          {note && <Note {...note} />}
+        </View>
+        {trailing}
+      </Line>
+    </Line>
+  );
+  if (!onPress) return content;
+  return (
+    <Touchable {...access} onPress={onPress} style={isSelected && { backgroundColor: colors.accentSoft }}>
+      {content}
+    </Touchable>
+  );
+}

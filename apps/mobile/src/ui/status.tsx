@@ -1,0 +1,69 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Icon, type IconName } from './icon';
+import { Line } from './stack';
+import { Text } from './text';
+import { useColors } from './theme';
+import { radius, space, type Tone, tones } from './tokens';
+
+/** Always an icon and words, never color alone. */
+export interface Status {
+  icon: IconName;
+  text: string;
+  tone?: Tone;
+}
+
+export const Note = ({ icon, text, tone = 'neutral' }: Status) => (
+  <Line gap="xs" style={{ alignItems: 'flex-start' }}>
+    <View style={{ paddingTop: 2 }}>
+      <Icon name={icon} color={tones[tone].ink} size={16} />
+    </View>
+    <Text variant="secondary" color={tones[tone].ink}>
+      {text}
+    </Text>
+  </Line>
+);
+
+export const ErrorNote = ({ message }: { message?: string }) =>
+  message ? (
+    <View role="alert">
+      <Note icon="alert" tone="danger" text={message} />
+    </View>
+  ) : null;
+
+export function Badge({ tone = 'neutral', ...status }: Status) {
+  const backgroundColor = useColors()[tones[tone].fill];
+  return (
+    <View
+      role="status"
+      style={{
+        paddingVertical: space.xs,
+        paddingHorizontal: space.md,
+        borderRadius: radius.full,
+        backgroundColor,
+      }}
+    >
+      <Note tone={tone} {...status} />
+    </View>
+  );
+}
+
+export function Banner({
+  icon,
+  text,
+  tone = 'neutral',
+  lead,
+  action,
+}: Status & { lead?: string; action?: ReactNode }) {
+  const backgroundColor = useColors()[tones[tone].fill];
+  return (
+    <Line gap="md" style={{ padding: space.md, borderRadius: radius.control, backgroundColor }}>
+      <Icon name={icon} color={tones[tone].ink} />
+      <Text variant="secondary" color="text" style={{ flex: 1 }}>
+        {lead ? <Text variant="label" style={{ fontWeight: '600' }}>{`${lead} `}</Text> : null}
+        {text}
+      </Text>
+      {action}
+    </Line>
+  );
+}
