@@ -1,6 +1,28 @@
-import { run, whenStale } from './step.mjs';
+import { appendFileSync, copyFileSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { brotliCompressSync, constants, gzipSync } from 'node:zlib';
+import { root, run, whenStale } from './step.mjs';
 
-export const expoEnv = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
+const output = join(root, 'dist/web');
+
+function precompress() {
+  const files = readdirSync(output, { recursive: true, encoding: 'utf8' }).filter((name) =>
+    /\.(js|wasm)$/.test(name),
+  );
+  for (const file of files.map((name) => join(output, name))) {
+    const content = readFileSync(file);
+    writeFileSync(
+      `${file}.br`,
+      brotliCompressSync(content, { params: { [constants.BROTLI_PARAM_QUALITY]: 9 } }),
+    );
+    writeFileSync(`${file}.gz`, gzipSync(content));
+  }
+}
+
+function addReloading() {
+  copyFileSync(join(root, 'scripts/steps/reload-on-build.mjs'), join(output, 'reload-on-build.js'));
+  appendFileSync(join(output, 'index.html'), '<script type="module" src="/app/reload-on-build.js"></script>');
+}
 
 export const buildWeb = () =>
   whenStale(
@@ -8,7 +30,14 @@ export const buildWeb = () =>
       label: 'Building the app for the web (a minute or two, the first time)',
       inputs: ['package-lock.json', 'packages/core', 'apps/mobile', 'scripts/steps/build-web.mjs'],
       stamp: 'dist/.web-built',
+      salt: process.env.RELOAD_ON_BUILD,
     },
-    () =>
-      run('npx expo export --platform web --output-dir ../../dist/web', { cwd: 'apps/mobile', env: expoEnv }),
+    () => {
+      run('npx expo export --platform web --output-dir ../../dist/web', {
+        cwd: 'apps/mobile',
+        env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+      });
+      if (process.env.RELOAD_ON_BUILD) addReloading();
+      else precompress();
+    },
   );

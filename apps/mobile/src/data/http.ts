@@ -46,7 +46,7 @@ export function send<E extends Endpoint>(
   headers: RequestHeaders,
   ...[input]: Input<E>
 ): Promise<AnswerOf<E>> {
-  const parts: Parts = input ?? {};
+  const parts = (input ?? {}) as Parts;
   const abort = new AbortController();
   const timer = setTimeout(() => abort.abort(), TIMEOUT);
   const request = fetch(urlOf(endpoint, parts), {

@@ -6,7 +6,13 @@ import { utcDateOf } from '@organizer/core/dates/calendar-date';
 import { DAY, SECOND } from '@organizer/core/dates/instant';
 import { bundledRates } from '@organizer/core/money/bundled-rates';
 import { converterTo } from '@organizer/core/money/convert';
-import { QueryClient, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import {
+  QueryClient,
+  type UseQueryResult,
+  useMutation,
+  useQuery,
+  useQueryClient,
+} from '@tanstack/react-query';
 import { useMemo } from 'react';
 import type { Input } from './http';
 import { api } from './session';
@@ -22,9 +28,9 @@ export const createQueryClient = () =>
   });
 
 /** What only the server knows. Its last answer is kept on the device, and shown until a fresh one arrives. */
-export function useServerData<E extends Endpoint>(endpoint: E, staleTime = 0) {
+export function useServerData<E extends Endpoint>(endpoint: E, staleTime = 0): UseQueryResult<AnswerOf<E>> {
   const vault = useVault();
-  return useQuery({
+  return useQuery<AnswerOf<E>>({
     queryKey: [endpoint.url],
     staleTime,
     initialData: () => vault.snapshot.get().settings.get(endpoint.url) as AnswerOf<E> | undefined,

@@ -19,7 +19,7 @@ export function ValueScreen() {
   const currency = asset?.current?.currency ?? rates.baseCurrency;
   const form = useForm({
     resolver: zodResolver(valueFormSchema(today)),
-    defaultValues: { amount: '', currency, date: today, isLiability: asset?.isLiability },
+    defaultValues: { amount: '', currency, date: today, isLiability: asset?.isLiability ?? false },
   });
   if (!asset) return <Missing />;
 

@@ -12,7 +12,7 @@ export function CodeScreen() {
   const awaited = awaitedCode.get();
   const form = useForm({
     resolver: zodResolver(verifyCode.schema.body),
-    defaultValues: { ...awaited, code: '' },
+    defaultValues: { email: '', ...awaited, code: '' },
   });
   const submit = submitting(
     form,

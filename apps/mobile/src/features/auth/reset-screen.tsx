@@ -9,7 +9,7 @@ import { AuthScreen, codeInput, PasswordField, signInMessageOf } from './auth-sc
 import { awaitedCode } from './awaited-code';
 
 export function ResetScreen() {
-  const email = awaitedCode.get()?.email;
+  const email = awaitedCode.get()?.email ?? '';
   const form = useForm({
     resolver: zodResolver(confirmReset.schema.body),
     defaultValues: { email, code: '', password: '' },

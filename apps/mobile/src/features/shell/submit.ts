@@ -6,7 +6,7 @@ export function submitting<Values extends FieldValues, Parsed>(
   form: UseFormReturn<Values, unknown, Parsed>,
   save: (values: Parsed) => Promise<unknown>,
   describe = messageOf,
-): () => Promise<void> {
+): () => Promise<unknown> {
   return form.handleSubmit((values) =>
     save(values).catch((error) => {
       const fields = Object.entries((error instanceof Refused && error.problem.fields) || {}).filter(

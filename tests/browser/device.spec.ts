@@ -1,0 +1,134 @@
+import { DAY } from '@organizer/core/dates/instant';
+import { assetEdit, newAsset } from '@organizer/core/testing/changes';
+import { expect } from '@playwright/test';
+import {
+  button,
+  chooseFile,
+  field,
+  fill,
+  heading,
+  openTab,
+  screen,
+  signIn,
+  submitAsset,
+  test,
+} from '../support/browser';
+import { codeIn } from '../support/client';
+import { makePdf } from '../support/pdf';
+
+const assetsOf = async (owner) =>
+  (await owner.call('GET', '/assets')).records.filter(({ type }) => type === 'asset');
+
+test('sign-in names each problem in place, and a password can be reset', async ({
+  page,
+  context,
+  client,
+  owner,
+}) => {
+  await page.goto('/');
+  await fill(page, { 'E-mail': owner.email, Password: 'not the password' });
+  await button(page, 'Sign in').click();
+  await expect(screen(page).getByRole('alert')).toContainText('That e-mail and password don’t match.');
+  await context.setOffline(true);
+  await button(page, 'Sign in').click();
+  await expect(screen(page).getByRole('alert')).toContainText('Can’t reach sign-in, try again');
+  await context.setOffline(false);
+
+  await button(page, 'Forgot your password?').click();
+  await expect(heading(page, 'Choose a new password')).toBeVisible();
+  await fill(page, {
+    Code: codeIn((await client.mailTo(owner.email, 'code')).at(-1)),
+    'New password': 'another long phrase',
+  });
+  await button(page, 'Save and sign in').click();
+  await expect(page.getByTestId('net-worth')).toHaveText('$0');
+  expect(await page.evaluate(() => JSON.stringify(localStorage) + document.cookie)).not.toMatch(
+    /token|organizer_session/i,
+  );
+});
+
+test('an edit and a file wait through a restart, and a push whose reply is lost counts once', async ({
+  page,
+  owner,
+}) => {
+  await signIn(page, owner);
+  await page.route('**/documents', (route) => route.abort());
+  await page.route(
+    (url) => url.pathname === '/assets',
+    (route) =>
+      route.request().method() === 'PUT' ? route.fetch().then(() => route.abort()) : route.continue(),
+  );
+  await submitAsset(page, 'Cash', { Name: 'Safe', 'Current value': '300' });
+  await button(page, 'Attach').click();
+  await chooseFile(page, 'Receipt.pdf', await makePdf('Receipt'));
+  await expect(field(page, 'Title')).toHaveValue('Receipt');
+  await button(page, 'Save').click();
+  await expect(button(page, /^Receipt/)).toContainText('Pending');
+  await page.reload();
+  await expect(screen(page)).toContainText('Pending, waiting to connect');
+
+  await page.unrouteAll({ behavior: 'ignoreErrors' });
+  await page.reload();
+  await expect(button(page, /^Receipt/)).toContainText('Uploaded');
+  await expect(screen(page)).not.toContainText('Pending');
+  expect(await assetsOf(owner)).toMatchObject([{ points: [{ amount: '300' }] }]);
+});
+
+test('an edit from a clock a year fast loses to a later one, and its other fields survive', async ({
+  page,
+  context,
+  owner,
+}) => {
+  const savings = newAsset({ date: '2024-06-01' });
+  await owner.push(savings);
+  await signIn(page, owner);
+  await openTab(page, 'Assets');
+  await button(page, /^Savings/).click();
+  await context.setOffline(true);
+  await page.clock.setSystemTime(Date.now() + 365 * DAY);
+  await button(page, 'Edit').click();
+  await fill(page, { Name: 'Fast clock', 'Notes (optional)': 'Kept' });
+  await button(page, 'Save').click();
+  await expect(screen(page)).toContainText('You’re offline.');
+
+  await owner.push(assetEdit(savings.id, { name: 'Later' }, Date.now()));
+  await context.setOffline(false);
+  await expect(screen(page)).not.toContainText('Pending');
+  await expect(heading(page, 'Later')).toBeVisible();
+  expect(await assetsOf(owner)).toMatchObject([{ fields: { name: 'Later', notes: 'Kept' } }]);
+});
+
+test('a file of the wrong kind fails with its reason, and leaving a form asks first', async ({
+  page,
+  owner,
+}) => {
+  await signIn(page, owner);
+  await openTab(page, 'Documents');
+  await button(page, 'Upload').click();
+  await chooseFile(page, 'Page.pdf', Buffer.from('<html><script>alert(1)</script></html>'));
+  await expect(field(page, 'Title')).toHaveValue('Page');
+  await button(page, 'Back').click();
+  await button(page, 'Keep editing').click();
+  await button(page, 'Save').click();
+  await expect(button(page, /^Page/)).toContainText('Upload failed. This kind of file cannot be kept.');
+});
+
+test('a second tab can take over, and signing out wipes the copy', async ({ page, context, owner }) => {
+  await owner.push(newAsset({ currency: 'USD' }));
+  await signIn(page, owner);
+  const second = await context.newPage();
+  await second.goto('/');
+  await button(second, 'Use it here').click();
+  await expect(second.getByTestId('net-worth')).toHaveText('$5,000');
+  await expect(heading(page, 'The app is open in another tab')).toBeVisible();
+
+  await openTab(second, 'Settings');
+  await button(second, 'Sign out').click();
+  await second.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
+  await expect(button(second, 'Sign in')).toBeVisible();
+  await second.route('**/assets?*', (route) => route.abort());
+  await fill(second, { 'E-mail': owner.email, Password: 'quiet harbor lantern' });
+  await button(second, 'Sign in').click();
+  await expect(screen(second)).toContainText('You’re offline.');
+  await expect(second.getByTestId('net-worth')).toBeHidden();
+});
