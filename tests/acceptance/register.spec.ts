@@ -75,7 +75,7 @@ test('5. Document upload', async ({ page, owner }) => {
   await button(page, 'Attach').click();
 
   await chooseFile(page, 'Large.pdf', await makePdf('Large', 30 * MEGABYTE));
-  await expect(screen(page).getByRole('alert')).toContainText('This file is 30 MB. The limit is 25 MB.');
+  await expect(screen(page).getByRole('alert')).toContainText('This file is 30 MB, and the limit is 25 MB.');
 
   await chooseFile(page, 'Savings_terms.pdf', await makePdf('Terms', 2 * MEGABYTE));
   await expect(field(page, 'Title')).toHaveValue('Savings terms');

@@ -28,7 +28,7 @@ test('sign-in names each problem in place, and a password can be reset', async (
   await page.goto('/');
   await fill(page, { 'E-mail': owner.email, Password: 'not the password' });
   await button(page, 'Sign in').click();
-  await expect(screen(page).getByRole('alert')).toContainText('That e-mail and password don’t match.');
+  await expect(screen(page).getByRole('alert')).toContainText('Wrong password, or wrong e-mail. Check both.');
   await context.setOffline(true);
   await button(page, 'Sign in').click();
   await expect(screen(page).getByRole('alert')).toContainText('Can’t reach sign-in, try again');

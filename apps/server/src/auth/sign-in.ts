@@ -89,7 +89,7 @@ export async function signInWithPassword(
   const ownerId = await findOwnerId(ctx, ctx.db, email);
   const signUp = ownerId ? undefined : await latestSignUp(ctx, email);
   if (!(await isPassword(password, ownerId ? await loadPasswordHash(ctx, ownerId) : signUp?.passwordHash))) {
-    throw fieldError(401, 'wrong_password', 'password', 'That e-mail and password don’t match.');
+    throw fieldError(401, 'wrong_password', 'password', 'Wrong password, or wrong e-mail. Check both.');
   }
   await forgive(ctx, passwordsFromClient, `${email} ${client}`);
   await forgive(ctx, passwordsForAddress, email);

@@ -25,7 +25,7 @@ export async function invitationRoutes(app: App, ctx: Context): Promise<void> {
           410,
         );
       }
-      // Mail scanners open every link, so only the button confirms.
+      // A spam filter may have fetched this address, so only the button confirms.
       if (method === 'POST') await confirmContact(ctx, contact);
       if (method === 'POST' || contact.verifiedAt) {
         return sendPage(

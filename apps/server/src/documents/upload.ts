@@ -3,7 +3,7 @@ import type { announceDocument } from '@organizer/core/api/documents';
 import { utcDateOf } from '@organizer/core/dates/calendar-date';
 import { limits } from '@organizer/core/limits';
 import type { StoredFile } from '@organizer/core/register/document';
-import { fileExtensions, fileSizeProblem } from '@organizer/core/register/file-types';
+import { fileSizeProblem } from '@organizer/core/register/file-types';
 import { stampAll } from '@organizer/core/sync/stamps';
 import { formatFileSize } from '@organizer/core/text/file-size';
 import type { z } from 'zod';
@@ -12,6 +12,7 @@ import { type Chunk, inChunks, sealChunks } from '../platform/files/sealed-strea
 import { ApiError, fieldError, notFound } from '../platform/http/errors';
 import { loadRecords } from '../sync/records';
 import { writeRegister } from '../sync/register-writer';
+import { typeOf } from './file-type';
 import { claimRoom } from './quota';
 
 type Announcement = z.output<typeof announceDocument.schema.body>;
@@ -51,18 +52,6 @@ export function announce(
   });
 }
 
-async function typeOf(head: Buffer): Promise<string> {
-  checkSize(head.length);
-  const { fileTypeFromBuffer } = await import('file-type');
-  const { mime = '' } = (await fileTypeFromBuffer(head)) ?? {};
-  if (mime in fileExtensions) return mime;
-  throw new ApiError(
-    415,
-    'unsupported_file',
-    'This kind of file cannot be kept. Choose a PDF, or a JPEG, PNG, WebP, HEIC or TIFF image.',
-  );
-}
-
 export async function receiveFile(
   ctx: Context,
   ownerId: string,
@@ -76,7 +65,8 @@ export async function receiveFile(
   const hash = createHash('sha256');
   async function* inspected(): AsyncGenerator<Chunk> {
     for await (const chunk of inChunks(body)) {
-      file.mimeType ||= await typeOf(chunk.bytes);
+      checkSize(chunk.bytes.length);
+      file.mimeType ||= typeOf(chunk.bytes);
       file.sizeBytes += chunk.bytes.length;
       if (file.sizeBytes > limits.fileBytes) {
         throw new ApiError(

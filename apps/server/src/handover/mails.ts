@@ -30,18 +30,18 @@ export const warningMail: MailKind<{ ownerId: string }> = {
         releaseAt > ctx.clock.now()
           ? `Please sign in before ${dayOf(releaseAt)}`
           : 'Please sign in: your handover has no confirmed contact',
-      heading: `${owner.name}, we’re checking in`,
+      heading: `${owner.name}, are you still there?`,
       blocks: [
-        `We haven’t seen you since ${dayOf(plan.lastActiveAt)}. Nothing has been shared since then.`,
+        `Your last visit was on ${dayOf(plan.lastActiveAt)}. Nothing has been shared since then.`,
         confirmed.length > 0
-          ? `If you don’t sign in before ${dayOf(releaseAt)}, we will send ${namesOf(confirmed)} the items you chose.`
+          ? `Unless you sign in before ${dayOf(releaseAt)}, ${namesOf(confirmed)} will receive what you chose.`
           : 'No contact has confirmed their address, so nothing can be handed over until one does.',
         signInButton(ctx),
         `Or open the app and tap anywhere. That restarts your ${plan.periodMonths} months.`,
         unconfirmed.length > 0 && {
           footnote: `${namesOf(unconfirmed)} will receive nothing until the invitation is confirmed.`,
         },
-        { footnote: 'We never ask for your password by e-mail.' },
+        { footnote: 'No genuine e-mail from us asks for your password.' },
       ],
     };
   },

@@ -14,16 +14,16 @@ export const codePage = (options: {
   typed?: string;
   problem?: string;
 }): Page => ({
-  heading: 'Someone who trusts you has shared this with you',
-  body: html`<p class="muted">Enter the code from the e-mail we sent you. You don’t need an account.</p>
+  heading: 'Something has been shared with you, in trust',
+  body: html`<p class="muted">Our e-mail holds an 8-digit code. Type it here; no account is needed.</p>
 <form method="post" action="${options.path}">
 <label for="code">Your code</label>
 <input id="code" name="code" value="${options.typed}" inputmode="numeric" autocomplete="one-time-code" maxlength="20" required ${options.problem && html`aria-invalid="true" aria-describedby="problem"`}>
 ${options.problem && html`<p id="problem" class="error" role="alert">${options.problem}</p>`}
 <button>Open</button>
 </form>
-<p class="note">You don’t have to do this today. This page is open until <b>${dayOf(options.openUntil)}</b>.</p>
-<p><small>Can’t find the code? Look in your spam folder. We will never ask you for a password or a payment.</small></p>
+<p class="note">There is no hurry. You can come back here until <b>${dayOf(options.openUntil)}</b>.</p>
+<p><small>If our e-mail is missing, it may be among your spam. This page costs nothing, and never wants a password.</small></p>
 ${options.renewable && renewForm(options.path, 'outline')}`,
 });
 

@@ -17,12 +17,12 @@ export const releaseMail: MailKind<Params> = {
     subject: `${owner.name} asked us to share something with you`,
     heading: `${contact.name}, this is from ${owner.name}`,
     blocks: [
-      `${owner.name} named you as a trusted contact, and asked us to write to you after many months without a sign-in. That is all we know.`,
-      'Open the page and enter this code. You don’t need an account.',
+      `${owner.name} named you as a trusted contact, and asked us to write to you after many months without a sign-in. We don’t know the reason for the silence.`,
+      'Open the page and enter this code. No account is needed.',
       { code },
       { button: 'Open the page', url: `${config.PUBLIC_URL}/release/${signToken(keys, 'release', grantId)}` },
-      `You don’t have to do this today. The code works until ${dayOf(clock.now() + OPEN_FOR)}. After that, the same page can send you a new one.`,
-      { footnote: 'We will never ask you for a password or a payment.' },
+      `There is no hurry. The code works until ${dayOf(clock.now() + OPEN_FOR)}. After that, the same page can send you a new one.`,
+      { footnote: 'The page costs nothing, and never wants a password.' },
     ],
   })),
   async onOutcome({ keys, clock }, trx, { grantId, code }, outcome) {

@@ -18,7 +18,7 @@ import { packagePage } from './package-page';
 const COOKIE = 'organizer_release';
 const newCodes: Throttle = { name: 'release codes', max: 3, window: HOUR };
 const problems = {
-  wrong: 'That code doesn’t match. Please check the e-mail.',
+  wrong: 'That code doesn’t match the one in our latest e-mail.',
   spent: 'That code was tried too often, and no longer works.',
 };
 

@@ -19,5 +19,5 @@ export const describeFile = ({ mimeType, sizeBytes }: StoredFile): string =>
 export function fileSizeProblem(bytes: number): string | null {
   if (bytes === 0) return 'This file is empty.';
   if (bytes <= limits.fileBytes) return null;
-  return `This file is ${formatFileSize(bytes)}. The limit is ${formatFileSize(limits.fileBytes)}. Try a smaller scan.`;
+  return `This file is ${formatFileSize(bytes)}, and the limit is ${formatFileSize(limits.fileBytes)}. A scan at lower quality will be smaller.`;
 }

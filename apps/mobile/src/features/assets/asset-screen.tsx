@@ -102,7 +102,7 @@ export function AssetDetail({ asset, isPane }: { asset: Asset; isPane?: boolean 
           icon="remove"
           label="Delete this asset"
           title={`Delete ${asset.name}?`}
-          text="Its value history goes with it. Its documents will be kept."
+          text="Its value history goes with it, and its documents stay in your vault."
           confirmLabel="Delete"
           action={remove}
         />

@@ -12,7 +12,7 @@ export const FirstAsset = () => (
   <EmptyState
     icon="assets"
     title="Add your first asset"
-    text="A bank account is a good place to start."
+    text="Begin with something simple, such as your main account."
     action={<Button icon="add" label="Add an asset" onPress={() => router.push('/asset/new')} />}
   />
 );

@@ -51,8 +51,8 @@ export function SignInScreen() {
   return (
     <AuthScreen
       isFirst
-      title={'Everything you own,\nin good order.'}
-      text="Sign in to your assets, documents and handover plan."
+      title={'What you own,\nkept in one place.'}
+      text="Your register, your papers and your handover are one sign-in away."
       state={form.formState}
       submitLabel="Sign in"
       onSubmit={submit}

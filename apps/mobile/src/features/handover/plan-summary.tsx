@@ -24,7 +24,7 @@ function wordsFor(plan: PlanView): [heading: string, text: string] {
     case 'warning':
       return [
         countdown,
-        `We haven’t seen you since ${dateOfInstant(plan.lastActiveAt)}. Nothing has been shared yet.`,
+        `Your last visit was on ${dateOfInstant(plan.lastActiveAt)}. Nothing has been shared yet.`,
       ];
     case 'released':
       return [countdown, 'Your confirmed contacts were sent what you chose.'];

@@ -19,7 +19,7 @@ export function ReturnNotice() {
           icon="confirmed"
           tone="accent"
           lead="Welcome back."
-          text="The release is canceled and nothing was shared."
+          text="Your visit stopped the release before anything went out."
         />
       )}
       {returnedFrom === 'released' && (

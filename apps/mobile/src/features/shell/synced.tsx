@@ -21,7 +21,7 @@ export function Synced({ children }: { children: ReactNode }) {
         <Banner
           icon="offline"
           lead="You’re offline."
-          text="Changes are saved here and will sync when you reconnect."
+          text="Your edits wait on this device until the connection is back."
         />
       )}
       {[...snapshot.changes].map(([id, { refusal }]) =>

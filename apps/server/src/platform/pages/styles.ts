@@ -4,7 +4,7 @@ export const styles = html`<style>
 :root{color-scheme:light dark;--bg:#F6F3EC;--surface:#FFF;--sunken:#ECE8DE;--line:#E2DDD1;--control:#827D71;--text:#1D2421;--muted:#565D58;--accent:#174A40;--on-accent:#FFF;--danger:#A52F23}
 @media (prefers-color-scheme:dark){:root{--bg:#121614;--surface:#1C221F;--sunken:#272E2A;--line:#323A36;--control:#7F8983;--text:#F1EEE6;--muted:#AEB6B0;--accent:#94D1BB;--on-accent:#0D2620;--danger:#F5A398}}
 *{box-sizing:border-box}
-body{max-width:768px;margin:0 auto;padding:24px 24px 48px;background:var(--bg);color:var(--text);font:1.0625rem/1.47 system-ui,-apple-system,"Segoe UI",Roboto,Inter,sans-serif;overflow-wrap:anywhere}
+body{max-width:768px;margin:0 auto;padding:24px 24px 48px;background:var(--bg);color:var(--text);font:1.0625rem/1.47 -apple-system,BlinkMacSystemFont,"Segoe UI",Roboto,Inter,sans-serif;overflow-wrap:anywhere}
 header{display:flex;align-items:center;gap:12px;margin-bottom:32px;font-weight:600}
 header svg{flex:none;padding:8px;border-radius:12px;background:var(--accent);color:var(--on-accent)}
 h1{margin:0 0 8px;font-size:1.875rem;line-height:1.2;font-weight:600}

@@ -1,0 +1,23 @@
+const NEEDS_TRANSFORM =
+  'react-native|@react-native|expo|@expo|standard-navigation|@shopify|@wuba|echarts|zrender|sonner-native';
+
+const phone = (platform) => ({
+  preset: `jest-expo/${platform}`,
+  displayName: platform,
+  rootDir: __dirname,
+  resolver: 'react-native-worklets/jest/resolver',
+  testMatch: ['<rootDir>/src/**/*.test.{ts,tsx}'],
+  setupFiles: ['@shopify/react-native-skia/jestSetup.js'],
+  setupFilesAfterEnv: ['<rootDir>/src/testing/native-modules.js'],
+  moduleNameMapper: {
+    '^lucide-react-native/icons/(.*)$':
+      '<rootDir>/../../node_modules/lucide-react-native/dist/cjs/icons/$1.js',
+  },
+  transformIgnorePatterns: [
+    `/node_modules/(?!(${NEEDS_TRANSFORM}))`,
+    '/node_modules/react-native-reanimated/plugin/',
+    '/node_modules/@react-native/babel-preset/',
+  ],
+});
+
+module.exports = { projects: [phone('ios'), phone('android')], testTimeout: 240_000 };

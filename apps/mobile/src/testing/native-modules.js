@@ -1,0 +1,108 @@
+// Stand-ins for what only a phone has. SQL, HTTP, files and drawing behind them are real.
+const mockRequire = process.getBuiltinModule('node:module').createRequire(__filename);
+const mockNode = process.getBuiltinModule('node:vm').runInThisContext('globalThis');
+
+global.self ??= global;
+global.navigator = { product: 'ReactNative' };
+global.Response = mockNode.Response;
+global.phone = {
+  isOnline: true,
+  networkListeners: new Set(),
+  keychain: new Map(),
+  databases: new Map(),
+  files: new Map(),
+  nodeFetch: mockNode.fetch,
+};
+global.fetch = (...request) =>
+  global.phone.isOnline
+    ? mockNode.fetch(...request)
+    : Promise.reject(new TypeError('Network request failed'));
+
+beforeAll(async () => {
+  global.CanvasKit = await mockRequire('canvaskit-wasm/bin/full/canvaskit')({});
+});
+
+jest.mock('react-native-localize', () => require('react-native-localize/mock/jest'));
+jest.mock('react-native-reanimated/mock', () => ({
+  ...jest.requireActual('react-native-reanimated/mock'),
+  useReducedMotion: () => false,
+}));
+jest.mock('expo-crypto', () => ({
+  randomUUID: () => mockNode.crypto.randomUUID(),
+  getRandomBytes: (count) => mockRequire('node:crypto').randomBytes(count),
+}));
+
+jest.mock('expo-network', () => ({
+  addNetworkStateListener(listener) {
+    global.phone.networkListeners.add(listener);
+    return { remove: () => global.phone.networkListeners.delete(listener) };
+  },
+}));
+
+jest.mock('expo-secure-store', () => ({
+  getItemAsync: async (name) => global.phone.keychain.get(name) ?? null,
+  setItemAsync: async (name, value) => void global.phone.keychain.set(name, value),
+  deleteItemAsync: async (name) => void global.phone.keychain.delete(name),
+}));
+
+jest.mock('expo-sqlite', () => ({
+  async openDatabaseAsync(name) {
+    const db = global.phone.databases.get(name) ?? new (mockRequire('better-sqlite3'))(':memory:');
+    global.phone.databases.set(name, db);
+    return {
+      execAsync: async (sql) => void db.exec(sql),
+      runAsync: async (sql, ...values) => db.prepare(sql).run(...values),
+      getFirstAsync: async (sql) => db.prepare(sql).get() ?? null,
+      getAllAsync: async (sql) => db.prepare(sql).all(),
+      async withTransactionAsync(work) {
+        db.exec('begin');
+        try {
+          await work();
+          db.exec('commit');
+        } catch (error) {
+          db.exec('rollback');
+          throw error;
+        }
+      },
+    };
+  },
+}));
+
+jest.mock('@react-native-documents/picker', () => ({
+  ...jest.requireActual('../../../../node_modules/@react-native-documents/picker/src/errors.ts'),
+  pick: async () => [
+    { uri: 'content://picked', name: global.phone.picked.name, size: global.phone.picked.bytes.length },
+  ],
+  async keepLocalCopy({ files: [{ uri }] }) {
+    global.phone.files.set('cache/picked', global.phone.picked.bytes);
+    return [{ status: 'success', sourceUri: uri, localUri: 'cache/picked' }];
+  },
+}));
+
+jest.mock('expo-file-system', () => ({
+  Paths: { document: 'documents' },
+  File: class {
+    constructor(...parts) {
+      this.uri = parts.join('/');
+    }
+    get exists() {
+      return global.phone.files.has(this.uri);
+    }
+    delete() {
+      global.phone.files.delete(this.uri);
+    }
+    async move({ uri }) {
+      global.phone.files.set(uri, global.phone.files.get(this.uri));
+      this.delete();
+      this.uri = uri;
+    }
+    async upload(url, { httpMethod, headers }) {
+      const response = await global.fetch(url, {
+        method: httpMethod,
+        headers,
+        body: global.phone.files.get(this.uri),
+      });
+      return { status: response.status, body: await response.text() };
+    }
+  },
+}));

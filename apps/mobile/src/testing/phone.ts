@@ -1,0 +1,45 @@
+import { join } from 'node:path';
+import { act, configure, fireEvent } from '@testing-library/react-native';
+import { renderRouter, screen } from 'expo-router/testing-library';
+import { type Client, clientOf, PASSWORD } from '../../../../tests/support/client';
+import { type LiveServer, startLiveServer } from '../../../../tests/support/live-server';
+
+configure({ asyncUtilTimeout: 30_000 });
+
+export const { phone } = globalThis;
+export let client: Client;
+let server: LiveServer;
+
+beforeAll(async () => {
+  server = await startLiveServer();
+  process.env.EXPO_PUBLIC_SERVER_URL = server.url;
+  client = clientOf(server.url, phone.nodeFetch);
+});
+afterAll(() => server.stop());
+
+/** Starts the real app, with whatever the phone has stored. */
+export function launch(initialUrl = '/') {
+  renderRouter(join(__dirname, '../app'), { initialUrl });
+  // The router's helper stops the clock, but the server is real.
+  jest.useRealTimers();
+}
+
+export const press = async (name: string | RegExp, role = 'button') =>
+  fireEvent.press(await screen.findByRole(role, { name }));
+export const type = async (label: string, text: string) =>
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+export const see = (text: string | RegExp) => screen.findAllByText(text);
+
+export function setOnline(isOnline: boolean) {
+  phone.isOnline = isOnline;
+  act(() => {
+    for (const listener of phone.networkListeners) listener({ isConnected: isOnline });
+  });
+}
+
+export async function signIn(email: string) {
+  await type('E-mail', email);
+  await type('Password', PASSWORD);
+  await press('Sign in');
+  await see('Net worth');
+}

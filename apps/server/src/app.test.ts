@@ -1,0 +1,144 @@
+import { readdirSync, readFileSync, rmSync, statSync } from 'node:fs';
+import { join } from 'node:path';
+import { expect, test } from 'vitest';
+import { readConfig } from './config';
+import { createKeyFileIfMissing } from './platform/keys/master-key';
+import { PDF, startHousehold } from './testing/household';
+import { scratchFolder } from './testing/scratch-folder';
+import { createTestMailer } from './testing/test-mailer';
+import { startTestServer } from './testing/test-server';
+
+const PUBLIC = `GET / | GET /app | GET /app/* | GET /health | GET /openapi.json | GET /rates | GET /server
+  POST /auth/sign-up | POST /auth/sign-in | POST /auth/code | POST /auth/code/verify | POST /auth/reset
+  POST /auth/reset/confirm | POST /auth/refresh | POST /auth/sign-out | GET /files/:token
+  GET /invitation/:token | POST /invitation/:token | GET /release/:token | POST /release/:token
+  POST /release/:token/new-code | GET /release/:token/documents/:id`.split(/\s*[|\n]\s*/);
+
+const routesOf = (server) =>
+  server.routes.flatMap(({ method, url }) =>
+    [method]
+      .flat()
+      .filter((verb) => verb !== 'HEAD')
+      .map((verb) => ({ verb, url, name: `${verb} ${url}` })),
+  );
+
+const filesUnder = (folder) =>
+  readdirSync(folder, { recursive: true })
+    .map((name) => join(folder, name))
+    .filter((path) => statSync(path).isFile());
+
+test('every route needs a token unless listed as public, and gives nothing for another owner’s ids', async () => {
+  const { server, owner, anna, savings, documentId } = await startHousehold({
+    env: { WEB_DIR: scratchFolder() },
+  });
+  const stranger = await server.addOwner({ name: 'Stranger' });
+  const routes = routesOf(server);
+  expect(routes.map(({ name }) => name)).toEqual(expect.arrayContaining(PUBLIC));
+
+  for (const { verb, url, name } of routes.filter(({ name }) => !PUBLIC.includes(name))) {
+    const path = url.replace(':id', url.startsWith('/documents') ? documentId : anna.id);
+    expect((await server.call(verb, path)).statusCode, name).toBe(401);
+    expect(
+      (await server.call(verb, path, undefined, { authorization: `Bearer ${owner.tokens.refreshToken}` }))
+        .statusCode,
+      name,
+    ).toBe(401);
+
+    const response = await stranger.call(
+      verb,
+      path,
+      url.endsWith('/file') ? PDF : verb === 'GET' ? undefined : {},
+    );
+    if (url.startsWith('/admin')) expect(response.statusCode, name).toBe(401);
+    if (url.includes(':id')) expect(response.statusCode, name).toBe(404);
+    expect(response.body, name).not.toMatch(/Savings|Terms|Anna|Margaret/);
+  }
+  const linked = await stranger.call('POST', '/documents', {
+    id: crypto.randomUUID(),
+    title: 'T',
+    folder: 'other',
+    sizeBytes: 9,
+    assetId: savings.id,
+  });
+  expect(linked.statusCode).toBe(404);
+  const { id } = (await stranger.call('POST', '/contacts', { name: 'Eve', email: 'eve@example.com' })).json();
+  await stranger.call('PUT', `/contacts/${id}/disclosure`, {
+    assetIds: [savings.id],
+    documentIds: [documentId],
+  });
+  expect((await stranger.call('GET', `/contacts/${id}/preview`)).json()).toMatchObject({
+    assets: [],
+    documents: [],
+  });
+});
+
+test('OpenAPI describes the routes from their schemas', async () => {
+  const server = await startTestServer();
+  const { paths } = (await server.call('GET', '/openapi.json')).json();
+  expect(paths['/contacts'].post.requestBody.content['application/json'].schema.required).toEqual([
+    'name',
+    'email',
+  ]);
+  expect(JSON.stringify(paths['/assets'].put)).toContain('referenceLast4');
+  expect([paths['/rates'].get.security, paths['/plan'].get.security]).toEqual([[], [{ owner: [] }]]);
+});
+
+test('admin routes and test hooks exist only when asked for', async () => {
+  const adminRoutes = async (env) =>
+    routesOf(await startTestServer({ env }))
+      .map(({ url }) => url)
+      .filter((url) => url.startsWith('/admin'));
+  expect(await adminRoutes({ ADMIN_TOKEN: '' })).toEqual([]);
+  expect(await adminRoutes({ TEST_HOOKS: '' })).toEqual(['/admin/outbox', '/admin/job']);
+});
+
+test('a server that others can reach needs real mail and a sign-up rule, and limits each client’s requests', async () => {
+  const open = { PUBLIC_URL: 'https://organizer.example.com', TEST_HOOKS: '' };
+  expect(() => readConfig(open)).toThrow(/SMTP_URL.*ALLOWED_SIGN_UPS/s);
+  const env = { ...open, SMTP_URL: 'smtp://127.0.0.1:1', ALLOWED_SIGN_UPS: '*' };
+  expect(() => readConfig({ ...env, TEST_HOOKS: '1' })).toThrow('TEST_HOOKS');
+
+  const server = await startTestServer({ env });
+  const from = (client) => server.call('GET', '/server', undefined, { 'x-forwarded-for': client });
+  for (let request = 0; request < 3000; request++) await from('192.0.2.1');
+  expect([(await from('192.0.2.1')).json().code, (await from('192.0.2.2')).statusCode]).toEqual([
+    'too_many_requests',
+    200,
+  ]);
+});
+
+test('nothing private is stored in clear, and a missing or wrong key stops the start', async () => {
+  const { server, owner, passUntil } = await startHousehold({ mailer: createTestMailer('smtp') });
+  await passUntil('released');
+  const { DATA_DIR, MASTER_KEY_FILE } = server.ctx.config;
+  const stored = filesUnder(DATA_DIR)
+    .map((path) => readFileSync(path, 'latin1'))
+    .join();
+  expect(
+    ['Savings', 'Terms', 'Anna', 'anna@', 'Margaret', owner.email].filter((text) => stored.includes(text)),
+  ).toEqual([]);
+  expect(statSync(MASTER_KEY_FILE).mode & 0o777).toBe(0o600);
+
+  await server.close();
+  rmSync(MASTER_KEY_FILE);
+  await expect(startTestServer(server)).rejects.toThrow('There is no master key');
+  createKeyFileIfMissing(MASTER_KEY_FILE);
+  await expect(startTestServer(server)).rejects.toThrow('not the one that this data was sealed with');
+});
+
+test('deleting the account leaves no row, no file and no open link', async () => {
+  const { server, owner, anna, open, passUntil } = await startHousehold();
+  await passUntil('released');
+  const browser = await open((await anna.releases())[0]);
+  expect((await owner.call('DELETE', '/account', { email: 'other@example.com' })).statusCode).toBe(400);
+  await owner.call('DELETE', '/account', { email: owner.email });
+
+  const { db, config } = server.ctx;
+  for (const { name } of await db.introspection.getTables()) {
+    expect(JSON.stringify(await db.selectFrom(name).selectAll().execute()), name).not.toContain(owner.id);
+  }
+  expect(readdirSync(join(config.DATA_DIR, 'storage'))).toEqual([]);
+  expect([(await browser.get()).statusCode, (await owner.call('GET', '/plan')).statusCode]).toEqual([
+    410, 401,
+  ]);
+});
