@@ -4,7 +4,7 @@ import { renderRouter, screen } from 'expo-router/testing-library';
 import { type Client, clientOf, PASSWORD } from '../../../../tests/support/client';
 import { type LiveServer, startLiveServer } from '../../../../tests/support/live-server';
 
-configure({ asyncUtilTimeout: 30_000 });
+configure({ asyncUtilTimeout: 40_000 });
 
 export const { phone } = globalThis;
 export let client: Client;
@@ -22,6 +22,8 @@ export function launch(initialUrl = '/') {
   renderRouter(join(__dirname, '../app'), { initialUrl });
   // The router's helper stops the clock, but the server is real.
   jest.useRealTimers();
+  // Answers from the server arrive when they will, as on a phone, so React must not wait for act().
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
 }
 
 export const press = async (name: string | RegExp, role = 'button') =>

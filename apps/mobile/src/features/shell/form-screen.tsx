@@ -6,6 +6,7 @@ import { Button } from '../../ui/button';
 import { ConfirmDialog } from '../../ui/confirm-dialog';
 import { Screen, type ScreenProps } from '../../ui/screen';
 import { ErrorNote } from '../../ui/status';
+import { isSaving } from './submit';
 
 interface Props<Values extends FieldValues> extends ScreenProps {
   state: FormState<Values>;
@@ -26,7 +27,9 @@ export function FormScreen<Values extends FieldValues>({
   const { isDirty, isSubmitting, errors } = state;
   const navigation = useNavigation();
   const [leaving, setLeaving] = useState<NavigationAction>();
-  usePreventRemove(isDirty && !isSubmitting, ({ data }) => setLeaving(data.action));
+  usePreventRemove(isDirty && !isSubmitting, ({ data }) =>
+    (isSaving() ? navigation.dispatch : setLeaving)(data.action),
+  );
 
   const footer = (
     <>
