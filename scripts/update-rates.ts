@@ -14,3 +14,9 @@ writeFileSync(
   `${JSON.stringify({ timestamp: startOf(source.date) / 1000, base: 'USD', rates }, null, 1)}\n`,
 );
 console.log(`${Object.keys(rates).length} rates from ${source.date}`);
+
+const names = new Intl.DisplayNames('en', { type: 'currency' });
+writeFileSync(
+  new URL('../packages/core/src/money/currency-names.json', import.meta.url),
+  `${JSON.stringify(Object.fromEntries(currencyCodes.map((code) => [code, names.of(code)])), null, 2)}\n`,
+);

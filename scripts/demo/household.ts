@@ -58,6 +58,7 @@ export async function moveIn(client: Client) {
       kind: 'property',
       isLiability: true,
       name: 'Mortgage',
+      securedOn: home.id,
       institution: 'Tidewater Bank',
       referenceLast4: '3307',
     },
@@ -70,7 +71,13 @@ export async function moveIn(client: Client) {
     policy,
     mortgage,
     holding(
-      { kind: 'property', name: 'Flat in Porto', locationText: 'Cedofeita, Porto' },
+      {
+        kind: 'property',
+        name: 'Flat in Porto',
+        locationText: 'Cedofeita, Porto',
+        sharePercent: '50',
+        whoToCall: 'Inês, who owns the other half',
+      },
       'EUR',
       150_000,
       195_000,
@@ -100,7 +107,13 @@ export async function moveIn(client: Client) {
       38_200,
     ),
     holding({ kind: 'cash', name: 'Travel money' }, 'JPY', 90_000, 240_000),
-    holding({ kind: 'other', name: 'Cello' }, 'USD', 18_000, 21_000),
+    newAsset({
+      kind: 'other',
+      name: 'Cello',
+      amount: '21000',
+      currency: 'USD',
+      date: utcDateOf(addMonths(Date.now(), -70)),
+    }),
   );
 
   const file = async (title: string, folder: string, assetId?: string) =>

@@ -28,6 +28,9 @@ const settingsSchema = z.object({
   ALLOWED_SIGN_UPS: z.string().optional(),
   TRUST_PROXY: z.string().default('loopback'),
   ADMIN_TOKEN: z.string().optional(),
+  SENTRY_DSN: z
+    .url({ protocol: /^https?$/, error: 'must be the DSN that Sentry shows for your project' })
+    .optional(),
   TEST_HOOKS: z.stringbool('must be 1 or 0').default(false),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
 });

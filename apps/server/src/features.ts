@@ -2,6 +2,7 @@ import { account } from './account/feature';
 import { admin } from './admin/feature';
 import { auth } from './auth/feature';
 import { contacts } from './contacts/feature';
+import { crashes } from './crashes/feature';
 import { documents } from './documents/feature';
 import { handover } from './handover/feature';
 import type { Feature } from './platform/feature';
@@ -19,5 +20,6 @@ export const features: readonly Feature[] = [
   rates,
   auth,
   account,
+  crashes,
   admin,
 ];

@@ -23,11 +23,10 @@ function pointFor(
   assetId: string,
   { id = randomUUID(), ...valuation }: Valuation,
 ): ValuePoint {
-  const lastThatDay = snapshot.register.assets
-    .get(assetId)
-    ?.history.filter(({ date }) => date === valuation.date)
-    .at(-1);
-  const rank = lastThatDay && (lastThatDay.rank ?? 0) + Number(lastThatDay.id !== id);
+  const thatDay =
+    snapshot.register.assets.get(assetId)?.history.filter(({ date }) => date === valuation.date) ?? [];
+  const [corrected, last] = [thatDay.find((point) => point.id === id), thatDay.at(-1)];
+  const rank = corrected ? corrected.rank : last && (last.rank ?? 0) + 1;
   return { id, ...valuation, ...(rank ? { rank } : {}) };
 }
 
@@ -46,6 +45,9 @@ export function editsOn(store: Store, onSaved: () => void) {
       });
       return id;
     },
+
+    removePoint: (assetId: string, id: string) =>
+      queue(() => ({ type: 'asset', id: assetId, fields: {}, stamps: {}, points: [{ id, removed: true }] })),
 
     async addDocument(details: Omit<DocumentFields, 'addedOn'>, file: PickedFile): Promise<void> {
       const id = randomUUID();

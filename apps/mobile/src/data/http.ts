@@ -3,6 +3,7 @@ import { type Problem, problemSchema } from '@organizer/core/api/problem';
 import { COOKIE_SESSION_HEADER } from '@organizer/core/api/sessions';
 import { SECOND } from '@organizer/core/dates/instant';
 import { connection } from '../platform/connection';
+import { serverUrl } from './server-address';
 
 const TIMEOUT = 30 * SECOND;
 
@@ -28,7 +29,7 @@ type Parts = { params?: Record<string, string>; querystring?: Record<string, str
 
 export function urlOf({ url }: Endpoint, { params = {}, querystring }: Parts): string {
   const path = url.replace(/:(\w+)/g, (_, name) => encodeURIComponent(params[name] ?? ''));
-  return connection.serverUrl + path + (querystring ? `?${new URLSearchParams(querystring)}` : '');
+  return serverUrl.get() + path + (querystring ? `?${new URLSearchParams(querystring)}` : '');
 }
 
 /** An answer that is not ours, such as a proxy's error page or a hotel's sign-in, counts as no connection. */

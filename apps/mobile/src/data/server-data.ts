@@ -1,11 +1,13 @@
 import { listContacts } from '@organizer/core/api/contacts';
 import type { AnswerOf, Endpoint } from '@organizer/core/api/endpoint';
 import { getPlan } from '@organizer/core/api/plan';
-import { getRates } from '@organizer/core/api/rates';
+import { getRateHistory, getRates } from '@organizer/core/api/rates';
 import { utcDateOf } from '@organizer/core/dates/calendar-date';
 import { DAY, SECOND } from '@organizer/core/dates/instant';
 import { bundledRates } from '@organizer/core/money/bundled-rates';
 import { converterTo } from '@organizer/core/money/convert';
+import { type RatesOn, ratesOver } from '@organizer/core/money/dated-rates';
+import type { Asset } from '@organizer/core/register/asset';
 import {
   QueryClient,
   type UseQueryResult,
@@ -28,15 +30,19 @@ export const createQueryClient = () =>
   });
 
 /** What only the server knows. Its last answer is kept on the device, and shown until a fresh one arrives. */
-export function useServerData<E extends Endpoint>(endpoint: E, staleTime = 0): UseQueryResult<AnswerOf<E>> {
+export function useServerData<E extends Endpoint>(
+  endpoint: E,
+  staleTime = 0,
+  ...[input]: Input<E> | []
+): UseQueryResult<AnswerOf<E>> {
   const vault = useVault();
   return useQuery<AnswerOf<E>>({
-    queryKey: [endpoint.url],
+    queryKey: [endpoint.url, input],
     staleTime,
     initialData: () => vault.snapshot.get().settings.get(endpoint.url) as AnswerOf<E> | undefined,
     initialDataUpdatedAt: 0,
     async queryFn(): Promise<AnswerOf<E>> {
-      const answer = await api(endpoint, ...([] as Input<E>));
+      const answer = await api(endpoint, ...([input] as Input<E>));
       await vault.remember(endpoint.url, answer);
       return answer;
     },
@@ -66,9 +72,25 @@ export function useRates() {
   return useMemo(
     () => ({
       baseCurrency,
+      rates,
       convert: converterTo(baseCurrency, rates),
       ratesDate: utcDateOf(timestamp * SECOND),
     }),
     [baseCurrency, rates, timestamp],
+  );
+}
+
+/** Past rates, for just the currencies that these assets have ever been held in. */
+export function useRatesOn(assets: readonly Asset[]): RatesOn {
+  const { baseCurrency, rates, ratesDate } = useRates();
+  const currencies = useMemo(() => {
+    const held = new Set([baseCurrency]);
+    for (const { history } of assets) for (const { currency } of history) held.add(currency);
+    return [...held].sort().join();
+  }, [assets, baseCurrency]);
+  const days = useServerData(getRateHistory, DAY, { querystring: { currencies } }).data?.days;
+  return useMemo(
+    () => ratesOver([{ date: ratesDate, rates }, ...(days ?? [])], baseCurrency),
+    [days, rates, ratesDate, baseCurrency],
   );
 }

@@ -3,6 +3,7 @@ import { refreshSession, signOut, type Tokens } from '@organizer/core/api/sessio
 import { deviceStorage } from '../platform/device-storage';
 import { type Input, Refused, type RequestHeaders, send } from './http';
 import { observable } from './observable';
+import { restoreServerAddress } from './server-address';
 
 /** An expired sign-in keeps the device's copy and its queue, for when the owner signs in again. */
 export type Session =
@@ -21,6 +22,7 @@ const save = ({ ownerId, refreshToken }: Tokens) =>
 const isSignedOut = (error: unknown) => error instanceof Refused && error.problem.code === 'signed_out';
 
 export async function restoreSession(): Promise<void> {
+  await restoreServerAddress();
   const saved = await readSaved();
   session.set(saved ? { status: 'signed-in', ownerId: saved.ownerId } : { status: 'signed-out' });
 }

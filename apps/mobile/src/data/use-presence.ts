@@ -16,7 +16,7 @@ export function usePresence(): () => void {
   const last = useRef({ at: 0, isUnderWay: false }).current;
 
   const report = useCallback(() => {
-    const status = queries.getQueryData<PlanView>([getPlan.url])?.status;
+    const status = queries.getQueryData<PlanView>([getPlan.url, undefined])?.status;
     const isDue = status === 'warning' || status === 'released' || Math.abs(Date.now() - last.at) > MINUTE;
     if (!isDue || last.isUnderWay) return;
     last.isUnderWay = true;

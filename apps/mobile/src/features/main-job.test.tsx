@@ -1,5 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { client, launch, phone, press, see, setOnline, signIn, type } from '../testing/phone';
+import { client, launch, moveApp, phone, press, see, setOnline, signIn, touch, type } from '../testing/phone';
 
 /** Plays what the chart gave to Skia onto a real surface, and reads one pixel back. */
 async function drawnColorAt(x, y) {
@@ -12,7 +12,7 @@ async function drawnColorAt(x, y) {
     expect(drawn).toBeDefined();
     return drawn;
   });
-  const surface = Skia.Surface.Make(140, 140);
+  const surface = Skia.Surface.Make(220, 220);
   const root = new SkiaSGRoot(Skia);
   await root.render(canvas.props.children);
   root.drawOnCanvas(surface.getCanvas());
@@ -33,6 +33,8 @@ test('an asset and a file added offline survive a restart, sync, and can be hand
   await type('Current value', '1250,50');
   await press('Save');
   await press('Attach');
+  await press('Choose a file');
+  await see('Open settings');
   phone.picked = { name: 'Terms.pdf', bytes: Buffer.from('%PDF-1.4\n%%EOF') };
   await press('Choose a file');
   await see(/Terms\.pdf/);
@@ -42,7 +44,7 @@ test('an asset and a file added offline survive a restart, sync, and can be hand
   screen.unmount();
   launch();
   await see('$1,251');
-  expect(await drawnColorAt(130, 70)).toBe('5098cbff');
+  expect(await drawnColorAt(206, 110)).toBe('5098cbff');
 
   setOnline(true);
   await waitFor(() => expect(phone.files.size).toBe(0));
@@ -63,4 +65,37 @@ test('an asset and a file added offline survive a restart, sync, and can be hand
     documents: [{ title: 'Terms', mimeType: 'application/pdf' }],
   });
   expect(phone.keychain.get('session')).toContain('refreshToken');
+});
+
+test('the app locks on return and on launch, and a touch counts as activity only once it is unlocked', async () => {
+  const owner = await client.signUp('locked@example.com');
+  await owner.addContact({ name: 'Nora', email: 'nora@example.com' });
+  await owner.call('PUT', '/plan', { status: 'active' });
+  const status = async () => (await owner.call('GET', '/plan')).status;
+  launch();
+  await signIn(owner.email);
+  phone.knowsPasscode = true;
+  await press('Settings', 'tab');
+  await press(/^App lock/, 'switch');
+  await waitFor(() => expect(phone.isHiddenInSwitcher).toBe(true));
+
+  phone.knowsPasscode = false;
+  moveApp('background');
+  moveApp('active');
+  await see('Unlock to continue');
+  expect(screen.queryByText('Base currency')).toBeNull();
+
+  screen.unmount();
+  await client.admin('POST', '/admin/test/force-deadline', { email: owner.email });
+  launch();
+  touch((await see('Unlock to continue'))[0]);
+  expect(screen.queryByText('Net worth')).toBeNull();
+  phone.knowsPasscode = true;
+  await press('Unlock');
+  await see('Handover is due');
+  expect(await status()).toBe('warning');
+
+  touch((await see('Net worth'))[0]);
+  await see(/Welcome back/);
+  expect(await status()).toBe('active');
 });

@@ -1,3 +1,7 @@
 import type { Connection } from './types';
 
-export const connection: Connection = { serverUrl: window.location.origin, usesCookie: true };
+export const connection: Connection = {
+  serverUrl: window.location.origin,
+  usesCookie: true,
+  canChangeServer: false,
+};

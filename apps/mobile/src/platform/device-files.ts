@@ -45,4 +45,5 @@ export const deviceFiles: DeviceFiles = {
     if (file.exists) file.delete();
   },
   download: (url) => Linking.openURL(url),
+  openSettings: () => Linking.openSettings(),
 };

@@ -1,5 +1,5 @@
 import type { use } from 'echarts/core';
-import type { ComponentType, Ref } from 'react';
+import type { ComponentType, ReactNode, Ref } from 'react';
 
 // Each of these has a phone form in x.ts and a browser form in x.web.ts.
 
@@ -13,6 +13,8 @@ export interface Connection {
   serverUrl: string;
   /** Browsers leave the refresh token in a cookie that scripts cannot read. */
   usesCookie: boolean;
+  /** A web page belongs to the server that it came from. */
+  canChangeServer: boolean;
 }
 
 /** Small values that outlive the app: the keychain on phones. */
@@ -47,6 +49,8 @@ export interface DeviceFiles {
   ): Promise<((url: string, headers: Record<string, string>) => Promise<Response>) | null>;
   discard(documentId: string): Promise<void>;
   download(url: string): Promise<void>;
+  /** Where the owner can give back a permission, if the device has such a place. */
+  openSettings?(): Promise<void>;
 }
 
 /** Calls back on each real key press. Gives back the way to stop. */
@@ -56,3 +60,18 @@ export interface Toasts {
   Toaster: ComponentType;
   show(message: string): void;
 }
+
+export interface DatePickerProps {
+  label: string;
+  value: string;
+  onChange(date: string): void;
+  /** What to press, where the picker brings no button of its own. */
+  children: ReactNode;
+}
+
+export interface DeviceLock {
+  ask(): Promise<'passed' | 'failed' | 'no-passcode'>;
+  hideInSwitcher(isHidden: boolean): Promise<void>;
+}
+
+export type OnUncaughtError = (listener: (error: unknown) => void) => () => void;

@@ -70,9 +70,12 @@ jest.mock('expo-sqlite', () => ({
 
 jest.mock('@react-native-documents/picker', () => ({
   ...jest.requireActual('../../../../node_modules/@react-native-documents/picker/src/errors.ts'),
-  pick: async () => [
-    { uri: 'content://picked', name: global.phone.picked.name, size: global.phone.picked.bytes.length },
-  ],
+  async pick() {
+    if (!global.phone.picked) throw Object.assign(new Error('Permission denied'), { code: 'EACCES' });
+    return [
+      { uri: 'content://picked', name: global.phone.picked.name, size: global.phone.picked.bytes.length },
+    ];
+  },
   async keepLocalCopy({ files: [{ uri }] }) {
     global.phone.files.set('cache/picked', global.phone.picked.bytes);
     return [{ status: 'success', sourceUri: uri, localUri: 'cache/picked' }];
@@ -106,3 +109,30 @@ jest.mock('expo-file-system', () => ({
     }
   },
 }));
+
+jest.mock('expo-local-authentication', () => ({
+  SecurityLevel: { NONE: 0, SECRET: 1 },
+  getEnrolledLevelAsync: async () => 1,
+  // A phone with a passcode and no biometrics.
+  authenticateAsync: async ({ disableDeviceFallback }) =>
+    global.phone.knowsPasscode && !disableDeviceFallback
+      ? { success: true }
+      : { success: false, error: 'user_cancel' },
+}));
+
+jest.mock('expo-screen-capture', () => {
+  const hide = (isHidden) => async () => {
+    global.phone.isHiddenInSwitcher = isHidden;
+  };
+  return {
+    preventScreenCaptureAsync: hide(true),
+    allowScreenCaptureAsync: hide(false),
+    enableAppSwitcherProtectionAsync: hide(true),
+    disableAppSwitcherProtectionAsync: hide(false),
+  };
+});
+
+// The chart library still uses path methods that this Skia only deprecates.
+const { warn } = console;
+console.warn = (message, ...rest) =>
+  /^\[react-native-skia\] SkPath\./.test(message) || warn(message, ...rest);

@@ -1,21 +1,45 @@
 import { join } from 'node:path';
 import { act, configure, fireEvent } from '@testing-library/react-native';
 import { renderRouter, screen } from 'expo-router/testing-library';
+import { AppState } from 'react-native';
 import { type Client, clientOf, PASSWORD } from '../../../../tests/support/client';
 import { type LiveServer, startLiveServer } from '../../../../tests/support/live-server';
 
-configure({ asyncUtilTimeout: 40_000 });
+configure({ asyncUtilTimeout: 20_000 });
 
 export const { phone } = globalThis;
 export let client: Client;
+export let serverAddress: string;
 let server: LiveServer;
+const appStateListeners = new Set();
 
 beforeAll(async () => {
   server = await startLiveServer();
-  process.env.EXPO_PUBLIC_SERVER_URL = server.url;
+  serverAddress = server.url;
   client = clientOf(server.url, phone.nodeFetch);
 });
 afterAll(() => server.stop());
+beforeEach(() => {
+  for (const store of [phone.keychain, phone.databases, phone.files]) store.clear();
+  phone.isOnline = true;
+  AppState.currentState = 'active';
+  AppState.addEventListener = (_event, listener) => {
+    appStateListeners.add(listener);
+    return { remove: () => appStateListeners.delete(listener) };
+  };
+});
+
+export function moveApp(state: 'active' | 'background') {
+  AppState.currentState = state;
+  act(() => {
+    for (const listener of [...appStateListeners]) listener(state);
+  });
+}
+
+/** A finger landing on an element, as its ancestors hear of it before any press. */
+export function touch(element) {
+  for (let node = element; node; node = node.parent) node.props.onStartShouldSetResponderCapture?.();
+}
 
 /** Starts the real app, with whatever the phone has stored. */
 export function launch(initialUrl = '/') {
@@ -40,6 +64,9 @@ export function setOnline(isOnline: boolean) {
 }
 
 export async function signIn(email: string) {
+  await press(/^Server/);
+  await type('Server address', serverAddress);
+  await press('Use this server');
   await type('E-mail', email);
   await type('Password', PASSWORD);
   await press('Sign in');

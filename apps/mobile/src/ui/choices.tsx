@@ -45,15 +45,29 @@ export const ChipField = <Value,>(props: Props<Value>) => (
   </Column>
 );
 
-export function Segmented<Value>({ label, options, nameOf, value, onChange }: Props<Value>) {
+export function Segmented<Value>({
+  label,
+  options,
+  nameOf,
+  value,
+  onChange,
+  isOnHero,
+}: Props<Value> & { isOnHero?: boolean }) {
   const colors = useColors();
-  const chosen = { backgroundColor: colors.surface, borderColor: colors.control };
+  const chosen = isOnHero
+    ? { borderColor: colors.onHeroMuted }
+    : { backgroundColor: colors.surface, borderColor: colors.control };
+  const [chosenInk, ink] = isOnHero ? (['onHero', 'onHeroMuted'] as const) : (['text', 'muted'] as const);
   return (
     <Line
       role="radiogroup"
       aria-label={label}
       gap="xs"
-      style={{ padding: 2, borderRadius: radius.control, backgroundColor: colors.sunken }}
+      style={{
+        padding: 2,
+        borderRadius: radius.control,
+        backgroundColor: colors[isOnHero ? 'hero' : 'sunken'],
+      }}
     >
       {options.map((option) => (
         <Touchable
@@ -72,7 +86,7 @@ export function Segmented<Value>({ label, options, nameOf, value, onChange }: Pr
             option === value && chosen,
           ]}
         >
-          <Text variant="label" color={option === value ? 'text' : 'muted'}>
+          <Text variant="label" color={option === value ? chosenInk : ink}>
             {nameOf(option)}
           </Text>
         </Touchable>

@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, ScrollView } from 'react-native';
+import { type ReactNode, useEffect } from 'react';
+import { AppState, KeyboardAvoidingView, Modal, Platform, ScrollView } from 'react-native';
 import { Button } from './button';
 import { Column } from './stack';
 import { ErrorNote } from './status';
@@ -31,6 +31,12 @@ export function ConfirmDialog({
   onCancel,
 }: ConfirmDialogProps) {
   const backgroundColor = useColors().surface;
+  // On a phone a dialog lies over everything, and would come back on top of the lock screen.
+  useEffect(() => {
+    if (Platform.OS === 'web') return;
+    const subscription = AppState.addEventListener('change', (state) => state === 'background' && onCancel());
+    return () => subscription.remove();
+  }, [onCancel]);
   return (
     <Modal transparent aria-label={title} onRequestClose={onCancel}>
       <KeyboardAvoidingView behavior="padding" style={{ flex: 1, backgroundColor: '#00000080' }}>

@@ -1,10 +1,13 @@
+import closed from 'lucide-react-native/icons/archive';
 import cash from 'lucide-react-native/icons/banknote';
+import calendar from 'lucide-react-native/icons/calendar';
 import overview from 'lucide-react-native/icons/chart-pie';
 import check from 'lucide-react-native/icons/check';
 import back from 'lucide-react-native/icons/chevron-left';
 import forward from 'lucide-react-native/icons/chevron-right';
 import alert from 'lucide-react-native/icons/circle-alert';
 import confirmed from 'lucide-react-native/icons/circle-check';
+import open from 'lucide-react-native/icons/circle-dashed';
 import waiting from 'lucide-react-native/icons/clock';
 import offline from 'lucide-react-native/icons/cloud-off';
 import pending from 'lucide-react-native/icons/cloud-upload';
@@ -22,6 +25,7 @@ import mixed from 'lucide-react-native/icons/minus';
 import pause from 'lucide-react-native/icons/pause';
 import add from 'lucide-react-native/icons/plus';
 import liability from 'lucide-react-native/icons/receipt-text';
+import search from 'lucide-react-native/icons/search';
 import send from 'lucide-react-native/icons/send';
 import settings from 'lucide-react-native/icons/settings';
 import shield from 'lucide-react-native/icons/shield-check';
@@ -37,6 +41,10 @@ import { type Color, radius, type Tone, tones } from './tokens';
 
 // Imported one by one, because Metro would bundle the whole set.
 const icons = {
+  calendar,
+  closed,
+  open,
+  search,
   add,
   alert,
   assets,

@@ -1,8 +1,14 @@
+import { crashOf } from '@organizer/core/text/crash';
 import type { Config } from '../config';
+import { recordCrash } from '../platform/monitoring';
 import { startServer } from '../server';
 
 export async function serve(config: Config): Promise<void> {
-  const { stop } = await startServer(config);
+  const { ctx, stop } = await startServer(config);
+  // Node's own last words would print the error's message, which may quote an owner.
+  process.on('uncaughtException', (error) =>
+    recordCrash(ctx, crashOf(error), 'the process').then(() => process.exit(1)),
+  );
   for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, stop);
 
   console.log(`Personal Asset Organizer is running at ${config.PUBLIC_URL}`);

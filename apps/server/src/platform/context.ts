@@ -1,3 +1,4 @@
+import { crashOf } from '@organizer/core/text/crash';
 import type { Config } from '../config';
 import type { Clock } from './clock';
 import { type Db, migrate } from './db/database';
@@ -6,9 +7,10 @@ import type { Feature } from './feature';
 import { createDiskStore } from './files/disk-store';
 import type { FileStore } from './files/file-store';
 import { type Keys, openKeys } from './keys/keys';
-import { createLog, describeError, type Log } from './log';
+import { createLog, type Log } from './log';
 import { type Courier, createCourier } from './mail/courier';
 import { createMailer, type Mailer } from './mail/mailer';
+import { recordCrash } from './monitoring';
 
 /** All that a handler or a job needs. */
 export interface Context {
@@ -44,8 +46,7 @@ export async function openContext(config: Config, parts: ContextParts): Promise<
       files: createDiskStore(config.DATA_DIR),
       mailer: parts.mailer ?? (await createMailer(config)),
       courier: createCourier(() => ctx),
-      report:
-        parts.report ?? ((error, during) => log.error({ error: describeError(error), during }, 'failed')),
+      report: parts.report ?? ((error, during) => recordCrash(ctx, crashOf(error), during)),
       async close() {
         await ctx.courier.stop();
         await db.destroy();

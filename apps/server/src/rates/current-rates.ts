@@ -4,6 +4,7 @@ import { join } from 'node:path';
 import { bundledRates } from '@organizer/core/money/bundled-rates';
 import { type Context, perContext } from '../platform/context';
 import { readState, writeState } from '../platform/db/server-state';
+import { keepRates } from './rate-history';
 import { type RateTable, readRatesFile } from './rates-file';
 
 const MAX_FILE_BYTES = 2 ** 20;
@@ -15,6 +16,7 @@ async function loadRates(ctx: Context, file: string, size: number | undefined): 
   try {
     if (size > MAX_FILE_BYTES) throw new Error('the file is over 1 MB');
     const table = readRatesFile(await readFile(file));
+    await keepRates(ctx.db, table);
     await writeState(ctx.db, 'rates', JSON.stringify(table));
     return table;
   } catch (error) {

@@ -46,7 +46,7 @@ export async function startTestServer(options: Options = {}) {
     clock,
     mailer: config.SMTP_URL ? undefined : mailer,
     features: [...features, ...(options.extraFeatures ?? [])],
-    report: (error) => reported.push(error),
+    report: config.SENTRY_DSN ? undefined : (error) => reported.push(error),
   });
   const routes: RouteOptions[] = [];
   const app = await buildApp(ctx, (route) => routes.push(route));

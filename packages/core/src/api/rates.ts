@@ -17,3 +17,17 @@ export const getRates = endpoint({
     },
   },
 });
+
+export const getRateHistory = endpoint({
+  method: 'GET',
+  url: '/rates/history',
+  schema: {
+    summary: 'All the rates that the server has known, by date, for some currencies',
+    querystring: z.object({ currencies: z.string('Give codes such as EUR,GBP.').max(1_000) }),
+    response: {
+      200: z.object({
+        days: z.array(z.object({ date: z.string(), rates: z.record(z.string(), z.number()) })),
+      }),
+    },
+  },
+});

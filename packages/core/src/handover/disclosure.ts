@@ -20,12 +20,15 @@ export type Disclosure = z.infer<typeof disclosureSchema>;
 
 export const nothingShared: Disclosure = disclosureSchema.parse({});
 
-export function assetFilter(
-  disclosure: Disclosure,
-): (asset: Pick<Asset, 'id' | 'kind' | 'isLiability'>) => boolean {
+export type Disclosable = Pick<Asset, 'id' | 'kind' | 'isLiability' | 'closedOn'>;
+
+/** A closed asset is never shared: it would send a contact looking for something that is gone. */
+export function assetFilter(disclosure: Disclosure): (asset: Disclosable) => boolean {
   const [chosen, excluded] = [new Set(disclosure.assetIds), new Set(disclosure.excludedAssetIds)];
   return (asset) =>
-    !excluded.has(asset.id) && (chosen.has(asset.id) || disclosure.groups.includes(groupOf(asset)));
+    !asset.closedOn &&
+    !excluded.has(asset.id) &&
+    (chosen.has(asset.id) || disclosure.groups.includes(groupOf(asset)));
 }
 
 export const withoutDeleted = (disclosure: Disclosure, { assets, documents }: Register): Disclosure => ({

@@ -2,8 +2,8 @@ import { formatDate } from '../dates/format';
 import { toDecimal } from '../money/decimal';
 import { formatMoney } from '../money/format';
 import type { Money } from '../money/money';
+import { countedAmount, isOwnedWhole, signedAmount } from '../register/asset';
 import { groupNames } from '../register/kinds';
-import { signedAmount } from '../register/position';
 import type { SharedAsset } from './package';
 
 const present = (parts: (string | null | undefined | false)[]) =>
@@ -11,7 +11,7 @@ const present = (parts: (string | null | undefined | false)[]) =>
 
 /** A shared asset in words. The owner's preview and the contact's page both print exactly these. */
 export function describeSharedAsset(asset: SharedAsset, locale: string) {
-  const { current, converted, insured, policyEndDate } = asset.values ?? {};
+  const { current, converted, insured, policyEndDate, sharePercent = '100' } = asset.values ?? {};
   const signed = ({ amount, currency }: Money) => formatMoney(signedAmount(asset, amount), currency, locale);
   return {
     detail: present([
@@ -20,14 +20,19 @@ export function describeSharedAsset(asset: SharedAsset, locale: string) {
       asset.referenceLast4 && `ending ${asset.referenceLast4}`,
       current && formatDate(current.date, locale),
     ]).join(' · '),
-    amount: current ? signed(current) : null,
+    amount: current
+      ? formatMoney(countedAmount({ ...asset, sharePercent }, current.amount), current.currency, locale)
+      : null,
     converted: converted ? `≈ ${signed(converted)}` : null,
     lines: present([
+      current && !isOwnedWhole({ sharePercent }) && `A ${sharePercent}% share of ${signed(current)}`,
       insured && `Insured for ${formatMoney(toDecimal(insured.amount), insured.currency, locale)}`,
       policyEndDate && `Policy ends ${formatDate(policyEndDate, locale)}`,
       asset.notes?.locationText,
       asset.notes?.beneficiaryNote && `Beneficiary: ${asset.notes.beneficiaryNote}`,
       asset.notes?.notes,
+      asset.notes?.whoToCall && `Who to call: ${asset.notes.whoToCall}`,
+      asset.notes?.instructions,
     ]),
   };
 }

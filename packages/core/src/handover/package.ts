@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import type { Converter } from '../money/convert';
-import { toDecimal, toDecimalText } from '../money/decimal';
-import type { Asset } from '../register/asset';
+import { toDecimalText } from '../money/decimal';
+import { type Asset, countedAmount } from '../register/asset';
 import { storedFileSchema } from '../register/document';
 import { assetGroups, assetKinds, groupOf } from '../register/kinds';
 import type { Register } from '../register/register';
@@ -18,13 +18,23 @@ const sharedAssetSchema = z.object({
   referenceLast4: z.string(),
   values: z
     .object({
+      sharePercent: z.string(),
+      /** The whole; `converted` is the owner's share. */
       current: money.extend({ date: z.string() }).nullable(),
       converted: money.nullable(),
       insured: money.nullable(),
       policyEndDate: z.string().nullable(),
     })
     .optional(),
-  notes: z.object({ notes: z.string(), beneficiaryNote: z.string(), locationText: z.string() }).optional(),
+  notes: z
+    .object({
+      notes: z.string(),
+      beneficiaryNote: z.string(),
+      locationText: z.string(),
+      whoToCall: z.string(),
+      instructions: z.string(),
+    })
+    .optional(),
 });
 export type SharedAsset = z.infer<typeof sharedAssetSchema>;
 
@@ -35,12 +45,17 @@ export const packageSchema = z.object({
 });
 export type Package = z.infer<typeof packageSchema>;
 
-function valuesOf({ current, insured, policyEndDate }: Asset, baseCurrency: string, convert: Converter) {
+function valuesOf(
+  { current, insured, policyEndDate, sharePercent }: Asset,
+  baseCurrency: string,
+  convert: Converter,
+) {
   const converted =
     current && current.currency !== baseCurrency
-      ? convert(toDecimal(current.amount), current.currency)
+      ? convert(countedAmount({ isLiability: false, sharePercent }, current.amount), current.currency)
       : null;
   return {
+    sharePercent,
     current: current && { amount: current.amount, currency: current.currency, date: current.date },
     converted: converted === null ? null : { amount: toDecimalText(converted), currency: baseCurrency },
     insured,
@@ -58,23 +73,16 @@ export function buildPackage(register: Register, disclosure: Disclosure, convert
     .filter(assetFilter(disclosure))
     .sort(byGroupAndName)
     .map((asset): SharedAsset => {
-      const {
-        id,
-        kind,
-        isLiability,
-        name,
-        institution,
-        referenceLast4,
-        notes,
-        beneficiaryNote,
-        locationText,
-      } = asset;
+      const { id, kind, isLiability, name, institution, referenceLast4 } = asset;
+      const { notes, beneficiaryNote, locationText, whoToCall, instructions } = asset;
       return {
         ...{ id, kind, isLiability, name, institution, referenceLast4 },
         ...(disclosure.includeValues && {
           values: valuesOf(asset, register.preferences.baseCurrency, convert),
         }),
-        ...(disclosure.includeNotes && { notes: { notes, beneficiaryNote, locationText } }),
+        ...(disclosure.includeNotes && {
+          notes: { notes, beneficiaryNote, locationText, whoToCall, instructions },
+        }),
       };
     });
   const documents = [...new Set(disclosure.documentIds)]

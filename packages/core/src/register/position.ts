@@ -1,6 +1,6 @@
-import type { Converter } from '../money/convert';
-import { type Decimal, toDecimal } from '../money/decimal';
-import type { Asset } from './asset';
+import { type Converter, converterTo, type Rates } from '../money/convert';
+import type { Decimal } from '../money/decimal';
+import { type Asset, countedAmount } from './asset';
 import type { AssetKind } from './kinds';
 
 export interface Share<Key> {
@@ -38,21 +38,17 @@ function sharesOf<Key>(totals: Map<Key, Decimal>, whole: Decimal): Share<Key>[] 
   return shares;
 }
 
-/** An amount of this asset as it counts: what is owed is negative. */
-export const signedAmount = ({ isLiability }: { isLiability: boolean }, amount: string): Decimal =>
-  isLiability ? -toDecimal(amount) : toDecimal(amount);
-
 export function positionOf(assets: Iterable<Asset>, convert: Converter): Position {
   const [byKind, byCurrency] = [new Map<AssetKind, Decimal>(), new Map<string, Decimal>()];
   const withoutRate: Asset[] = [];
   let [owned, owed] = [0n, 0n];
 
   for (const asset of assets) {
-    if (!asset.current) continue;
+    if (!asset.current || asset.closedOn) continue;
     const { amount, currency } = asset.current;
-    const value = convert(toDecimal(amount), currency);
+    const value = convert(countedAmount(asset, amount), currency);
     if (value === null) withoutRate.push(asset);
-    else if (asset.isLiability) owed += value;
+    else if (asset.isLiability) owed -= value;
     else {
       owned += value;
       byKind.set(asset.kind, (byKind.get(asset.kind) ?? 0n) + value);
@@ -67,4 +63,20 @@ export function positionOf(assets: Iterable<Asset>, convert: Converter): Positio
     byCurrency: sharesOf(byCurrency, owned),
     withoutRate,
   };
+}
+
+/** The open loans secured on an asset, and what they leave of it, in its own currency. Null if a rate is missing. */
+export function equityOf(
+  asset: Asset,
+  assets: Iterable<Asset>,
+  rates: Rates,
+): { loans: Asset[]; equity: Decimal | null } {
+  const loans = [...assets].filter(
+    ({ isLiability, securedOn, closedOn }) => isLiability && securedOn === asset.id && !closedOn,
+  );
+  const { net, withoutRate } = positionOf(
+    [asset, ...loans],
+    converterTo(asset.current?.currency ?? 'USD', rates),
+  );
+  return { loans, equity: withoutRate.length > 0 ? null : net };
 }

@@ -53,6 +53,9 @@ export function readRegister(records: Iterable<SyncRecord>): Register {
     else register.preferences = { ...blankPreferences, ...record.fields };
   }
 
+  for (const asset of assets.values()) {
+    if (asset.securedOn && !assets.has(asset.securedOn)) assets.set(asset.id, { ...asset, securedOn: null });
+  }
   for (const document of documents.values()) {
     if (document.assetId && !assets.has(document.assetId)) document.assetId = null;
   }

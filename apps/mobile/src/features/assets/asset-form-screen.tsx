@@ -3,34 +3,36 @@ import { assetKinds, groupNames } from '@organizer/core/register/kinds';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { View } from 'react-native';
 import { useSnapshot, useToday, useVault } from '../../data/use-vault';
-import { Rows } from '../../ui/card';
+import { Rows, SectionHeader } from '../../ui/card';
 import { ChipField } from '../../ui/choices';
 import { FormField } from '../../ui/form-field';
 import { goBack } from '../../ui/screen';
-import { Line } from '../../ui/stack';
 import { SwitchRow } from '../../ui/toggles';
 import { Recipients } from '../handover/recipients';
 import { FormScreen } from '../shell/form-screen';
 import { Missing } from '../shell/missing';
 import { changedFields, submitting } from '../shell/submit';
-import { amountInput, assetFormSchema, assetFormValues, currencyInput, dateInput } from './asset-form';
-import { useRoutedAsset } from './asset-screen';
+import { amountInput, assetFormSchema, assetFormValues } from './asset-form';
+import { AssetLink } from './asset-link';
+import { CurrencyField } from './currency-field';
+import { DateField } from './date-field';
+import { useRoutedAsset } from './routed-asset';
 
 export function AssetFormScreen() {
   const { edits } = useVault();
   const { id } = useLocalSearchParams();
   const today = useToday();
-  const { baseCurrency } = useSnapshot().register.preferences;
+  const { assets, preferences } = useSnapshot().register;
   // As it was when the form opened: only what the owner changes from that is saved.
   const [asset] = useState(useRoutedAsset());
   const form = useForm({
     resolver: zodResolver(assetFormSchema(today)),
-    defaultValues: assetFormValues(asset, baseCurrency, today),
+    defaultValues: assetFormValues(asset, preferences.baseCurrency, today),
   });
   const { control } = form;
-  const [kind, isLiability] = form.watch(['kind', 'isLiability']);
+  const [kind, isLiability, securedOn] = form.watch(['kind', 'isLiability', 'securedOn']);
+  const securities = [...assets.values()].filter((other) => !other.isLiability && other.id !== asset?.id);
 
   const submit = submitting(form, async ({ fields, valuation }) => {
     if (!asset) return router.replace(`/asset/${await edits.saveAsset(fields, valuation)}`);
@@ -59,19 +61,13 @@ export function AssetFormScreen() {
         onChange={(option) => form.setValue('kind', option, { shouldDirty: true })}
       />
       <FormField control={control} name="name" label="Name" />
-      <Line style={{ alignItems: 'flex-start' }}>
-        <View style={{ flex: 2 }}>
-          <FormField
-            control={control}
-            name="amount"
-            label={isLiability ? 'Amount owed' : 'Current value'}
-            {...amountInput}
-          />
-        </View>
-        <View style={{ flex: 1 }}>
-          <FormField control={control} name="currency" label="Currency" {...currencyInput} />
-        </View>
-      </Line>
+      <FormField
+        control={control}
+        name="amount"
+        label={isLiability ? 'Amount owed' : 'Current value'}
+        {...amountInput}
+      />
+      <CurrencyField control={control} name="currency" label="Currency" />
       <Rows>
         <SwitchRow
           title="This is a loan or debt"
@@ -80,7 +76,22 @@ export function AssetFormScreen() {
           onChange={(isOn) => form.setValue('isLiability', isOn, { shouldDirty: true })}
         />
       </Rows>
-      <FormField control={control} name="date" label="Valuation date" {...dateInput} />
+      {isLiability && (
+        <AssetLink
+          label="Secured on"
+          assets={securities}
+          value={securedOn}
+          onChange={(other) => form.setValue('securedOn', other, { shouldDirty: true })}
+        />
+      )}
+      <DateField control={control} name="date" label="Valuation date" />
+      <FormField
+        control={control}
+        name="sharePercent"
+        label="Your share, in percent"
+        hint="If you share it, enter the whole value above."
+        {...amountInput}
+      />
       <FormField control={control} name="institution" label="Institution (optional)" />
       <FormField
         control={control}
@@ -95,12 +106,7 @@ export function AssetFormScreen() {
         form.getValues(['insured', 'policyEndDate', 'beneficiaryNote']).some(Boolean)) && (
         <>
           <FormField control={control} name="insured" label="Insured amount (optional)" {...amountInput} />
-          <FormField
-            control={control}
-            name="policyEndDate"
-            label="Policy end date (optional)"
-            {...dateInput}
-          />
+          <DateField control={control} name="policyEndDate" label="Policy end date (optional)" />
           <FormField control={control} name="beneficiaryNote" label="Beneficiary note (optional)" multiline />
         </>
       )}
@@ -108,7 +114,16 @@ export function AssetFormScreen() {
         <FormField control={control} name="locationText" label="Location (optional)" />
       )}
       <FormField control={control} name="notes" label="Notes (optional)" multiline />
-      <Recipients asset={{ id: asset?.id ?? '', kind, isLiability }} />
+      <SectionHeader title="For your contact" />
+      <FormField control={control} name="whoToCall" label="Who to call (optional)" />
+      <FormField
+        control={control}
+        name="instructions"
+        label="Instructions (optional)"
+        hint="Shown only to a contact who gets this asset with your notes."
+        multiline
+      />
+      <Recipients asset={{ id: '', closedOn: null, ...asset, kind, isLiability }} />
     </FormScreen>
   );
 }

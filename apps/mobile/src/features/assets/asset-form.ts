@@ -1,16 +1,25 @@
-import { type CalendarDate, calendarDateSchema } from '@organizer/core/dates/calendar-date';
+import type { CalendarDate } from '@organizer/core/dates/calendar-date';
+import { asTypedDate, readTypedDate } from '@organizer/core/dates/typed-date';
+import { readTypedCurrency } from '@organizer/core/money/currency-search';
 import { currencySchema } from '@organizer/core/money/money';
 import { readTypedAmount } from '@organizer/core/money/typed-amount';
 import { type Asset, assetFieldsSchema, blankAsset } from '@organizer/core/register/asset';
 import { z } from 'zod';
-import { decimalMark } from '../../platform/locale';
+import { decimalMark, locale } from '../../platform/locale';
 
-/** "eur" is EUR, but mixed case is refused, since GBp means pence. */
-export const typedCurrencySchema = z
-  .string()
-  .trim()
-  .overwrite((code) => (code === code.toLowerCase() ? code.toUpperCase() : code))
-  .pipe(currencySchema);
+export const typedCurrencySchema = z.string().overwrite(readTypedCurrency).pipe(currencySchema);
+
+export const asTypedAmount = (amount = ''): string => amount.replace('.', decimalMark);
+export const typedDate = (date: CalendarDate | null): string => (date ? asTypedDate(date, locale) : '');
+
+const dateSchema = (today: CalendarDate) =>
+  z
+    .string()
+    .transform((text) => readTypedDate(text, locale, today))
+    .pipe(z.string(`Enter a real date, such as ${typedDate(today)}.`));
+
+export const pastDateSchema = (today: CalendarDate) =>
+  dateSchema(today).refine((date) => date <= today, 'This date is in the future.');
 
 const NEGATIVE = 'A value cannot be negative. If this is money you owe, mark it as a loan or debt.';
 
@@ -31,10 +40,7 @@ const valueFields = (today: CalendarDate) => ({
   amount: z.string(),
   currency: typedCurrencySchema,
   isLiability: z.boolean(),
-  date: z
-    .string()
-    .trim()
-    .pipe(calendarDateSchema.refine((date) => date <= today, 'This date is in the future.')),
+  date: pastDateSchema(today),
 });
 
 export const valueFormSchema = (today: CalendarDate) =>
@@ -46,16 +52,20 @@ export const valueFormSchema = (today: CalendarDate) =>
 
 export const assetFormSchema = (today: CalendarDate) =>
   assetFieldsSchema
+    .omit({ closedOn: true })
     .extend({
       ...valueFields(today),
-      // Cut here, so that the rest of a reference never leaves the form.
+      // Cut here, so that the rest of a reference is never stored or sent.
       referenceLast4: z.string().overwrite((reference) => reference.replace(/[\s.\-/•]/g, '').slice(-4)),
+      sharePercent: z
+        .string()
+        .overwrite((text) => text.replace(',', '.').replace(/[\s%]/g, ''))
+        .pipe(assetFieldsSchema.shape.sharePercent),
       insured: z.string().trim(),
       policyEndDate: z
         .string()
-        .trim()
-        .transform((date) => date || null)
-        .pipe(calendarDateSchema.nullable()),
+        .transform((text) => text.trim() || null)
+        .pipe(dateSchema(today).nullable()),
     })
     .transform(({ amount, currency, date, insured, ...fields }, context) => ({
       valuation: {
@@ -65,35 +75,36 @@ export const assetFormSchema = (today: CalendarDate) =>
       },
       fields: {
         ...fields,
+        securedOn: fields.isLiability ? fields.securedOn : null,
         insured: insured
           ? { amount: amountAt('insured', insured, currency, false, context), currency }
           : null,
       },
     }));
 
+export type AssetFormValues = z.input<ReturnType<typeof assetFormSchema>>;
+
 export function assetFormValues(
   asset: Asset | undefined,
   currency: string,
   today: CalendarDate,
-): z.input<ReturnType<typeof assetFormSchema>> {
-  const { id, history, current, insured, policyEndDate, ...fields } = asset ?? {
+): AssetFormValues {
+  const { id, history, current, closedOn, ...fields } = asset ?? {
     ...blankAsset,
     kind: 'bank',
     id: '',
     history: [],
     current: null,
   };
-  const asTyped = (amount = '') => amount.replace('.', decimalMark);
   return {
     ...fields,
-    amount: asTyped(current?.amount),
+    amount: asTypedAmount(current?.amount),
     currency: current?.currency ?? currency,
-    date: current?.date ?? today,
-    insured: asTyped(insured?.amount),
-    policyEndDate: policyEndDate ?? '',
+    date: typedDate(current?.date ?? today),
+    sharePercent: asTypedAmount(fields.sharePercent),
+    insured: asTypedAmount(fields.insured?.amount),
+    policyEndDate: typedDate(fields.policyEndDate),
   };
 }
 
 export const amountInput = { inputMode: 'decimal' } as const;
-export const currencyInput = { autoCapitalize: 'characters', autoCorrect: false, maxLength: 3 } as const;
-export const dateInput = { placeholder: 'YYYY-MM-DD', keyboardType: 'numbers-and-punctuation' } as const;

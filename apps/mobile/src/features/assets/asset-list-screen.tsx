@@ -1,35 +1,41 @@
-import type { Asset } from '@organizer/core/register/asset';
+import { type Asset, isOwnedWhole } from '@organizer/core/register/asset';
 import { assetGroups, groupNames, groupOf } from '@organizer/core/register/kinds';
 import { positionOf } from '@organizer/core/register/position';
+import { isStale } from '@organizer/core/register/upkeep';
+import { folded } from '@organizer/core/text/folded';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useRates } from '../../data/server-data';
-import { useSnapshot } from '../../data/use-vault';
+import { useSnapshot, useToday } from '../../data/use-vault';
 import { Button } from '../../ui/button';
 import { Chips } from '../../ui/choices';
 import { Field } from '../../ui/field';
 import { GroupedList } from '../../ui/grouped-list';
+import { Icon } from '../../ui/icon';
 import { Row } from '../../ui/row';
 import { Screen } from '../../ui/screen';
+import type { Status } from '../../ui/status';
 import { Amount, Text } from '../../ui/text';
 import { useColors, useLayout } from '../../ui/theme';
 import { size } from '../../ui/tokens';
-import { money } from '../shell/formats';
+import { date } from '../shell/formats';
 import { pendingNote, Synced } from '../shell/synced';
+import { useMoney } from '../shell/use-money';
+import { byName } from './asset-link';
 import { AssetDetail } from './asset-screen';
 import { FirstAsset, NoRateNotice, RatesDate } from './notices';
-import { worthOf } from './worth';
+import { shareOf } from './ownership';
+import { useWorth } from './worth';
 
 const filters = ['all', ...assetGroups] as const;
 
-const searchable = (text: string) => text.normalize('NFD').replace(/\p{M}/gu, '').toLowerCase();
 const detailOf = ({ institution, referenceLast4, locationText }: Asset) =>
   `${institution || locationText} ${referenceLast4 && `••${referenceLast4}`}`.trim();
 
 export function AssetListScreen() {
   const snapshot = useSnapshot();
-  const rates = useRates();
+  const [rates, money, worthOf, today] = [useRates(), useMoney(), useWorth(), useToday()];
   const colors = useColors();
   const { hasTwoPanes } = useLayout();
   const { kind } = useLocalSearchParams();
@@ -37,16 +43,16 @@ export function AssetListScreen() {
   const [selectedId, select] = useState('');
 
   const filter = filters.find((option) => option === kind) ?? 'all';
-  const wanted = searchable(search.trim());
+  const wanted = folded(search);
   const shown = [...snapshot.register.assets.values()]
     .filter(
       (asset) =>
         (filter === 'all' || groupOf(asset) === filter) &&
-        searchable(`${asset.name} ${detailOf(asset)}`).includes(wanted),
+        folded(`${asset.name} ${detailOf(asset)}`).includes(wanted),
     )
-    .sort((a, b) => a.name.localeCompare(b.name));
+    .sort(byName);
   const groups = assetGroups.map((group) => {
-    const items = shown.filter((asset) => groupOf(asset) === group);
+    const items = shown.filter((asset) => groupOf(asset) === group && !asset.closedOn);
     const { net, withoutRate } = positionOf(items, rates.convert);
     return {
       title: groupNames[group],
@@ -60,12 +66,26 @@ export function AssetListScreen() {
     ? (snapshot.register.assets.get(selectedId) ?? groups.flatMap(({ items }) => items)[0])
     : undefined;
 
+  const closed = { title: 'Closed', items: shown.filter(({ closedOn }) => closedOn) };
+
+  const staleNote = (asset: Asset): Status | false =>
+    isStale(asset, today) && {
+      icon: 'waiting',
+      tone: 'warn',
+      text: asset.current ? `Valued ${date(asset.current.date)}` : 'Needs a value',
+    };
   const renderRow = (asset: Asset) => (
     <Row
       title={asset.name}
-      detail={detailOf(asset)}
-      note={pendingNote(snapshot, 'asset', asset.id)}
-      trailing={<Amount {...worthOf(asset, rates)} />}
+      detail={[detailOf(asset), !isOwnedWhole(asset) && shareOf(asset)].filter(Boolean).join(' · ')}
+      note={pendingNote(snapshot, 'asset', asset.id) || staleNote(asset)}
+      trailing={
+        asset.closedOn ? (
+          <Text variant="secondary">{date(asset.closedOn)}</Text>
+        ) : (
+          <Amount {...worthOf(asset)} />
+        )
+      }
       isSelected={asset.id === selected?.id}
       onPress={() => (hasTwoPanes ? select(asset.id) : router.push(`/asset/${asset.id}`))}
     />
@@ -104,6 +124,7 @@ export function AssetListScreen() {
                   inputMode="search"
                   value={search}
                   onChangeText={setSearch}
+                  trailing={<Icon name="search" />}
                 />
                 <ScrollView
                   horizontal
@@ -119,7 +140,7 @@ export function AssetListScreen() {
                   />
                 </ScrollView>
                 <NoRateNotice assets={groups.flatMap(({ withoutRate }) => withoutRate)} />
-                <GroupedList groups={groups} renderRow={renderRow} footer={footer} />
+                <GroupedList groups={[...groups, closed]} renderRow={renderRow} footer={footer} />
               </>
             )}
           </Synced>

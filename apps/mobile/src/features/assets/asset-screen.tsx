@@ -1,103 +1,110 @@
 import { toDecimal } from '@organizer/core/money/decimal';
-import type { Asset } from '@organizer/core/register/asset';
+import { type Asset, isOwnedWhole } from '@organizer/core/register/asset';
 import { groupNames, groupOf } from '@organizer/core/register/kinds';
-import { signedAmount } from '@organizer/core/register/position';
-import { router, useLocalSearchParams } from 'expo-router';
-import { useState } from 'react';
-import { useRates } from '../../data/server-data';
+import { router } from 'expo-router';
 import { useSnapshot, useVault } from '../../data/use-vault';
 import { Button } from '../../ui/button';
-import { Card, Rows, Section } from '../../ui/card';
+import { Card, Rows } from '../../ui/card';
 import { Icon } from '../../ui/icon';
 import { Row } from '../../ui/row';
 import { goBack, Screen } from '../../ui/screen';
 import { Line } from '../../ui/stack';
-import { Note } from '../../ui/status';
-import { Amount, Text } from '../../ui/text';
+import { Banner, Note } from '../../ui/status';
+import { Text } from '../../ui/text';
 import { AssetDocuments } from '../documents/document-row';
 import { Recipients } from '../handover/recipients';
 import { DangerButton } from '../shell/danger-button';
-import { date, money } from '../shell/formats';
+import { date } from '../shell/formats';
 import { Missing } from '../shell/missing';
 import { pendingNote, Synced } from '../shell/synced';
-import { worthOf } from './worth';
+import { useMoney } from '../shell/use-money';
+import { Ownership } from './ownership';
+import { useRoutedAsset } from './routed-asset';
+import { ValueChart, ValueHistory } from './value-history';
+import { useWorth } from './worth';
 
-const HISTORY_PAGE = 12;
-
-export function useRoutedAsset(): Asset | undefined {
-  const { id = '' } = useLocalSearchParams<{ id?: string }>();
-  return useSnapshot().register.assets.get(id);
-}
-
-const factsOf = ({ referenceLast4, locationText, insured, policyEndDate, beneficiaryNote, notes }: Asset) =>
-  Object.entries({
-    Reference: referenceLast4 && `••${referenceLast4}`,
-    Location: locationText,
-    'Insured amount': insured && money(toDecimal(insured.amount), insured.currency),
-    'Policy ends': policyEndDate && date(policyEndDate),
-    Beneficiary: beneficiaryNote,
-    Notes: notes,
-  });
-
-function ValueHistory({ asset }: { asset: Asset }) {
-  const [count, setCount] = useState(HISTORY_PAGE);
-  const more = asset.history.length > count && (
-    <Button variant="text" label="Show older" onPress={() => setCount(count * 4)} />
-  );
+function Facts({ asset }: { asset: Asset }) {
+  const money = useMoney();
+  const facts = {
+    Reference: asset.referenceLast4 && `••${asset.referenceLast4}`,
+    Location: asset.locationText,
+    'Insured amount': asset.insured && money(toDecimal(asset.insured.amount), asset.insured.currency),
+    'Policy ends': asset.policyEndDate && date(asset.policyEndDate),
+    Beneficiary: asset.beneficiaryNote,
+    Notes: asset.notes,
+    'Who to call': asset.whoToCall,
+    'Instructions for your contact': asset.instructions,
+  };
   return (
-    <Section title="Value history" aside={more}>
-      <Rows>
-        {asset.history
-          .slice(-count)
-          .reverse()
-          .map((point) => (
-            <Row
-              key={point.id}
-              title={date(point.date)}
-              trailing={<Amount value={money(signedAmount(asset, point.amount), point.currency)} />}
-            />
-          ))}
-      </Rows>
-    </Section>
+    <Rows>
+      {Object.entries(facts).map(([name, text]) => text && <Row key={name} title={name} detail={text} />)}
+    </Rows>
   );
 }
 
 export function AssetDetail({ asset, isPane }: { asset: Asset; isPane?: boolean }) {
   const { edits } = useVault();
   const pending = pendingNote(useSnapshot(), 'asset', asset.id);
-  const { value, converted } = worthOf(asset, useRates());
+  const { value, converted } = useWorth()(asset);
   const group = groupOf(asset);
+  const open = (page: string) => () => router.push(`/asset/${asset.id}/${page}`);
 
   async function remove() {
     await edits.remove('asset', asset.id);
     if (!isPane) goBack('/assets');
   }
 
+  const mainAction = asset.closedOn ? (
+    <Button
+      variant="outline"
+      label="Reopen"
+      onPress={() => edits.saveAsset({ closedOn: null }, undefined, asset.id)}
+    />
+  ) : (
+    <Button label="Update value" onPress={open('value')} />
+  );
   return (
     <Screen
       title={asset.name}
       width={720}
       back={isPane ? undefined : '/assets'}
-      action={<Button variant="text" label="Edit" onPress={() => router.push(`/asset/${asset.id}/edit`)} />}
-      footer={<Button label="Update value" onPress={() => router.push(`/asset/${asset.id}/value`)} />}
+      action={<Button variant="text" label="Edit" onPress={open('edit')} />}
+      footer={mainAction}
     >
       <Line>
         <Icon name={group} color={group} />
         <Text variant="secondary">{[groupNames[group], asset.institution].filter(Boolean).join(' · ')}</Text>
       </Line>
       <Synced>
+        {asset.closedOn && (
+          <Banner
+            icon="closed"
+            lead={`Closed ${date(asset.closedOn)}.`}
+            text="It counts only in your history, and is left out of your handover."
+          />
+        )}
         <Card>
-          {asset.current && <Text variant="secondary">{`Valued ${date(asset.current.date)}`}</Text>}
+          {asset.current && (
+            <Text variant="secondary">{`${isOwnedWhole(asset) ? 'Valued' : 'Your share, valued'} ${date(asset.current.date)}`}</Text>
+          )}
           <Text variant="figure">{value}</Text>
           {converted && <Text variant="secondary">{converted}</Text>}
           {pending && <Note {...pending} />}
+          <ValueChart asset={asset} />
         </Card>
-        <Rows>
-          {factsOf(asset).map(([name, text]) => text && <Row key={name} title={name} detail={text} />)}
-        </Rows>
+        <Ownership asset={asset} />
+        <Facts asset={asset} />
         <AssetDocuments assetId={asset.id} />
         <ValueHistory asset={asset} />
         <Recipients asset={asset} />
+        {!asset.closedOn && (
+          <Button
+            variant="outline"
+            icon="closed"
+            label={asset.isLiability ? 'Mark as paid off' : 'Mark as sold or closed'}
+            onPress={open('close')}
+          />
+        )}
         <DangerButton
           icon="remove"
           label="Delete this asset"

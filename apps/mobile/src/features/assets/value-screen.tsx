@@ -1,31 +1,25 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { useForm } from 'react-hook-form';
-import { useRates } from '../../data/server-data';
-import { useToday, useVault } from '../../data/use-vault';
-import { FormField } from '../../ui/form-field';
+import type { Asset } from '@organizer/core/register/asset';
+import { useLocalSearchParams } from 'expo-router';
+import { useVault } from '../../data/use-vault';
 import { goBack } from '../../ui/screen';
-import { Text } from '../../ui/text';
+import { DangerButton } from '../shell/danger-button';
 import { FormScreen } from '../shell/form-screen';
-import { date } from '../shell/formats';
 import { Missing } from '../shell/missing';
 import { submitting } from '../shell/submit';
-import { amountInput, dateInput, valueFormSchema } from './asset-form';
-import { useRoutedAsset } from './asset-screen';
-import { worthOf } from './worth';
+import { DateField } from './date-field';
+import { useRoutedAsset } from './routed-asset';
+import { AmountField, useValueForm } from './value-form';
 
-export function ValueScreen() {
+function ValueForm({ asset }: { asset: Asset }) {
   const { edits } = useVault();
-  const [asset, today, rates] = [useRoutedAsset(), useToday(), useRates()];
-  const currency = asset?.current?.currency ?? rates.baseCurrency;
-  const form = useForm({
-    resolver: zodResolver(valueFormSchema(today)),
-    defaultValues: { amount: '', currency, date: today, isLiability: asset?.isLiability ?? false },
-  });
-  if (!asset) return <Missing />;
-
-  const submit = submitting(form, async (valuation) =>
-    goBack(`/asset/${await edits.saveAsset({}, valuation, asset.id)}`),
+  const { point: pointId } = useLocalSearchParams();
+  const point = asset.history.find(({ id }) => id === pointId);
+  const form = useValueForm(asset, point);
+  const leave = () => goBack(`/asset/${asset.id}`);
+  const submit = submitting(form, (valuation) =>
+    edits.saveAsset({}, { ...valuation, id: point?.id }, asset.id).then(leave),
   );
+
   return (
     <FormScreen
       title={asset.name}
@@ -34,19 +28,23 @@ export function ValueScreen() {
       submitLabel="Save"
       onSubmit={submit}
     >
-      {asset.current && (
-        <Text variant="secondary">{`Was ${worthOf(asset, rates).value} on ${date(asset.current.date)}`}</Text>
+      <AmountField asset={asset} form={form} label={point && 'Correct this value'} onSubmit={submit} />
+      <DateField control={form.control} name="date" label="Valuation date" />
+      {point && asset.history.length > 1 && (
+        <DangerButton
+          icon="remove"
+          label="Remove this value"
+          title="Remove this value?"
+          text="The rest of the history stays."
+          confirmLabel="Remove"
+          action={() => edits.removePoint(asset.id, point.id).then(leave)}
+        />
       )}
-      <FormField
-        control={form.control}
-        name="amount"
-        label={asset.isLiability ? 'What is owed now?' : 'What is it worth now?'}
-        autoFocus
-        trailing={<Text variant="secondary">{currency}</Text>}
-        onSubmitEditing={submit}
-        {...amountInput}
-      />
-      <FormField control={form.control} name="date" label="Valuation date" {...dateInput} />
     </FormScreen>
   );
+}
+
+export function ValueScreen() {
+  const asset = useRoutedAsset();
+  return asset ? <ValueForm asset={asset} /> : <Missing />;
 }

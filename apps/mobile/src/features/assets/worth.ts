@@ -1,18 +1,21 @@
-import type { Asset } from '@organizer/core/register/asset';
-import { signedAmount } from '@organizer/core/register/position';
-import type { useRates } from '../../data/server-data';
-import { money } from '../shell/formats';
+import { type Asset, countedAmount } from '@organizer/core/register/asset';
+import { useRates } from '../../data/server-data';
+import { useMoney } from '../shell/use-money';
 
-/** An asset's current value in its own currency and, if that differs, in the base currency. */
-export function worthOf(
-  asset: Asset,
-  { baseCurrency, convert }: ReturnType<typeof useRates>,
-): { value: string; converted?: string } {
-  if (!asset.current) return { value: 'No value' };
-  const { currency } = asset.current;
-  const amount = signedAmount(asset, asset.current.amount);
-  const value = money(amount, currency);
-  if (currency === baseCurrency) return { value };
-  const converted = convert(amount, currency);
-  return { value, converted: converted === null ? 'No rate' : `≈ ${money(converted, baseCurrency)}` };
+/** The owner's share of an asset's current value, in its own currency and, if that differs, in the base currency. */
+export function useWorth(places?: number): (asset: Asset) => { value: string; converted?: string } {
+  const { baseCurrency, convert } = useRates();
+  const money = useMoney();
+  return (asset) => {
+    if (!asset.current) return { value: 'No value' };
+    const { currency } = asset.current;
+    const amount = countedAmount(asset, asset.current.amount);
+    const value = money(amount, currency, places);
+    if (currency === baseCurrency) return { value };
+    const converted = convert(amount, currency);
+    return {
+      value,
+      converted: converted === null ? 'No rate' : `≈ ${money(converted, baseCurrency, places)}`,
+    };
+  };
 }

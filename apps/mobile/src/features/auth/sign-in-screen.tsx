@@ -3,7 +3,9 @@ import { requestCode, requestReset, signIn } from '@organizer/core/api/auth';
 import { router } from 'expo-router';
 import { useForm } from 'react-hook-form';
 import { useObservable } from '../../data/observable';
+import { serverUrl } from '../../data/server-address';
 import { api, beginSession, session } from '../../data/session';
+import { connection } from '../../platform/connection';
 import { Button } from '../../ui/button';
 import { emailInput, FormField } from '../../ui/form-field';
 import { Line } from '../../ui/stack';
@@ -15,6 +17,7 @@ import { awaitedCode } from './awaited-code';
 
 export function SignInScreen() {
   const { status } = useObservable(session);
+  const server = useObservable(serverUrl);
   const form = useForm({
     resolver: zodResolver(signIn.schema.body),
     defaultValues: { email: '', password: '' },
@@ -46,6 +49,13 @@ export function SignInScreen() {
         <Text color="muted">New here?</Text>
         <Button variant="text" label="Create an account" onPress={() => router.push('/sign-up')} />
       </Line>
+      {connection.canChangeServer && (
+        <Button
+          variant="text"
+          label={`Server: ${server.replace('https://', '')}`}
+          onPress={() => router.push('/server')}
+        />
+      )}
     </>
   );
   return (

@@ -5,14 +5,11 @@ import {
   folderNames,
   folders,
 } from '@organizer/core/register/document';
-import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useSnapshot } from '../../data/use-vault';
-import { Rows } from '../../ui/card';
 import { ChipField } from '../../ui/choices';
 import { FormField } from '../../ui/form-field';
-import { Row } from '../../ui/row';
-import { CheckRow } from '../../ui/toggles';
+import { AssetLink } from '../assets/asset-link';
 
 const schema = documentFieldsSchema.omit({ addedOn: true });
 
@@ -26,12 +23,6 @@ export function DocumentFormFields({
 }) {
   const { assets } = useSnapshot().register;
   const [folder, assetId] = useWatch({ control, name: ['folder', 'assetId'] });
-  const [isChoosing, setChoosing] = useState(false);
-
-  function link(id: string | null) {
-    setValue('assetId', id, { shouldDirty: true });
-    setChoosing(false);
-  }
 
   return (
     <>
@@ -43,24 +34,12 @@ export function DocumentFormFields({
         value={folder}
         onChange={(option) => setValue('folder', option, { shouldDirty: true })}
       />
-      <Rows>
-        <Row
-          title="Linked asset"
-          detail={assets.get(assetId ?? '')?.name ?? 'None'}
-          onPress={assets.size > 0 ? () => setChoosing(!isChoosing) : undefined}
-        />
-        {isChoosing &&
-          [...assets.values()]
-            .sort((a, b) => a.name.localeCompare(b.name))
-            .map(({ id, name }) => (
-              <CheckRow
-                key={id}
-                title={name}
-                value={id === assetId}
-                onChange={(isOn) => link(isOn ? id : null)}
-              />
-            ))}
-      </Rows>
+      <AssetLink
+        label="Linked asset"
+        assets={[...assets.values()]}
+        value={assetId}
+        onChange={(id) => setValue('assetId', id, { shouldDirty: true })}
+      />
     </>
   );
 }

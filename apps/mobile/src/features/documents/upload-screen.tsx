@@ -14,6 +14,8 @@ import { FormScreen } from '../shell/form-screen';
 import { submitting } from '../shell/submit';
 import { DocumentFormFields, useDocumentForm } from './document-form';
 
+const DENIED = 'That file could not be opened. This app may not be allowed to read your files.';
+
 const titleFor = (fileName: string) =>
   fileName
     .replace(/\.\w+$/, '')
@@ -37,9 +39,7 @@ export function UploadScreen() {
       if (!sizeProblem && !form.getValues('title'))
         form.setValue('title', titleFor(picked.name), { shouldDirty: true, shouldValidate: true });
     } catch {
-      setProblem(
-        'That file could not be read. Check in your device’s settings that this app may open files.',
-      );
+      setProblem(DENIED);
     }
   }
 
@@ -69,6 +69,9 @@ export function UploadScreen() {
           : `A PDF or an image of up to ${formatFileSize(limits.fileBytes)}.`}
       </Text>
       <ErrorNote message={problem} />
+      {problem === DENIED && deviceFiles.openSettings && (
+        <Button variant="soft" label="Open settings" onPress={deviceFiles.openSettings} />
+      )}
       <DocumentFormFields form={form} />
     </FormScreen>
   );

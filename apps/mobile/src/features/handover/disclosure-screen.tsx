@@ -10,6 +10,7 @@ import { type Disclosure, disclosureSchema } from '@organizer/core/handover/disc
 import { limits } from '@organizer/core/limits';
 import { formatCount } from '@organizer/core/text/count';
 import { router, useLocalSearchParams } from 'expo-router';
+import { useEffect } from 'react';
 import { useForm } from 'react-hook-form';
 import { messageOf } from '../../data/http';
 import { useHandoverChange, useServerData } from '../../data/server-data';
@@ -73,12 +74,15 @@ function DisclosureForm({ contact }: { contact: ContactView }) {
   const saveThen = (next: () => void) =>
     submitting(form, async (body) => {
       await save.mutateAsync({ params: { id }, body });
-      form.reset(body, { keepDirtyValues: false });
+
       next();
     });
   const leave = () => goBack('/handover');
   const preview = () => router.push(`/contact/${id}/preview`);
-  const { isDirty } = form.formState;
+  const { isDirty, isSubmitSuccessful } = form.formState;
+  useEffect(() => {
+    if (isSubmitSuccessful) form.reset(form.getValues(), { keepDirtyValues: false });
+  }, [form, isSubmitSuccessful]);
   const previewButton = (
     <Button
       variant="outline"
@@ -108,7 +112,9 @@ function DisclosureForm({ contact }: { contact: ContactView }) {
         <SwitchRow
           title="Include notes"
           detail={
-            disclosure.includeNotes ? 'With locations and beneficiary notes' : 'Your notes stay private'
+            disclosure.includeNotes
+              ? 'With locations, instructions and who to call'
+              : 'Your notes stay private'
           }
           value={disclosure.includeNotes}
           onChange={(includeNotes) => change({ includeNotes })}

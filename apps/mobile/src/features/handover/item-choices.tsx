@@ -5,6 +5,7 @@ import { useSnapshot } from '../../data/use-vault';
 import { Rows, Section } from '../../ui/card';
 import { Row } from '../../ui/row';
 import { CheckRow } from '../../ui/toggles';
+import { byName } from '../assets/asset-link';
 import { byTitle } from '../documents/document-row';
 
 interface Props {
@@ -18,7 +19,7 @@ const toggled = <T,>(list: T[], item: T, isIn: boolean): T[] => [
 ];
 
 export function AssetChoices({ disclosure, onChange }: Props) {
-  const assets = [...useSnapshot().register.assets.values()].sort((a, b) => a.name.localeCompare(b.name));
+  const assets = [...useSnapshot().register.assets.values()].filter(({ closedOn }) => !closedOn).sort(byName);
   const { groups, assetIds, excludedAssetIds } = disclosure;
   const isShared = assetFilter(disclosure);
 

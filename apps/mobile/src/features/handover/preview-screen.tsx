@@ -6,6 +6,7 @@ import { countOf } from '@organizer/core/text/count';
 import { useQuery } from '@tanstack/react-query';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
+import { useDeviceSwitch } from '../../data/device-switches';
 import { api } from '../../data/session';
 import { useSnapshot } from '../../data/use-vault';
 import { locale } from '../../platform/locale';
@@ -13,6 +14,7 @@ import { Card, Rows, Section } from '../../ui/card';
 import { EmptyState } from '../../ui/placeholders';
 import { Row } from '../../ui/row';
 import { Screen } from '../../ui/screen';
+import { Note } from '../../ui/status';
 import { Amount, Text } from '../../ui/text';
 import { Loading } from './loading';
 
@@ -62,6 +64,7 @@ const Contents = ({ message, assets, documents }: Package) => (
 export function PreviewScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
   // Asked for again whenever an edit has reached the server, and never shown from memory.
+  const [isHidden] = useDeviceSwitch('hide-amounts');
   const unsent = useSnapshot().pendingKeys.size;
   const query = useQuery({
     queryKey: [previewPackage.url, id, unsent],
@@ -73,7 +76,16 @@ export function PreviewScreen() {
       <Text color="muted">
         With your name, this is all that they would receive today. Nothing is sent now.
       </Text>
-      {query.data ? <Contents {...query.data} /> : <Loading query={query} />}
+      {isHidden && query.data?.assets.some(({ values }) => values) ? (
+        <Note
+          icon="preview"
+          text="This preview holds amounts. Turn off “Hide amounts” in Settings to see it."
+        />
+      ) : query.data ? (
+        <Contents {...query.data} />
+      ) : (
+        <Loading query={query} />
+      )}
     </Screen>
   );
 }

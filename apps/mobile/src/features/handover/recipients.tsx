@@ -1,12 +1,12 @@
 import { listContacts } from '@organizer/core/api/contacts';
-import { assetFilter } from '@organizer/core/handover/disclosure';
-import type { Asset } from '@organizer/core/register/asset';
+import { assetFilter, type Disclosable } from '@organizer/core/handover/disclosure';
+
 import { useServerData } from '../../data/server-data';
 import { Rows, Section } from '../../ui/card';
 import { Row } from '../../ui/row';
 
 /** Who would receive an asset, which a whole-kind rule can decide before it is even saved. */
-export function Recipients({ asset }: { asset: Pick<Asset, 'id' | 'kind' | 'isLiability'> }) {
+export function Recipients({ asset }: { asset: Disclosable }) {
   const recipients = useServerData(listContacts).data?.contacts.filter(({ disclosure }) =>
     assetFilter(disclosure)(asset),
   );

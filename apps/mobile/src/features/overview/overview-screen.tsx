@@ -4,55 +4,45 @@ import { useMemo } from 'react';
 import { useRates } from '../../data/server-data';
 import { useSnapshot } from '../../data/use-vault';
 import { Button } from '../../ui/button';
-import { Card } from '../../ui/card';
 import { Screen } from '../../ui/screen';
 import { Column } from '../../ui/stack';
-import { Text } from '../../ui/text';
 import { useLayout } from '../../ui/theme';
 import { size } from '../../ui/tokens';
 import { FirstAsset, NoRateNotice } from '../assets/notices';
 import { CountdownRow } from '../handover/countdown-row';
 import { ReturnNotice } from '../handover/return-notice';
-import { money } from '../shell/formats';
 import { Synced } from '../shell/synced';
+import { useMoney } from '../shell/use-money';
 import { ByCurrency, ByKind } from './allocation';
+import { Attention } from './attention';
+import { Guide } from './guide';
+import { Loans } from './loans';
+import { NetWorth } from './net-worth';
 
 export function OverviewScreen() {
-  const { assets } = useSnapshot().register;
+  const byId = useSnapshot().register.assets;
   const { baseCurrency, convert, ratesDate } = useRates();
   const { hasTwoPanes } = useLayout();
-  const position = useMemo(() => positionOf(assets.values(), convert), [assets, convert]);
-  const whole = (amount: bigint) => money(amount, baseCurrency, 0);
-  const all = [...assets.values()];
-  const isConverted = all.some(({ current }) => current?.currency !== baseCurrency);
+  const money = useMoney();
+  const assets = useMemo(() => [...byId.values()], [byId]);
+  const position = useMemo(() => positionOf(assets, convert), [assets, convert]);
+  const open = assets.filter(({ closedOn }) => !closedOn);
 
-  const netWorth = (
-    <Card fill="hero">
-      <Text variant="secondary" color="onHeroMuted">
-        Net worth
-      </Text>
-      <Text testID="net-worth" variant="figure" color="onHero">
-        {whole(position.net)}
-      </Text>
-      {position.owed > 0n && (
-        <Text variant="secondary" color="onHeroMuted">
-          {`${whole(position.owned)} in assets, less ${whole(position.owed)} in loans`}
-        </Text>
-      )}
-    </Card>
-  );
   const byKind =
-    assets.size === 0 ? (
+    assets.length === 0 ? (
       <FirstAsset />
     ) : (
       <ByKind
         shares={position.byKind}
-        total={whole(position.owned)}
-        count={all.filter(({ isLiability }) => !isLiability).length}
+        total={money(position.owned, baseCurrency, 0)}
+        count={open.filter(({ isLiability }) => !isLiability).length}
       />
     );
-  const byCurrency = (
-    <ByCurrency shares={position.byCurrency} ratesDate={isConverted ? ratesDate : undefined} />
+  const toDo = (
+    <>
+      <CountdownRow />
+      <Attention />
+    </>
   );
 
   return (
@@ -60,7 +50,9 @@ export function OverviewScreen() {
       title="Overview"
       width={size.page}
       action={
-        assets.size > 0 && <Button compact icon="add" label="Add" onPress={() => router.push('/asset/new')} />
+        assets.length > 0 && (
+          <Button compact icon="add" label="Add" onPress={() => router.push('/asset/new')} />
+        )
       }
     >
       <ReturnNotice />
@@ -68,12 +60,19 @@ export function OverviewScreen() {
         <NoRateNotice assets={position.withoutRate} />
         <Column gap={hasTwoPanes ? 'lg' : 'md'} style={hasTwoPanes && { flexDirection: 'row' }}>
           <Column style={hasTwoPanes && { flex: 5 }}>
-            {netWorth}
-            {hasTwoPanes ? byKind : <CountdownRow />}
+            <NetWorth assets={assets} position={position} />
+            {hasTwoPanes ? byKind : toDo}
           </Column>
           <Column style={hasTwoPanes && { flex: 3 }}>
-            {hasTwoPanes ? <CountdownRow /> : byKind}
-            {byCurrency}
+            {hasTwoPanes ? toDo : byKind}
+            <Guide />
+            <ByCurrency
+              shares={position.byCurrency}
+              ratesDate={
+                open.some(({ current }) => current?.currency !== baseCurrency) ? ratesDate : undefined
+              }
+            />
+            <Loans />
           </Column>
         </Column>
       </Synced>

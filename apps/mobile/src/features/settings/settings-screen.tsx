@@ -11,15 +11,17 @@ import { toasts } from '../../platform/toasts';
 import { Button } from '../../ui/button';
 import { Card, Rows, Section } from '../../ui/card';
 import { Field } from '../../ui/field';
-import { emailInput, FormField } from '../../ui/form-field';
+import { emailInput } from '../../ui/form-field';
 import { Row } from '../../ui/row';
 import { Screen } from '../../ui/screen';
 import { ErrorNote } from '../../ui/status';
 import { Text } from '../../ui/text';
-import { currencyInput, typedCurrencySchema } from '../assets/asset-form';
+import { typedCurrencySchema } from '../assets/asset-form';
+import { CurrencyField } from '../assets/currency-field';
 import { DangerButton } from '../shell/danger-button';
 import { submitting } from '../shell/submit';
 import { Synced } from '../shell/synced';
+import { DeviceSwitches } from './device-switches';
 
 function BaseCurrency() {
   const { edits } = useVault();
@@ -34,15 +36,14 @@ function BaseCurrency() {
   });
   return (
     <Card>
-      <FormField
+      <CurrencyField
         control={form.control}
         name="baseCurrency"
         label="Base currency"
         hint="Totals are converted to this."
         onSubmitEditing={submit}
-        trailing={isDirty && <Button variant="text" label="Save" onPress={submit} />}
-        {...currencyInput}
       />
+      {isDirty && <Button variant="soft" label="Save" onPress={submit} />}
       <ErrorNote message={errors.root?.message} />
     </Card>
   );
@@ -65,6 +66,7 @@ export function SettingsScreen() {
       <Synced>
         <BaseCurrency />
       </Synced>
+      <DeviceSwitches />
       <Section title="How your data is kept">
         <Card>
           <Text variant="secondary">

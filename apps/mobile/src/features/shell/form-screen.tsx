@@ -6,7 +6,6 @@ import { Button } from '../../ui/button';
 import { ConfirmDialog } from '../../ui/confirm-dialog';
 import { Screen, type ScreenProps } from '../../ui/screen';
 import { ErrorNote } from '../../ui/status';
-import { isSaving } from './submit';
 
 interface Props<Values extends FieldValues> extends ScreenProps {
   state: FormState<Values>;
@@ -24,12 +23,11 @@ export function FormScreen<Values extends FieldValues>({
   children,
   ...screen
 }: Props<Values>) {
-  const { isDirty, isSubmitting, errors } = state;
+  const { isDirty, isSubmitting, isSubmitSuccessful, errors } = state;
   const navigation = useNavigation();
   const [leaving, setLeaving] = useState<NavigationAction>();
-  usePreventRemove(isDirty && !isSubmitting, ({ data }) =>
-    (isSaving() ? navigation.dispatch : setLeaving)(data.action),
-  );
+  // The router moves only after the next render, by which time a quick save has already finished.
+  usePreventRemove(isDirty && !isSubmitting && !isSubmitSuccessful, ({ data }) => setLeaving(data.action));
 
   const footer = (
     <>

@@ -1,38 +1,30 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { Stack } from 'expo-router';
 import { useEffect, useState } from 'react';
-import { View } from 'react-native';
 import { useObservable } from '../../data/observable';
 import { createQueryClient } from '../../data/server-data';
 import { session } from '../../data/session';
-import { usePresence } from '../../data/use-presence';
 import { VaultContext } from '../../data/use-vault';
 import { openVault, type Vault } from '../../data/vault';
+import { AppLock } from './app-lock';
 import { Opening } from './opening';
+import { Presence } from './presence';
 
 function OwnerScreens({ ownerId }: { ownerId: string }) {
   const [vault, setVault] = useState<Vault | 'failed'>();
-  const reportPresence = usePresence();
 
   useEffect(() => void openVault(ownerId).then(setVault, () => setVault('failed')), [ownerId]);
   useEffect(() => (typeof vault === 'object' ? vault.start() : undefined), [vault]);
 
+  if (typeof vault !== 'object') return <Opening hasFailed={vault === 'failed'} />;
   return (
-    <View
-      style={{ flex: 1 }}
-      onStartShouldSetResponderCapture={() => {
-        reportPresence();
-        return false;
-      }}
-    >
-      {typeof vault === 'object' ? (
-        <VaultContext value={vault}>
+    <VaultContext value={vault}>
+      <AppLock>
+        <Presence>
           <Stack screenOptions={{ headerShown: false }} />
-        </VaultContext>
-      ) : (
-        <Opening hasFailed={vault === 'failed'} />
-      )}
-    </View>
+        </Presence>
+      </AppLock>
+    </VaultContext>
   );
 }
 

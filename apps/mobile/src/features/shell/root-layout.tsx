@@ -1,13 +1,17 @@
 import { Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
+import { sendCrash } from '../../data/crashes';
 import { useObservable } from '../../data/observable';
 import { restoreSession, session } from '../../data/session';
+import { connection } from '../../platform/connection';
 import { toasts } from '../../platform/toasts';
+import { onUncaughtError } from '../../platform/uncaught-errors';
 
 export function RootLayout() {
   const { status } = useObservable(session);
   useEffect(() => void restoreSession(), []);
+  useEffect(() => onUncaughtError(sendCrash), []);
   if (status === 'loading') return null;
 
   return (
@@ -21,6 +25,9 @@ export function RootLayout() {
           {['sign-in', 'sign-up', 'code', 'reset'].map((name) => (
             <Stack.Screen key={name} name={name} />
           ))}
+        </Stack.Protected>
+        <Stack.Protected guard={status !== 'signed-in' && connection.canChangeServer}>
+          <Stack.Screen name="server" />
         </Stack.Protected>
       </Stack>
       <toasts.Toaster />

@@ -1,11 +1,6 @@
 import type { FieldPath, FieldValues, UseFormReturn } from 'react-hook-form';
 import { messageOf, Refused } from '../../data/http';
 
-let savesUnderWay = 0;
-
-/** A quick save can leave its screen before React has drawn the form as submitting. */
-export const isSaving = (): boolean => savesUnderWay > 0;
-
 /** A form's submit action. A failure is shown at the field that it names, or else under the form. */
 export function submitting<Values extends FieldValues, Parsed>(
   form: UseFormReturn<Values, unknown, Parsed>,
@@ -13,7 +8,6 @@ export function submitting<Values extends FieldValues, Parsed>(
   describe = messageOf,
 ): () => Promise<unknown> {
   return form.handleSubmit(async (values) => {
-    savesUnderWay += 1;
     try {
       await save(values);
     } catch (error) {
@@ -23,9 +17,6 @@ export function submitting<Values extends FieldValues, Parsed>(
       for (const [name, message] of fields)
         form.setError(name as FieldPath<Values>, { message }, { shouldFocus: true });
       if (fields.length === 0) form.setError('root', { message: describe(error) });
-    } finally {
-      // The router acts on a move only after the next render.
-      setTimeout(() => savesUnderWay--);
     }
   });
 }

@@ -1,10 +1,12 @@
 import { type EChartsCoreOption, init, use as register } from 'echarts/core';
+import { install as lineChart } from 'echarts/lib/chart/line/install.js';
 import { install as pieChart } from 'echarts/lib/chart/pie/install.js';
+import { install as grid } from 'echarts/lib/component/grid/installSimple.js';
 import { useEffect, useRef } from 'react';
 import { chartRenderer } from '../../platform/chart-renderer';
 
 const { Surface, renderer, name } = chartRenderer;
-register([renderer, pieChart]);
+register([renderer, pieChart, lineChart, grid]);
 
 export interface ChartProps {
   option: EChartsCoreOption;

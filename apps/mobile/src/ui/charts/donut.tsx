@@ -1,15 +1,11 @@
-import { lazy, Suspense, useMemo } from 'react';
+import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Line } from '../stack';
 import { Text } from '../text';
-import { useColors } from '../theme';
+import { useColors, useLayout } from '../theme';
 import { type Color, space } from '../tokens';
 import { Touchable } from '../touchable';
-
-// The legend says everything that the ring does, so the screen does not wait for it, or fail without it.
-const ChartCanvas = lazy(() => import('./chart-canvas').catch(() => ({ default: () => <View /> })));
-
-const SIZE = 140;
+import { Chart } from './chart';
 
 export interface Slice {
   name: string;
@@ -26,6 +22,7 @@ interface Props {
 
 export function Donut({ slices, center, onPress }: Props) {
   const colors = useColors();
+  const size = useLayout().hasRail ? 220 : 140;
   const option = useMemo(() => {
     const data = slices.map(({ permille, color }) => ({
       value: permille,
@@ -48,12 +45,8 @@ export function Donut({ slices, center, onPress }: Props) {
 
   return (
     <Line gap="lg" style={{ flexWrap: 'wrap', justifyContent: 'center' }}>
-      <View testID="donut" style={{ width: SIZE, height: SIZE }}>
-        <View aria-hidden>
-          <Suspense>
-            <ChartCanvas option={option} width={SIZE} height={SIZE} onPress={onPress} />
-          </Suspense>
-        </View>
+      <View testID="donut" style={{ width: size, height: size }}>
+        <Chart option={option} width={size} height={size} onPress={onPress} />
         <View
           style={[
             StyleSheet.absoluteFill,

@@ -1,9 +1,9 @@
 import { HOUR, MINUTE } from '@organizer/core/dates/instant';
+import { crashOf } from '@organizer/core/text/crash';
 import type { Updateable } from 'kysely';
 import type { Context } from '../context';
 import { type Db, transact } from '../db/database';
 import type { MailTables } from '../db/tables/mail';
-import { describeError } from '../log';
 import { renderLetter } from './letter';
 import { NoSuchMailbox } from './mailer';
 import { type MailCopy, type MailKind, type MailOutcome, mailSealer } from './outbox';
@@ -25,7 +25,7 @@ function kindOf(ctx: Context, name: string): MailKind<unknown> {
 }
 
 const failureOf = (error: unknown, ctx: Context, row: MailRow): Updateable<MailRow> => {
-  const { type, code = type } = describeError(error);
+  const { type, code = type } = crashOf(error);
   ctx.log.warn({ kind: row.kind, attempts: row.attempts, code }, 'mail not sent');
   return { last_failure: code, claimed_until: 0, due_at: ctx.clock.now() + retryDelay(row.attempts) };
 };

@@ -5,6 +5,7 @@ import { mail } from './030-mail';
 import { sync } from './040-sync';
 import { documents } from './050-documents';
 import { handover } from './060-handover';
+import { rates } from './070-rates';
 
 /** Run in order of name. A released migration never changes. */
 export const migrations: Record<string, Migration> = {
@@ -14,4 +15,5 @@ export const migrations: Record<string, Migration> = {
   '040-sync': sync,
   '050-documents': documents,
   '060-handover': handover,
+  '070-rates': rates,
 };

@@ -1,0 +1,1 @@
+export { UpdateRoundScreen as default } from '../../features/assets/update-round-screen';

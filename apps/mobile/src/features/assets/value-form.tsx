@@ -1,0 +1,58 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { type Asset, isOwnedWhole, signedAmount, type ValuePoint } from '@organizer/core/register/asset';
+import { useForm } from 'react-hook-form';
+import { useSnapshot, useToday } from '../../data/use-vault';
+import { FormField } from '../../ui/form-field';
+import { Text } from '../../ui/text';
+import { date } from '../shell/formats';
+import { useMoney } from '../shell/use-money';
+import { amountInput, asTypedAmount, typedDate, valueFormSchema } from './asset-form';
+
+/** For a new value today, or with `point` for correcting that one. */
+export function useValueForm({ current, isLiability }: Asset, point?: ValuePoint) {
+  const today = useToday();
+  const { baseCurrency } = useSnapshot().register.preferences;
+  const currency = (point ?? current)?.currency ?? baseCurrency;
+  return useForm({
+    resolver: zodResolver(valueFormSchema(today)),
+    defaultValues: {
+      amount: asTypedAmount(point?.amount),
+      currency,
+      date: typedDate(point?.date ?? today),
+      isLiability,
+    },
+  });
+}
+
+interface Props {
+  asset: Asset;
+  form: ReturnType<typeof useValueForm>;
+  label?: string;
+  onSubmit(): void;
+}
+
+export function AmountField({
+  asset,
+  form,
+  label = asset.isLiability ? 'What is owed now?' : 'What is it worth now?',
+  onSubmit,
+}: Props) {
+  const money = useMoney();
+  const { current } = asset;
+  return (
+    <>
+      {current && (
+        <Text variant="secondary">{`Latest: ${money(signedAmount(asset, current.amount), current.currency)} on ${date(current.date)}`}</Text>
+      )}
+      <FormField
+        control={form.control}
+        name="amount"
+        label={label}
+        hint={isOwnedWhole(asset) ? undefined : 'Enter the whole, not just your share.'}
+        trailing={<Text variant="secondary">{form.getValues('currency')}</Text>}
+        onSubmitEditing={onSubmit}
+        {...amountInput}
+      />
+    </>
+  );
+}

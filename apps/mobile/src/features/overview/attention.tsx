@@ -1,0 +1,70 @@
+import { listContacts } from '@organizer/core/api/contacts';
+import { isPolicyEnding, isStale } from '@organizer/core/register/upkeep';
+import { countOf } from '@organizer/core/text/count';
+import { router } from 'expo-router';
+import { useServerData } from '../../data/server-data';
+import { useSnapshot, useToday } from '../../data/use-vault';
+import { Rows, Section } from '../../ui/card';
+import { type IconName, IconTile } from '../../ui/icon';
+import { Row } from '../../ui/row';
+import { date } from '../shell/formats';
+
+const item = (icon: IconName, title: string, detail: string, path: string) => (
+  <Row
+    key={path}
+    leading={<IconTile name={icon} tone="warn" />}
+    title={title}
+    detail={detail}
+    onPress={() => router.push(path)}
+  />
+);
+
+export function Attention() {
+  const { register, uploads } = useSnapshot();
+  const today = useToday();
+  const contacts = useServerData(listContacts).data?.contacts ?? [];
+  const assets = [...register.assets.values()];
+  const stale = assets.filter((asset) => isStale(asset, today)).length;
+
+  const items = [
+    ...(stale > 0
+      ? [
+          item(
+            'waiting',
+            `${countOf(stale, 'value is', 'values are')} out of date`,
+            'Update values',
+            '/update-values',
+          ),
+        ]
+      : []),
+    ...assets.flatMap((asset) => {
+      const end = asset.policyEndDate;
+      return end && isPolicyEnding(asset, today)
+        ? [
+            item(
+              'calendar',
+              `${asset.name} ${end < today ? 'has ended' : 'ends soon'}`,
+              date(end),
+              `/asset/${asset.id}`,
+            ),
+          ]
+        : [];
+    }),
+    ...contacts
+      .filter(({ verifiedAt }) => !verifiedAt)
+      .map(({ id, name }) =>
+        item('mail', `${name} has yet to confirm`, 'Until then they receive nothing', `/contact/${id}`),
+      ),
+    ...[...register.documents.values()]
+      .filter(({ id }) => uploads.get(id)?.failure)
+      .map(({ id, title }) =>
+        item('upload', `${title} was not uploaded`, 'See why, and try again', `/document/${id}`),
+      ),
+  ];
+  if (items.length === 0) return null;
+  return (
+    <Section title="Needs attention">
+      <Rows>{items}</Rows>
+    </Section>
+  );
+}

@@ -1,0 +1,42 @@
+import { useState } from 'react';
+import { useDeviceSwitch } from '../../data/device-switches';
+import { deviceLock } from '../../platform/device-lock';
+import { Rows, Section } from '../../ui/card';
+import { ErrorNote } from '../../ui/status';
+import { SwitchRow } from '../../ui/toggles';
+
+export function DeviceSwitches() {
+  const [isHidden, setHidden] = useDeviceSwitch('hide-amounts');
+  const [isLockOn, setLockOn] = useDeviceSwitch('app-lock');
+  const [problem, setProblem] = useState<string>();
+
+  async function switchLock(isOn: boolean) {
+    const answer = await deviceLock?.ask();
+    setProblem(
+      isOn && answer === 'no-passcode' ? 'Set a passcode in this device’s settings first.' : undefined,
+    );
+    if (answer === 'passed' || (!isOn && answer === 'no-passcode')) await setLockOn(isOn);
+  }
+
+  return (
+    <Section title="On this device">
+      <Rows>
+        <SwitchRow
+          title="Hide amounts"
+          detail="For when others can see your screen"
+          value={isHidden}
+          onChange={setHidden}
+        />
+        {deviceLock && (
+          <SwitchRow
+            title="App lock"
+            detail="Ask for your face, fingerprint or passcode"
+            value={isLockOn}
+            onChange={switchLock}
+          />
+        )}
+      </Rows>
+      <ErrorNote message={problem} />
+    </Section>
+  );
+}

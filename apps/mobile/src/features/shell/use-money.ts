@@ -1,0 +1,12 @@
+import { useCallback } from 'react';
+import { useDeviceSwitch } from '../../data/device-switches';
+import { money } from './formats';
+
+/** The same number of dots for any figure, so that its size is hidden too. */
+const masked = (text: string): string => text.replace(/\d([\d\s.,'’]*\d)?/g, '••••');
+
+/** How screens write an amount, which obeys "Hide amounts". */
+export function useMoney(): typeof money {
+  const [isHidden] = useDeviceSwitch('hide-amounts');
+  return useCallback((...amount) => (isHidden ? masked(money(...amount)) : money(...amount)), [isHidden]);
+}

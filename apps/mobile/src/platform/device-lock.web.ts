@@ -1,0 +1,3 @@
+import type { DeviceLock } from './types';
+
+export const deviceLock: DeviceLock | null = null;
