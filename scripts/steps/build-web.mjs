@@ -1,7 +1,7 @@
 import { appendFileSync, copyFileSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { brotliCompressSync, constants, gzipSync } from 'node:zlib';
-import { root, run, whenStale } from './step.mjs';
+import { expoEnv, root, run, whenStale } from './step.mjs';
 
 const output = join(root, 'dist/web');
 
@@ -19,6 +19,23 @@ function precompress() {
   }
 }
 
+/** A new version is stored whole before it is used, and takes over only once the old one's tabs are closed. */
+async function addServiceWorker() {
+  appendFileSync(join(output, 'index.html'), '<script defer src="/app/offline.js"></script>');
+  const { generateSW } = await import('workbox-build');
+  await generateSW({
+    globDirectory: output,
+    globPatterns: ['**/*.{html,js,wasm,svg}'],
+    globIgnores: [],
+    swDest: join(output, 'service-worker.js'),
+    navigateFallback: '/app/index.html',
+    maximumFileSizeToCacheInBytes: 10 * 2 ** 20,
+    dontCacheBustURLsMatching: /[0-9a-f]{32}/,
+    inlineWorkboxRuntime: true,
+    sourcemap: false,
+  });
+}
+
 function addReloading() {
   copyFileSync(join(root, 'scripts/steps/reload-on-build.mjs'), join(output, 'reload-on-build.js'));
   appendFileSync(join(output, 'index.html'), '<script type="module" src="/app/reload-on-build.js"></script>');
@@ -32,12 +49,13 @@ export const buildWeb = () =>
       stamp: 'dist/.web-built',
       salt: process.env.RELOAD_ON_BUILD,
     },
-    () => {
+    async () => {
       run('npx expo export --platform web --output-dir ../../dist/web', {
         cwd: 'apps/mobile',
-        env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+        env: expoEnv,
       });
-      if (process.env.RELOAD_ON_BUILD) addReloading();
-      else precompress();
+      if (process.env.RELOAD_ON_BUILD) return addReloading();
+      await addServiceWorker();
+      precompress();
     },
   );

@@ -6,6 +6,9 @@ import { fileURLToPath } from 'node:url';
 
 export const root = fileURLToPath(new URL('../..', import.meta.url));
 
+/** Keeps Expo's tools from calling out. */
+export const expoEnv = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
+
 const NOT_BUILT_FROM = /^(node_modules|android|ios|testing|\..*)$|\.test\.tsx?$/;
 
 /** @param {string} path @returns {string[]} */

@@ -25,8 +25,9 @@ export function clientOf(url: string, request: typeof fetch = fetch) {
       },
       body: isBytes ? (body as BodyInit) : JSON.stringify(body),
     });
-    if (!response.ok) throw new Error(`${method} ${path}: ${await response.text()}`);
-    return response.json();
+    const text = await response.text();
+    if (!response.ok) throw new Error(`${method} ${path}: ${text}`);
+    return JSON.parse(text);
   };
   const admin = callerWith(ADMIN_TOKEN);
 

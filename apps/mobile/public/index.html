@@ -5,6 +5,8 @@
     <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover">
     <title>Personal Asset Organizer</title>
     <link rel="icon" href="/app/icon.svg">
+    <link rel="apple-touch-icon" href="/app/icon-512.png">
+    <link rel="manifest" href="/app/manifest.webmanifest">
     <style>
       :root { color-scheme: light dark; }
       html, body, #root { height: 100%; }

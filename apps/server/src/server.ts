@@ -26,7 +26,9 @@ export async function startServer(config: Config, parts: Partial<ContextParts> =
   return {
     ctx,
     async stop() {
-      await app.close();
+      // A connection that is busy now would otherwise be kept alive, and hold up the stop for over a minute.
+      const closing = setInterval(() => app.server.closeIdleConnections(), 50);
+      await app.close().finally(() => clearInterval(closing));
       await stopSchedule();
       await ctx.close();
     },

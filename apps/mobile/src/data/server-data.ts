@@ -24,8 +24,8 @@ import { useSnapshot, useVault } from './use-vault';
 export const createQueryClient = () =>
   new QueryClient({
     defaultOptions: {
-      queries: { retry: 1, networkMode: 'offlineFirst' },
-      mutations: { networkMode: 'always' },
+      queries: { retry: 1, gcTime: Infinity, networkMode: 'offlineFirst' },
+      mutations: { networkMode: 'always', gcTime: 0 },
     },
   });
 

@@ -49,22 +49,7 @@ jest.mock('expo-sqlite', () => ({
   async openDatabaseAsync(name) {
     const db = global.phone.databases.get(name) ?? new (mockRequire('better-sqlite3'))(':memory:');
     global.phone.databases.set(name, db);
-    return {
-      execAsync: async (sql) => void db.exec(sql),
-      runAsync: async (sql, ...values) => db.prepare(sql).run(...values),
-      getFirstAsync: async (sql) => db.prepare(sql).get() ?? null,
-      getAllAsync: async (sql) => db.prepare(sql).all(),
-      async withTransactionAsync(work) {
-        db.exec('begin');
-        try {
-          await work();
-          db.exec('commit');
-        } catch (error) {
-          db.exec('rollback');
-          throw error;
-        }
-      },
-    };
+    return require('./sqlite').asExpoDatabase(db);
   },
 }));
 

@@ -27,6 +27,11 @@ test('the operator’s file is picked up while serving, and a broken one changes
     place(broken);
     expect(await served()).toEqual(good);
   }
+  const { days } = (await (await server.addOwner()).call('GET', '/rates/history?currencies=EUR')).json();
+  expect(days).toEqual([
+    { date: '2027-01-15', rates: { EUR: 0.92 } },
+    { date: expect.any(String), rates: { EUR: bundledRates.rates.EUR } },
+  ]);
   await server.close();
   expect(await served(await startTestServer(server))).toEqual(good);
 });

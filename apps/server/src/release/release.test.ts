@@ -28,10 +28,18 @@ test.each([
       notes: 'NOTE',
       beneficiaryNote: 'HEIR',
       locationText: 'PLACE',
+      whoToCall: 'BROKER',
+      instructions: 'STEPS',
+      sharePercent: '37.5',
     });
     const excluded = newAsset({ kind: 'insurance', name: 'EXCLUDED' });
     await owner.call('PUT', '/assets', {
-      changes: [policy, excluded, newAsset({ kind: 'insurance', name: 'LOAN', isLiability: true })],
+      changes: [
+        policy,
+        excluded,
+        newAsset({ kind: 'insurance', name: 'LOAN', isLiability: true, securedOn: policy.id }),
+        newAsset({ kind: 'insurance', name: 'CLOSED', closedOn: '2027-01-05' }),
+      ],
     });
     await upload(owner, PDF, { title: 'ATTACHED', assetId: policy.id });
     await anna.choose({
@@ -45,9 +53,10 @@ test.each([
     const page = (await (await open(await release(household))).get()).body.split('<main>')[1];
     expect(page).toContain('&#60;b&#62;Policy');
     for (const shown of [preview, page]) {
-      expect(shown).not.toMatch(/EXCLUDED|LOAN|ATTACHED|Savings/);
-      for (const amount of ['717', '919']) expect(shown.includes(amount)).toBe(includeValues);
-      for (const note of ['NOTE', 'HEIR', 'PLACE']) expect(shown.includes(note)).toBe(includeNotes);
+      expect(shown).not.toMatch(/EXCLUDED|LOAN|CLOSED|ATTACHED|Savings/);
+      for (const amount of ['717', '919', '37.5']) expect(shown.includes(amount)).toBe(includeValues);
+      for (const note of ['NOTE', 'HEIR', 'PLACE', 'BROKER', 'STEPS'])
+        expect(shown.includes(note)).toBe(includeNotes);
     }
     expect(server.mailer.sent.map(({ html }) => html).join()).not.toMatch(/Policy|NOTE/);
   },

@@ -1,0 +1,72 @@
+// Proves what can be proved without a phone's SDK: both bundles compile, and the native projects are set up safely.
+import assert from 'node:assert/strict';
+import { cpSync, existsSync, mkdtempSync, readdirSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { expoEnv, root, run } from './steps/step.mjs';
+
+const HERMES_MAGIC = 'c61fbc03c103191f';
+
+const scratch = mkdtempSync(join(tmpdir(), 'organizer-phone-'));
+process.on('exit', () => rmSync(scratch, { recursive: true, force: true }));
+const read = (...path: string[]) => readFileSync(join(scratch, ...path), 'utf8');
+
+// Hermes' compiler is shipped for x64 only on Linux.
+const hasHermes = process.arch === 'x64' || process.platform !== 'linux';
+if (!hasHermes)
+  console.warn('Hermes has no compiler for this machine, so the bundles are checked as JavaScript only.');
+run(`npx expo export -p ios -p android ${hasHermes ? '' : '--no-bytecode'} --output-dir ../../dist/phone`, {
+  cwd: 'apps/mobile',
+  env: expoEnv,
+});
+const { fileMetadata } = JSON.parse(readFileSync(join(root, 'dist/phone/metadata.json'), 'utf8'));
+for (const platform of ['ios', 'android']) {
+  const bundle = readFileSync(join(root, 'dist/phone', fileMetadata[platform].bundle));
+  assert.equal(
+    bundle.toString('hex', 0, 8) === HERMES_MAGIC,
+    hasHermes,
+    `the ${platform} bundle is Hermes bytecode`,
+  );
+}
+
+// In a copy, because prebuild rewrites package.json.
+for (const name of ['app.json', 'package.json', 'assets'])
+  cpSync(join(root, 'apps/mobile', name), join(scratch, name), { recursive: true });
+symlinkSync(join(root, 'node_modules'), join(scratch, 'node_modules'), 'junction');
+run(`npx expo prebuild "${scratch}" --no-install --template node_modules/expo/template.tgz`, {
+  env: { ...expoEnv, CI: '1' },
+});
+
+const manifest = read('android/app/src/main/AndroidManifest.xml');
+const permissions = [
+  ...manifest.matchAll(/<uses-permission android:name="android\.permission\.(\w+)"([^>]*)>/g),
+];
+assert.deepEqual(
+  permissions
+    .filter(([, , rest]) => !rest?.includes('"remove"'))
+    .map(([, name]) => name)
+    .sort(),
+  ['INTERNET', 'USE_BIOMETRIC', 'USE_FINGERPRINT'],
+);
+assert.match(manifest, /android:allowBackup="false"/);
+assert.match(manifest, /android:scheme="assetorganizer"/);
+assert.match(read('android/gradle.properties'), /expo\.sqlite\.useSQLCipher=true/);
+for (const picture of [
+  'mipmap-xxxhdpi/ic_launcher_foreground.webp',
+  'drawable-xxxhdpi/splashscreen_logo.png',
+]) {
+  assert(existsSync(join(scratch, 'android/app/src/main/res', picture)), picture);
+}
+
+const app = 'ios/PersonalAssetOrganizer';
+assert.deepEqual(read(app, 'Info.plist').match(/\w+UsageDescription/g), ['NSFaceIDUsageDescription']);
+assert.equal(JSON.parse(read('ios/Podfile.properties.json'))['expo.sqlite.useSQLCipher'], 'true');
+assert.match(read(`${app}.xcodeproj/project.pbxproj`), /TARGETED_DEVICE_FAMILY = "1,2"/);
+for (const pictures of ['AppIcon.appiconset', 'SplashScreenLogo.imageset']) {
+  assert(
+    readdirSync(join(scratch, app, 'Images.xcassets', pictures)).some((name) => name.endsWith('.png')),
+    pictures,
+  );
+}
+
+console.log('Both phone bundles build, and both native projects are set up as expected.');

@@ -1,0 +1,158 @@
+import { utcDateOf } from '@organizer/core/dates/calendar-date';
+import { addMonths, DAY } from '@organizer/core/dates/instant';
+import { newAsset } from '@organizer/core/testing/changes';
+import { expect } from '@playwright/test';
+import {
+  button,
+  chooseFile,
+  expectAccessible,
+  field,
+  fill,
+  heading,
+  openTab,
+  screen,
+  signIn,
+  submitAsset,
+  test,
+} from '../support/browser';
+import { makePdf } from '../support/pdf';
+
+const monthsAgo = (months) => utcDateOf(addMonths(Date.now(), -months));
+const dollars = (name, amount, fields = {}) =>
+  newAsset({ name, amount, currency: 'USD', date: monthsAgo(8), ...fields });
+const netWorth = (page) => page.getByTestId('net-worth');
+
+test('stale values are updated in one round, then corrected, removed and hidden', async ({ page, owner }) => {
+  const policy = dollars('Home cover', '0', {
+    kind: 'insurance',
+    policyEndDate: utcDateOf(Date.now() + 20 * DAY),
+  });
+  await owner.push(dollars('Checking', '1000'), dollars('Savings', '2000'), policy);
+  await signIn(page, owner);
+  await expect(button(page, /^Home cover ends soon/)).toBeVisible();
+  await button(page, /^2 values are out of date/).click();
+  await expectAccessible(page);
+  await button(page, 'No change').click();
+  await expect(heading(page, 'Savings')).toBeVisible();
+  await field(page, 'What is it worth now?').fill('2 500');
+  await button(page, 'Save and continue').click();
+  await button(page, 'Done').click();
+  await expect(screen(page)).toContainText(/\$3,500Up \$500 since/);
+  await expect(page.getByRole('img', { name: /^Net worth: from \$3,000 .* to \$3,500/ })).toBeVisible();
+
+  await openTab(page, 'Assets');
+  await expectAccessible(page);
+  await button(page, /^Savings/).click();
+  await button(page, /\$2,000\.00/).click();
+  await expectAccessible(page);
+  await field(page, 'Correct this value').fill('2100');
+  await button(page, 'Save').click();
+  await button(page, /\$2,500\.00/).click();
+  await button(page, 'Remove this value').click();
+  await button(page, 'Remove').click();
+  await expect(heading(page, 'Value history')).toBeVisible();
+  await button(page, 'Back').click();
+
+  await openTab(page, 'Overview');
+  await expect(netWorth(page)).toHaveText('$3,100');
+  await openTab(page, 'Settings');
+  await page.getByRole('switch', { name: 'Hide amounts' }).press('Space');
+  await expectAccessible(page);
+  await openTab(page, 'Overview');
+  await expect(netWorth(page)).toHaveText('$••••');
+  expect(await page.content()).not.toMatch(/\$\d/);
+});
+
+test('a shared flat shows its equity, and selling it keeps the past', async ({ page, owner }) => {
+  await owner.push(newAsset({ name: 'Yen', amount: '1000000', currency: 'JPY', date: monthsAgo(1) }));
+  await signIn(page, owner);
+  await expect(screen(page)).toContainText('1 item left out of the totals.');
+  await submitAsset(page, 'Property', {
+    Name: 'Flat',
+    'Current value': '184.000,00',
+    Currency: 'euro',
+    'Your share, in percent': '50',
+    'Valuation date': '4 March 2020',
+  });
+  await expect(screen(page)).toContainText(/valued Mar 4, 2020€92,000\.00≈ \$100,000\.00/);
+  await button(page, 'Back').click();
+
+  await button(page, 'Add').click();
+  await page.getByRole('switch', { name: 'This is a loan or debt' }).click();
+  await fill(page, { Name: 'Mortgage', 'Amount owed': '-1.000,00', Currency: 'pound' });
+  await button(page, /^British Pound/).click();
+  await button(page, /^Secured on/).click();
+  await page.getByRole('checkbox', { name: 'Flat' }).click();
+  await expectAccessible(page);
+  await button(page, 'Save').click();
+  await expect(heading(page, 'Mortgage')).toBeVisible();
+  await button(page, /^Secured on/).click();
+  await expect(screen(page)).toContainText('Your equity€90,835.44');
+
+  await button(page, 'Mark as sold or closed').click();
+  await expectAccessible(page);
+  await button(page, 'Close it').click();
+  await expect(button(page, 'Reopen')).toBeVisible();
+  await page.goto('/');
+  await expect(netWorth(page)).toHaveText('−$1,266');
+  await expect(page.getByRole('img', { name: /^Net worth: from \$100,000/ })).toBeVisible();
+  await expect(screen(page)).toContainText('the nearest are used');
+});
+
+test('a value entered in UTC+10 counts at once, and has the same date in UTC−8', async ({
+  browser,
+  baseURL,
+  owner,
+}) => {
+  const dates = [];
+  for (const timezoneId of ['Australia/Brisbane', 'Pacific/Pitcairn']) {
+    const page = await (await browser.newContext({ baseURL, timezoneId })).newPage();
+    await signIn(page, owner);
+    if (dates.length === 0) {
+      await submitAsset(page, 'Cash', { Name: 'Tin', 'Current value': '7' });
+      await expect(heading(page, 'Tin')).toBeVisible();
+      await expect(screen(page)).not.toContainText('Pending');
+    } else {
+      await expect(netWorth(page)).toHaveText('$7');
+      await openTab(page, 'Assets');
+      await button(page, /^Tin/).click();
+    }
+    dates.push(await page.getByText(/^Valued/).textContent());
+  }
+  const inBrisbane = new Date().toLocaleDateString('en-US', {
+    timeZone: 'Australia/Brisbane',
+    dateStyle: 'medium',
+  });
+  expect(dates).toEqual([`Valued ${inBrisbane}`, `Valued ${inBrisbane}`]);
+});
+
+test.describe('with the service worker', () => {
+  test.use({ serviceWorkers: 'allow' });
+
+  test('the app starts with no network, and a file queued then is uploaded later', async ({
+    page,
+    context,
+    owner,
+  }) => {
+    await owner.push(dollars('Savings', '2000'));
+    await signIn(page, owner);
+    await page.evaluate(() => navigator.serviceWorker.ready.then(() => {}));
+    await context.setOffline(true);
+    await page.goto('/app/');
+    await expect(netWorth(page)).toHaveText('$2,000');
+    await expect(page.getByTestId('donut').locator('path[fill="#5098CB"]')).toBeVisible();
+
+    await openTab(page, 'Documents');
+    await button(page, 'Upload').click();
+    await chooseFile(page, 'Deed.pdf', await makePdf('Deed'));
+    await expect(field(page, 'Title')).toHaveValue('Deed');
+    await expectAccessible(page);
+    await button(page, 'Save').click();
+    await expect(button(page, /^Deed/)).toContainText('Pending');
+    await context.setOffline(false);
+    await expect(button(page, /^Deed/)).toContainText('Uploaded');
+    await expectAccessible(page);
+    await button(page, /^Deed/).click();
+    await expectAccessible(page);
+  });
+});
