@@ -64,6 +64,7 @@ test('an edit and a file wait through a restart, and a push whose reply is lost 
   await expect(field(page, 'Title')).toHaveValue('Receipt');
   await button(page, 'Save').click();
   await expect(button(page, /^Receipt/)).toContainText('Pending');
+  await expect(page).toHaveURL(/\/asset\//);
   await page.reload();
   await expect(screen(page)).toContainText('Pending, waiting to connect');
 

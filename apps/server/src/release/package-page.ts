@@ -30,7 +30,7 @@ export function packagePage(
   );
   return {
     heading: `${contactName}, this is from ${ownerName}`,
-    body: html`<p class="muted">${ownerName} wanted you to have this if many months passed without a sign-in, and they have. We don’t know why. Take all the time you need.</p>
+    body: html`<p class="muted">${ownerName} asked us to give you this after many months without a sign-in. We don’t know the reason for the silence. Take all the time you need.</p>
 <p class="note">This page is open until <b>${dayOf(openUntil)}</b>. You can print it and download any documents to keep a copy.</p>
 ${message && html`<div class="card message"><p>${message}</p><small>A message from ${ownerName}</small></div>`}
 ${section('asset', assets.filter(({ isLiability }) => !isLiability).map(assetRow))}

@@ -1,13 +1,16 @@
 import type { CalendarDate } from '@organizer/core/dates/calendar-date';
 import { asTypedDate, readTypedDate } from '@organizer/core/dates/typed-date';
+import { isCurrency } from '@organizer/core/money/currencies';
 import { readTypedCurrency } from '@organizer/core/money/currency-search';
-import { currencySchema } from '@organizer/core/money/money';
 import { readTypedAmount } from '@organizer/core/money/typed-amount';
 import { type Asset, assetFieldsSchema, blankAsset } from '@organizer/core/register/asset';
 import { z } from 'zod';
 import { decimalMark, locale } from '../../platform/locale';
 
-export const typedCurrencySchema = z.string().overwrite(readTypedCurrency).pipe(currencySchema);
+export const typedCurrencySchema = z
+  .string()
+  .overwrite(readTypedCurrency)
+  .refine(isCurrency, { error: 'Pick a currency from the list, or type its name or code.', abort: true });
 
 export const asTypedAmount = (amount = ''): string => amount.replace('.', decimalMark);
 export const typedDate = (date: CalendarDate | null): string => (date ? asTypedDate(date, locale) : '');

@@ -1,20 +1,21 @@
 import { startOf } from '@organizer/core/dates/calendar-date';
 import { toDecimal } from '@organizer/core/money/decimal';
-import { type Asset, signedAmount } from '@organizer/core/register/asset';
+import { type Asset, isOwnedWhole, signedAmount } from '@organizer/core/register/asset';
 import { router } from 'expo-router';
 import { useMemo, useState } from 'react';
 import { Button } from '../../ui/button';
 import { Rows, Section } from '../../ui/card';
 import { LineChart } from '../../ui/charts/line-chart';
 import { Row } from '../../ui/row';
-import { Amount } from '../../ui/text';
+import { Amount, Text } from '../../ui/text';
 import { date } from '../shell/formats';
 import { useMoney } from '../shell/use-money';
 
 const FIRST_ROWS = 5;
 
 /** Only the values in the asset's present currency, as one line cannot mix two. */
-export function ValueChart({ asset: { history, current, isLiability } }: { asset: Asset }) {
+export function ValueChart({ asset }: { asset: Asset }) {
+  const { history, current } = asset;
   const money = useMoney();
   const points = useMemo(
     () =>
@@ -30,10 +31,15 @@ export function ValueChart({ asset: { history, current, isLiability } }: { asset
         })),
     [history, current, money],
   );
+  if (points.length < 2) return null;
+  const label = `${asset.isLiability ? 'Owed' : 'Value'} over time${isOwnedWhole(asset) ? '' : ', for the whole'}`;
   return (
-    points.length > 1 && (
-      <LineChart label={isLiability ? 'Owed over time' : 'Whole value over time'} points={points} />
-    )
+    <>
+      <Text variant="caption" color="muted">
+        {label}
+      </Text>
+      <LineChart label={label} points={points} />
+    </>
   );
 }
 

@@ -10,7 +10,7 @@ import { type Disclosure, disclosureSchema } from '@organizer/core/handover/disc
 import { limits } from '@organizer/core/limits';
 import { formatCount } from '@organizer/core/text/count';
 import { router, useLocalSearchParams } from 'expo-router';
-import { useEffect } from 'react';
+
 import { useForm } from 'react-hook-form';
 import { messageOf } from '../../data/http';
 import { useHandoverChange, useServerData } from '../../data/server-data';
@@ -59,11 +59,10 @@ function Address({ contact }: { contact: ContactView }) {
 function DisclosureForm({ contact }: { contact: ContactView }) {
   const { id, name } = contact;
   const [save, remove] = [useHandoverChange(putDisclosure), useHandoverChange(removeContact)];
-  // Follows the server, so that a remembered answer can never bring back what was withdrawn on another device.
+
   const form = useForm({
     resolver: zodResolver(disclosureSchema),
-    values: contact.disclosure,
-    resetOptions: { keepDirtyValues: true },
+    defaultValues: contact.disclosure,
   });
   const disclosure = form.watch() as Disclosure;
 
@@ -79,10 +78,7 @@ function DisclosureForm({ contact }: { contact: ContactView }) {
     });
   const leave = () => goBack('/handover');
   const preview = () => router.push(`/contact/${id}/preview`);
-  const { isDirty, isSubmitSuccessful } = form.formState;
-  useEffect(() => {
-    if (isSubmitSuccessful) form.reset(form.getValues(), { keepDirtyValues: false });
-  }, [form, isSubmitSuccessful]);
+  const { isDirty } = form.formState;
   const previewButton = (
     <Button
       variant="outline"
@@ -147,7 +143,8 @@ export function DisclosureScreen() {
   const { id } = useLocalSearchParams();
   const query = useServerData(listContacts);
   const contact = query.data?.contacts.find((contact) => contact.id === id);
-  if (contact) return <DisclosureForm contact={contact} />;
+  // Starts again when the server's choices differ, so that a remembered answer never brings back what was withdrawn.
+  if (contact) return <DisclosureForm key={JSON.stringify(contact.disclosure)} contact={contact} />;
   if (query.data && !query.isFetching) return <Missing />;
   return (
     <Screen title="Trusted contact" back="/handover">
