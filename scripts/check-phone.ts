@@ -33,7 +33,10 @@ for (const platform of ['ios', 'android']) {
 for (const name of ['app.json', 'package.json', 'assets'])
   cpSync(join(root, 'apps/mobile', name), join(scratch, name), { recursive: true });
 symlinkSync(join(root, 'node_modules'), join(scratch, 'node_modules'), 'junction');
-run(`npx expo prebuild "${scratch}" --no-install --template node_modules/expo/template.tgz`, {
+// Expo takes a relative path for the name of a repository.
+const template = join(root, 'node_modules/expo/template.tgz');
+run(`npx expo prebuild --no-install --template "${template}"`, {
+  cwd: scratch,
   env: { ...expoEnv, CI: '1' },
 });
 

@@ -1,7 +1,7 @@
 import { spawnSync } from 'node:child_process';
 import { createHash } from 'node:crypto';
 import { existsSync, readdirSync, readFileSync, rmSync, statSync, writeFileSync } from 'node:fs';
-import { join } from 'node:path';
+import { join, resolve } from 'node:path';
 import { fileURLToPath } from 'node:url';
 
 export const root = fileURLToPath(new URL('../..', import.meta.url));
@@ -46,7 +46,7 @@ export async function whenStale({ label, inputs, stamp, salt = '' }, work) {
 export function run(command, { cwd = '.', env } = {}) {
   const { status } = spawnSync(command, {
     shell: true,
-    cwd: join(root, cwd),
+    cwd: resolve(root, cwd),
     env: { ...process.env, ...env },
     stdio: ['ignore', 2, 2],
   });

@@ -4,16 +4,18 @@ import { expect } from '@playwright/test';
 import {
   button,
   chooseFile,
+  expectAccessible,
   field,
   fill,
   heading,
+  newAddress,
   openTab,
   screen,
   signIn,
   submitAsset,
   test,
 } from '../support/browser';
-import { codeIn } from '../support/client';
+import { codeIn, PASSWORD } from '../support/client';
 import { makePdf } from '../support/pdf';
 
 const assetsOf = async (owner) =>
@@ -36,6 +38,7 @@ test('sign-in names each problem in place, and a password can be reset', async (
 
   await button(page, 'Forgot your password?').click();
   await expect(heading(page, 'Choose a new password')).toBeVisible();
+  await expectAccessible(page);
   await fill(page, {
     Code: codeIn((await client.mailTo(owner.email, 'code')).at(-1)),
     'New password': 'another long phrase',
@@ -45,6 +48,28 @@ test('sign-in names each problem in place, and a password can be reset', async (
   expect(await page.evaluate(() => JSON.stringify(localStorage) + document.cookie)).not.toMatch(
     /token|organizer_session/i,
   );
+});
+
+test('an unconfirmed address is named at sign-in, and can be confirmed from there', async ({
+  page,
+  client,
+}) => {
+  const email = newAddress();
+  await page.goto('/app/sign-up');
+  await fill(page, { 'Your name': 'Ruth', 'E-mail': email, Password: PASSWORD });
+  await expectAccessible(page);
+  await button(page, 'Create account').click();
+  await expect(heading(page, 'Check your e-mail')).toBeVisible();
+  await expectAccessible(page);
+
+  await page.goto('/');
+  await fill(page, { 'E-mail': email, Password: PASSWORD });
+  await button(page, 'Sign in').click();
+  await expect(screen(page).getByRole('alert')).toContainText('This address is not confirmed yet.');
+  await button(page, 'Enter the code').click();
+  await field(page, 'Code').fill(codeIn((await client.mailTo(email, 'code'))[1]));
+  await button(page, 'Continue').click();
+  await expect(page.getByTestId('net-worth')).toHaveText('$0');
 });
 
 test('an edit and a file wait through a restart, and a push whose reply is lost counts once', async ({
@@ -128,7 +153,7 @@ test('a second tab can take over, and signing out wipes the copy', async ({ page
   await second.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
   await expect(button(second, 'Sign in')).toBeVisible();
   await second.route('**/assets?*', (route) => route.abort());
-  await fill(second, { 'E-mail': owner.email, Password: 'quiet harbor lantern' });
+  await fill(second, { 'E-mail': owner.email, Password: PASSWORD });
   await button(second, 'Sign in').click();
   await expect(screen(second)).toContainText('You’re offline.');
   await expect(second.getByTestId('net-worth')).toBeHidden();

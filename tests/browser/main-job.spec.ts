@@ -55,6 +55,7 @@ test('a newcomer sets up a handover, and the contact opens it without JavaScript
   await fill(page, { Name: 'Anna', 'E-mail': email });
   await button(page, 'Send invitation').click();
   await expect(screen(page).getByRole('alert')).toContainText('This is your own address');
+  await expectAccessible(page);
   await fill(page, { 'E-mail': anna });
   await button(page, 'Send invitation').click();
   await page.getByRole('switch', { name: 'Include values' }).click();
@@ -64,6 +65,7 @@ test('a newcomer sets up a handover, and the contact opens it without JavaScript
   await expectAccessible(page);
   await button(page, 'Save and preview').click();
   await expect(screen(page)).toContainText(/Take your time.*<b>Savings<\/b>.*ending 5518.*\$14\.99.*Police/);
+  await expectAccessible(page);
   await button(page, 'Back').click();
   await button(page, 'Back').click();
   await button(page, 'Turn handover on').click();

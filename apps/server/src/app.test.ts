@@ -83,6 +83,13 @@ test('OpenAPI describes the routes from their schemas', async () => {
   expect([paths['/rates'].get.security, paths['/plan'].get.security]).toEqual([[], [{ owner: [] }]]);
 });
 
+test('a check-in may name a content type and send no body', async () => {
+  const owner = await (await startTestServer()).addOwner();
+  expect(
+    (await owner.call('POST', '/activity', undefined, { 'content-type': 'application/json' })).statusCode,
+  ).toBe(200);
+});
+
 test('admin routes and test hooks exist only when asked for', async () => {
   const adminRoutes = async (env) =>
     routesOf(await startTestServer({ env }))

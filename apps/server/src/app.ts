@@ -29,6 +29,11 @@ export async function buildApp(ctx: Context, onRoute?: (route: RouteOptions) => 
   answerErrors(app, ctx);
   await limitRequestRate(app, ctx.config);
   guardRoutes(app, ctx);
+  // Many clients name a type for a body that they do not send. A check-in must not fail over that.
+  app.addHook('onRequest', ({ headers }, _reply, done) => {
+    if (!Number(headers['content-length']) && !headers['transfer-encoding']) delete headers['content-type'];
+    done();
+  });
   await app.register(cookie);
   await serveOpenApi(app);
 

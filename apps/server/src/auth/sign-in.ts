@@ -94,11 +94,13 @@ export async function signInWithPassword(
   await forgive(ctx, passwordsFromClient, `${email} ${client}`);
   await forgive(ctx, passwordsForAddress, email);
   if (ownerId) return admit(ctx, ctx.db, ownerId);
+  await spend(ctx, mailsToAddress, email);
+  if (signUp) await mailCode(ctx, email, 'sign-in', { signUp });
   throw fieldError(
     403,
     'unverified',
     'email',
-    'This address is not confirmed yet. Confirm it with a code to continue.',
+    'This address is not confirmed yet. We have sent it a new code.',
   );
 }
 

@@ -1,7 +1,9 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { requestCode, requestReset, signIn } from '@organizer/core/api/auth';
 import { router } from 'expo-router';
+import { useState } from 'react';
 import { useForm } from 'react-hook-form';
+import { Refused } from '../../data/http';
 import { useObservable } from '../../data/observable';
 import { serverUrl } from '../../data/server-address';
 import { api, beginSession, session } from '../../data/session';
@@ -22,16 +24,32 @@ export function SignInScreen() {
     resolver: zodResolver(signIn.schema.body),
     defaultValues: { email: '', password: '' },
   });
-  const submit = submitting(form, async (body) => beginSession(await api(signIn, { body })), signInMessageOf);
+  const [isUnverified, setUnverified] = useState(false);
+  const submit = submitting(
+    form,
+    async (body) => {
+      try {
+        await beginSession(await api(signIn, { body }));
+      } catch (error) {
+        setUnverified(error instanceof Refused && error.problem.code === 'unverified');
+        throw error;
+      }
+    },
+    signInMessageOf,
+  );
+
+  function askForCode(next: '/code' | '/reset') {
+    awaitedCode.set({ email: form.getValues('email').trim() });
+    router.push(next);
+  }
 
   async function mailCode(endpoint: typeof requestCode, next: '/code' | '/reset') {
     form.clearErrors();
     if (!(await form.trigger('email', { shouldFocus: true }))) return;
-    const email = form.getValues('email').trim();
+
     try {
-      await api(endpoint, { body: { email } });
-      awaitedCode.set({ email });
-      router.push(next);
+      await api(endpoint, { body: { email: form.getValues('email') } });
+      askForCode(next);
     } catch (error) {
       form.setError('root', { message: signInMessageOf(error) });
     }
@@ -76,6 +94,7 @@ export function SignInScreen() {
         />
       )}
       <FormField control={form.control} name="email" label="E-mail" autoComplete="email" {...emailInput} />
+      {isUnverified && <Button variant="soft" label="Enter the code" onPress={() => askForCode('/code')} />}
       <PasswordField
         control={form.control}
         name="password"
