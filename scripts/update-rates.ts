@@ -1,4 +1,4 @@
-// Writes the bundled rates from the installed @fawazahmed0/currency-api (CC0). Update that package first.
+// Writes the currencies' names, and the bundled rates from the installed @fawazahmed0/currency-api (CC0). Update that package first.
 import { writeFileSync } from 'node:fs';
 import source from '@fawazahmed0/currency-api/v1/currencies/usd.min.json';
 import { startOf } from '@organizer/core/dates/calendar-date';

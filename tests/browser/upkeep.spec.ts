@@ -138,12 +138,15 @@ test.describe('with the service worker', () => {
   }) => {
     await owner.push(dollars('Savings', '2000'));
     await signIn(page, owner);
+    await expect(screen(page)).toContainText('Handover is off');
     await page.evaluate(() => navigator.serviceWorker.ready.then(() => {}));
     await context.setOffline(true);
     await page.goto('/app/');
     await expect(netWorth(page)).toHaveText('$2,000');
     await expect(page.getByTestId('donut').locator('path[fill="#5098CB"]')).toBeVisible();
 
+    await openTab(page, 'Handover');
+    await expect(screen(page)).toContainText('Your visit counts only once you are connected.');
     await openTab(page, 'Documents');
     await button(page, 'Upload').click();
     await chooseFile(page, 'Deed.pdf', await makePdf('Deed'));

@@ -1,6 +1,6 @@
-import { Text as NativeText, Platform, type TextProps } from 'react-native';
+import { Text as NativeText, Platform, type TextProps, useWindowDimensions } from 'react-native';
 import { useColors } from './theme';
-import { type Color, typeScale } from './tokens';
+import { type Color, size, space, typeScale } from './tokens';
 
 export const fontFamily = Platform.select({
   web: '-apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, Inter, sans-serif',
@@ -25,7 +25,21 @@ export function Text({
   );
 }
 
-/** A figure, with its converted value below it. */
+const DIGIT_WIDTH = 0.58;
+
+/** A card's leading amount. A long one, as in rupiah, shrinks so that it does not break between digits. */
+export function Figure({ children, ...props }: Props & { children: string }) {
+  const { width, fontScale } = useWindowDimensions();
+  const room = Math.min(width, size.listPane) - 4 * space.lg;
+  const fitting = room / (children.length * DIGIT_WIDTH * fontScale);
+  return (
+    <Text {...props} variant="figure" style={{ fontSize: Math.min(typeScale.figure.fontSize, fitting) }}>
+      {children}
+    </Text>
+  );
+}
+
+/** An amount in a row, with its converted value below it. */
 export function Amount({ value, converted }: { value: string; converted?: string | null }) {
   return (
     <Text variant="row" style={{ textAlign: 'right', fontVariant: ['tabular-nums'] }}>

@@ -10,7 +10,7 @@ import { Row } from '../../ui/row';
 import { goBack, Screen } from '../../ui/screen';
 import { Line } from '../../ui/stack';
 import { Banner, Note } from '../../ui/status';
-import { Text } from '../../ui/text';
+import { Figure, Text } from '../../ui/text';
 import { AssetDocuments } from '../documents/document-row';
 import { Recipients } from '../handover/recipients';
 import { DangerButton } from '../shell/danger-button';
@@ -87,7 +87,7 @@ export function AssetDetail({ asset, isPane }: { asset: Asset; isPane?: boolean 
           {asset.current && (
             <Text variant="secondary">{`${isOwnedWhole(asset) ? 'Valued' : 'Your share, valued'} ${date(asset.current.date)}`}</Text>
           )}
-          <Text variant="figure">{value}</Text>
+          <Figure>{value}</Figure>
           {converted && <Text variant="secondary">{converted}</Text>}
           {pending && <Note {...pending} />}
           <ValueChart asset={asset} />

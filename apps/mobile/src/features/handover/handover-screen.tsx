@@ -8,7 +8,7 @@ import { Button } from '../../ui/button';
 import { Section } from '../../ui/card';
 import { Segmented } from '../../ui/choices';
 import { Screen } from '../../ui/screen';
-import { Badge, ErrorNote } from '../../ui/status';
+import { Badge, Banner, ErrorNote } from '../../ui/status';
 import { LocalMailNotice } from '../shell/local-mail-notice';
 import { ContactList } from './contact-list';
 import { Loading } from './loading';
@@ -64,6 +64,14 @@ export function HandoverScreen() {
 
   return (
     <Screen title="Handover" action={plan && <Badge {...statusBadges[plan.status]} />}>
+      {plan && query.failureReason && (
+        <Banner
+          icon="offline"
+          tone="warn"
+          lead="The server can’t be reached."
+          text="This is how things last stood. Your visit counts only once you are connected."
+        />
+      )}
       <ReturnNotice />
       {plan ? <PlanSummary plan={plan} /> : <Loading query={query} />}
       {plan && <PlanControls plan={plan} />}

@@ -9,7 +9,7 @@ import { useToday } from '../../data/use-vault';
 import { Card } from '../../ui/card';
 import { LineChart } from '../../ui/charts/line-chart';
 import { Segmented } from '../../ui/choices';
-import { Text } from '../../ui/text';
+import { Figure, Text } from '../../ui/text';
 import { useLayout } from '../../ui/theme';
 import { date } from '../shell/formats';
 import { useMoney } from '../shell/use-money';
@@ -81,9 +81,9 @@ export function NetWorth({
       <Text variant="secondary" color="onHeroMuted">
         Net worth
       </Text>
-      <Text testID="net-worth" variant="figure" color="onHero">
+      <Figure testID="net-worth" color="onHero">
         {whole(net)}
-      </Text>
+      </Figure>
       {owed > 0n && (
         <Text
           variant="secondary"
