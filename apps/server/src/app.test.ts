@@ -11,7 +11,7 @@ import { startTestServer } from './testing/test-server';
 const PUBLIC = `GET / | GET /app | GET /app/* | GET /health | GET /openapi.json | GET /rates | GET /server
   POST /auth/sign-up | POST /auth/sign-in | POST /auth/code | POST /auth/code/verify | POST /auth/reset
   POST /auth/reset/confirm | POST /auth/refresh | POST /auth/sign-out | GET /files/:token
-  GET /invitation/:token | POST /invitation/:token | GET /release/:token | POST /release/:token
+  GET /check-in/:token | POST /check-in/:token | GET /invitation/:token | POST /invitation/:token | GET /release/:token | POST /release/:token
   POST /release/:token/new-code | GET /release/:token/documents/:id`.split(/\s*[|\n]\s*/);
 
 const routesOf = (server) =>

@@ -49,6 +49,22 @@ describe('never early', () => {
     expect(await mails(anna.email, /^You are a trusted contact/)).toHaveLength(1);
   });
 
+  test('a warning’s button stops the handover without a sign-in, when pressed and not when opened, once', async () => {
+    const { server, plan, passUntil, warnings } = await startHousehold();
+    await passUntil('warning');
+    const link = pathIn((await warnings())[0]);
+    expect((await server.call('GET', link)).body).not.toMatch(/Margaret|Anna/);
+    await server.call('HEAD', link);
+    expect((await plan()).status).toBe('warning');
+    await server.call('POST', link);
+    expect((await plan()).status).toBe('active');
+
+    await passUntil('warning');
+    for (const stale of [link, '/check-in/forged'])
+      expect((await server.call('POST', stale)).statusCode).toBe(410);
+    expect((await plan()).status).toBe('warning');
+  });
+
   test('syncing and refreshing are not activity, and activity is recorded once an hour', async () => {
     const { server, owner, savings, plan } = await startHousehold();
     const { lastActiveAt } = await plan();

@@ -4,6 +4,7 @@ import { getOwner } from '../account/owners';
 import { type Contact, contactsOf, findContact, updateContact } from '../contacts/contacts';
 import { aboutContact } from '../contacts/mails';
 import type { Context } from '../platform/context';
+import { signToken } from '../platform/keys/codes';
 import type { MailKind } from '../platform/mail/outbox';
 import { dayOf, LOCALE } from '../platform/mail/wording';
 import { lockPlan, readPlan, savePlan } from './plans';
@@ -36,8 +37,11 @@ export const warningMail: MailKind<{ ownerId: string }> = {
         confirmed.length > 0
           ? `Unless you sign in before ${dayOf(releaseAt)}, ${namesOf(confirmed)} will receive what you chose.`
           : 'No contact has confirmed their address, so nothing can be handed over until one does.',
-        signInButton(ctx),
-        `Or open the app and tap anywhere. That restarts your ${plan.periodMonths} months.`,
+        {
+          button: 'I’m still here',
+          url: `${ctx.config.PUBLIC_URL}/check-in/${signToken(ctx.keys, 'check-in', `${ownerId}.${plan.lastActiveAt}`)}`,
+        },
+        `Or sign in to the app. Either one restarts your ${plan.periodMonths} months.`,
         unconfirmed.length > 0 && {
           footnote: `${namesOf(unconfirmed)} will receive nothing until the invitation is confirmed.`,
         },
