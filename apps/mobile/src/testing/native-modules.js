@@ -32,6 +32,12 @@ jest.mock('expo-crypto', () => ({
   getRandomBytes: (count) => mockRequire('node:crypto').randomBytes(count),
 }));
 
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: 'DateTimePicker',
+  DateTimePickerAndroid: { open: jest.fn() },
+}));
+
 jest.mock('expo-network', () => ({
   addNetworkStateListener(listener) {
     global.phone.networkListeners.add(listener);

@@ -8,9 +8,23 @@ const YEAR_2200 = 7_258_118_400;
 
 const fileSchema = z.object({
   timestamp: z.int().min(0).max(YEAR_2200, 'must be in seconds since 1970'),
-  base: z.literal('USD', 'must be "USD"'),
+  base: z.string('must be "USD"').trim().toUpperCase().pipe(z.literal('USD', 'must be "USD"')),
   rates: z
-    .record(z.string(), z.number('must be a number').positive('must be above zero'))
+    .record(
+      z.string(),
+      z
+        .union(
+          [
+            z.number(),
+            z
+              .string()
+              .regex(/^\d+(\.\d+)?$/)
+              .transform(Number),
+          ],
+          'must be a number',
+        )
+        .pipe(z.number().positive('must be above zero')),
+    )
     .transform((rates) => Object.fromEntries(Object.entries(rates).filter(([code]) => isCurrency(code))))
     .refine((rates) => (rates.USD ?? 1) === 1, 'USD must be 1')
     .refine((rates) => Object.keys(rates).length > 0, 'holds no ISO currency code, such as "EUR"'),

@@ -12,7 +12,7 @@ test('the operator’s file is picked up while serving, and a broken one changes
   const served = async (from = server) => (await from.call('GET', '/rates')).json();
   expect(await served()).toEqual(bundledRates);
 
-  place(`\uFEFF${file({ EUR: 0.92, BTC: 0.00001, GBp: 79 })}\r\n`);
+  place(`\uFEFF${file({ EUR: '0.92', BTC: 0.00001, GBp: 79 }, { base: 'usd' })}\r\n`);
   const good = { timestamp: 1800000000, base: 'USD', rates: { EUR: 0.92, USD: 1 } };
   expect(await served()).toEqual(good);
 
