@@ -120,6 +120,10 @@ test('a value entered in UTC+10 counts at once, and has the same date in UTC−8
       await button(page, /^Tin/).click();
     }
     dates.push(await page.getByText(/^Valued/).textContent());
+    await button(page, 'Edit').click();
+    await fill(page, { 'Notes (optional)': timezoneId });
+    await button(page, 'Save').click();
+    await expect(heading(page, 'Tin')).toBeVisible();
   }
   const inBrisbane = new Date().toLocaleDateString('en-US', {
     timeZone: 'Australia/Brisbane',

@@ -3,14 +3,9 @@ import { type CalendarDate, startOf } from './calendar-date';
 const dateStyles = {
   /** Nov 12, 2026 */
   medium: { year: 'numeric', month: 'short', day: 'numeric' },
-  /** November 12, 2026 */
-  long: { year: 'numeric', month: 'long', day: 'numeric' },
+
   /** Thursday, November 12, 2026 */
   full: { weekday: 'long', year: 'numeric', month: 'long', day: 'numeric' },
-  /** Nov 12 */
-  monthDay: { month: 'short', day: 'numeric' },
-  /** Nov 2026 */
-  monthYear: { year: 'numeric', month: 'short' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 
 export type DateStyle = keyof typeof dateStyles;

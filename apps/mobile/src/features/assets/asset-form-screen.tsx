@@ -26,8 +26,10 @@ export function AssetFormScreen() {
   const { assets, preferences } = useSnapshot().register;
   // As it was when the form opened: only what the owner changes from that is saved.
   const [asset] = useState(useRoutedAsset());
+  // A value that was entered further east can be dated tomorrow, and must not block other edits.
+  const latestDate = [today, asset?.current?.date ?? today].sort()[1] ?? today;
   const form = useForm({
-    resolver: zodResolver(assetFormSchema(today)),
+    resolver: zodResolver(assetFormSchema(latestDate)),
     defaultValues: assetFormValues(asset, preferences.baseCurrency, today),
   });
   const { control } = form;
