@@ -78,7 +78,7 @@ export interface SectionHeaderProps {
 }
 
 export const SectionHeader = ({ title, icon, aside }: SectionHeaderProps) => (
-  <Line style={{ minHeight: 36, paddingHorizontal: space.xs }}>
+  <Line style={{ minHeight: 36, flexWrap: 'wrap', paddingHorizontal: space.xs }}>
     {icon && <Icon name={icon} color={icon} />}
     <Text role="heading" aria-level={2} variant="section" style={{ flexGrow: 1 }}>
       {title}

@@ -86,7 +86,7 @@ export function Segmented<Value>({
             option === value && chosen,
           ]}
         >
-          <Text variant="label" color={option === value ? chosenInk : ink}>
+          <Text variant="label" color={option === value ? chosenInk : ink} style={{ textAlign: 'center' }}>
             {nameOf(option)}
           </Text>
         </Touchable>

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { type PressableProps, View } from 'react-native';
+import { type PressableProps, useWindowDimensions, View } from 'react-native';
 import { Icon } from './icon';
 import { Line } from './stack';
 import { Note, type Status } from './status';
@@ -30,12 +30,13 @@ export function Row({
   ...access
 }: RowProps) {
   const colors = useColors();
+  const { fontScale } = useWindowDimensions();
   const content = (
     <Line gap="md" style={{ minHeight: 48, paddingHorizontal: space.lg, paddingVertical: 10 }}>
       {leading}
       {/* Wraps, so that with large text an amount moves below its name and is never cut. */}
       <Line style={{ flex: 1, flexWrap: 'wrap', justifyContent: 'flex-end' }}>
-        <View style={{ flexGrow: 1, flexBasis: 110 }}>
+        <View style={{ flexGrow: 1, flexBasis: 110 * fontScale }}>
           <Text variant="row">{title}</Text>
           {detail ? <Text variant="secondary">{detail}</Text> : null}
           {note && <Note {...note} />}

@@ -61,7 +61,7 @@ export function Screen({
           {action}
         </Line>
       )}
-      <Line style={{ minHeight: size.touch, justifyContent: 'space-between' }}>
+      <Line style={{ minHeight: size.touch, flexWrap: 'wrap', justifyContent: 'space-between' }}>
         <Text role="heading" aria-level={1} variant="title">
           {title}
         </Text>
