@@ -12,7 +12,11 @@ const PUBLIC = `GET / | GET /app | GET /app/* | GET /health | GET /openapi.json 
   POST /auth/sign-up | POST /auth/sign-in | POST /auth/code | POST /auth/code/verify | POST /auth/reset
   POST /auth/reset/confirm | POST /auth/refresh | POST /auth/sign-out | GET /files/:token
   GET /check-in/:token | POST /check-in/:token | GET /invitation/:token | POST /invitation/:token | GET /release/:token | POST /release/:token
-  POST /release/:token/new-code | GET /release/:token/documents/:id`.split(/\s*[|\n]\s*/);
+  POST /release/:token/new-code | GET /release/:token/documents/:id | GET /release/:token/everything
+GET /ask | POST /ask | POST /ask/code | GET /second-address/:token | POST /second-address/:token
+GET /summary/:token | GET /letter/:token`.split(/\s*[|\n]\s*/);
+
+const BODIES = { 'PUT /contacts/:id': { name: 'Eve', email: 'eve@example.com' } };
 
 const routesOf = (server) =>
   server.routes.flatMap(({ method, url }) =>
@@ -47,7 +51,7 @@ test('every route needs a token unless listed as public, and gives nothing for a
     const response = await stranger.call(
       verb,
       path,
-      url.endsWith('/file') ? PDF : verb === 'GET' ? undefined : {},
+      url.endsWith('/file') ? PDF : verb === 'GET' ? undefined : (BODIES[name] ?? {}),
     );
     if (url.startsWith('/admin')) expect(response.statusCode, name).toBe(401);
     if (url.includes(':id')) expect(response.statusCode, name).toBe(404);

@@ -9,9 +9,11 @@ import { serveOpenApi } from './platform/http/openapi';
 import { limitRequestRate } from './platform/http/request-rate';
 import { sendSecurityHeaders } from './platform/http/security-headers';
 import { serveWebApp } from './platform/http/web-app';
+import { settleRestore } from './platform/restored';
 
 /** Builds the server without listening. `onRoute` sees every route as it is added. */
 export async function buildApp(ctx: Context, onRoute?: (route: RouteOptions) => void): Promise<App> {
+  await settleRestore(ctx);
   const app = Fastify({
     trustProxy: ctx.config.TRUST_PROXY,
     bodyLimit: 2 ** 20,

@@ -83,5 +83,6 @@ export function readConfig(environment: Environment) {
     PUBLIC_URL: publicUrl.origin,
     MAIL_FROM: settings.MAIL_FROM ?? `Personal Asset Organizer <no-reply@${publicUrl.hostname}>`,
     isLocal,
+    isHttps: publicUrl.protocol === 'https:',
   };
 }

@@ -5,16 +5,22 @@ import { contacts } from './contacts/feature';
 import { crashes } from './crashes/feature';
 import { documents } from './documents/feature';
 import { handover } from './handover/feature';
+import { historyOf } from './history/feature';
 import type { Feature } from './platform/feature';
+import { printouts } from './printouts/feature';
 import { rates } from './rates/feature';
 import { release } from './release/feature';
+import { requests } from './requests/feature';
 import { sync } from './sync/feature';
 
 /** The job runs their chores in this order. */
 export const features: readonly Feature[] = [
   handover,
+  requests,
   release,
   contacts,
+  historyOf(handover, requests, release, contacts),
+  printouts,
   documents,
   sync,
   rates,

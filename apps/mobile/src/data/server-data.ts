@@ -36,14 +36,19 @@ export function useServerData<E extends Endpoint>(
   ...[input]: Input<E> | []
 ): UseQueryResult<AnswerOf<E>> {
   const vault = useVault();
+  // What an earlier version kept is not read, as its answers may lack fields.
+  const name = `answer ${endpoint.url}`;
+  const kept = () =>
+    vault.snapshot.get().settings.get(name) as { input?: unknown; answer: AnswerOf<E> } | undefined;
   return useQuery<AnswerOf<E>>({
-    queryKey: [endpoint.url, input],
+    queryKey: [endpoint.url, ...(input ? [input] : [])],
     staleTime,
-    initialData: () => vault.snapshot.get().settings.get(endpoint.url) as AnswerOf<E> | undefined,
+    initialData: () => (JSON.stringify(kept()?.input) === JSON.stringify(input) ? kept()?.answer : undefined),
     initialDataUpdatedAt: 0,
     async queryFn(): Promise<AnswerOf<E>> {
       const answer = await api(endpoint, ...([input] as Input<E>));
-      await vault.remember(endpoint.url, answer);
+      if (JSON.stringify(kept()) !== JSON.stringify({ input, answer }))
+        await vault.remember(name, { input, answer });
       return answer;
     },
   });
@@ -60,9 +65,12 @@ export function useRefreshHandover(): () => Promise<unknown> {
 
 /** A change to the plan or a contact. It counts as done only once the screens show the server's new state. */
 export function useHandoverChange<E extends Endpoint>(endpoint: E) {
+  const refresh = useRefreshHandover();
   return useMutation({
     mutationFn: (input: Input<E>[0]) => api(endpoint, ...([input] as Input<E>)),
-    onSuccess: useRefreshHandover(),
+    onSuccess: refresh,
+    // A refusal often means that another device changed something.
+    onError: () => void refresh(),
   });
 }
 

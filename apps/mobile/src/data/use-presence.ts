@@ -1,5 +1,6 @@
 import { getPlan, type PlanView, postActivity } from '@organizer/core/api/plan';
 import { MINUTE } from '@organizer/core/dates/instant';
+import { isUnderWay } from '@organizer/core/handover/plan';
 import { useQueryClient } from '@tanstack/react-query';
 import { useCallback, useEffect, useRef } from 'react';
 import { onKeyPress } from '../platform/key-presses';
@@ -13,22 +14,22 @@ import { api } from './session';
 export function usePresence(): () => void {
   const queries = useQueryClient();
   const refreshHandover = useRefreshHandover();
-  const last = useRef({ at: 0, isUnderWay: false }).current;
+  const last = useRef({ at: 0, isSending: false }).current;
 
   const report = useCallback(() => {
-    const status = queries.getQueryData<PlanView>([getPlan.url, undefined])?.status;
-    const isDue = status === 'warning' || status === 'released' || Math.abs(Date.now() - last.at) > MINUTE;
-    if (!isDue || last.isUnderWay) return;
-    last.isUnderWay = true;
+    const plan = queries.getQueryData<PlanView>([getPlan.url]);
+    const isDue = (plan && isUnderWay(plan.status)) || Math.abs(Date.now() - last.at) > MINUTE;
+    if (!isDue || last.isSending) return;
+    last.isSending = true;
     api(postActivity)
-      .then(() => {
+      .then((answer) => {
         last.at = Date.now();
-        return refreshHandover();
+        return JSON.stringify(answer) === JSON.stringify(plan) ? undefined : refreshHandover();
       })
       // Offline: the next touch tries again.
       .catch(() => {})
       .finally(() => {
-        last.isUnderWay = false;
+        last.isSending = false;
       });
   }, [queries, refreshHandover, last]);
 

@@ -1,6 +1,8 @@
 import { addNetworkStateListener } from 'expo-network';
 import { AppState } from 'react-native';
 import { deviceFiles } from '../platform/device-files';
+import { downloads } from '../platform/downloads';
+import { notifications } from '../platform/notifications';
 import { openDatabase } from './database';
 import { editsOn } from './edits';
 import { keepTrying } from './keep-trying';
@@ -43,6 +45,7 @@ export async function openVault(ownerId: string) {
         AppState.addEventListener('change', (state) => state === 'active' && catchUp()),
       ];
       catchUp();
+      downloads.clear();
       return () => {
         for (const subscription of subscriptions) subscription.remove();
         sync.stop();
@@ -52,6 +55,8 @@ export async function openVault(ownerId: string) {
 
     async signOut(): Promise<void> {
       for (const id of store.snapshot.get().uploads.keys()) await deviceFiles.discard(id);
+      downloads.clear();
+      await notifications?.clear();
       await store.wipe();
       await endSession();
     },

@@ -75,3 +75,18 @@ export interface DeviceLock {
 }
 
 export type OnUncaughtError = (listener: (error: unknown) => void) => () => void;
+
+export interface Notifications {
+  /** Asks for the permission, and says whether it is given. */
+  allow(): Promise<boolean>;
+  replaceAll(dates: number[], content: { title: string; body: string }): Promise<void>;
+  clear(): Promise<void>;
+}
+
+/** How a file leaves the app: through the share sheet on phones, and as a download in a browser. */
+export interface Downloads {
+  save(url: string, name: string, onProgress: (fraction: number) => void): Promise<void>;
+  share(bytes: Uint8Array, name: string, mimeType: string): Promise<void>;
+  /** Removes the temporary copies. */
+  clear(): void;
+}

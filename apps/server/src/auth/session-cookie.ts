@@ -11,7 +11,7 @@ const cookieOptions = ({ config }: Context) =>
     path: '/auth',
     httpOnly: true,
     sameSite: 'strict',
-    secure: config.PUBLIC_URL.startsWith('https:'),
+    secure: config.isHttps,
   }) as const;
 
 // Another site cannot add this header, so it cannot make use of the cookie.

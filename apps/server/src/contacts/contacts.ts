@@ -1,5 +1,6 @@
 import { type Disclosure, nothingShared } from '@organizer/core/handover/disclosure';
 import { v7 as orderedId } from 'uuid';
+import { emailDigest } from '../account/owners';
 import type { Context } from '../platform/context';
 import type { Db } from '../platform/db/database';
 import type { HandoverTables } from '../platform/db/tables/handover';
@@ -22,6 +23,13 @@ async function unseal(ctx: Context, db: Db, row: HandoverTables['contacts']) {
     readyAt: row.ready_at,
     servedAt: row.served_at,
     remindedAt: row.reminded_at,
+    addressedAt: row.addressed_at,
+    requestWaitDays: row.request_wait_days,
+    passphraseHash:
+      row.sealed_passphrase && sealer.open<string>(`passphrase/${row.id}`, row.sealed_passphrase),
+    doubt: row.doubt,
+    checkAt: row.check_at,
+    checkSentAt: row.check_sent_at,
   };
 }
 
@@ -42,6 +50,33 @@ export async function findContact(ctx: Context, db: Db, id: string): Promise<Con
   return row && unseal(ctx, db, row);
 }
 
+/** Every owner's contact at this address. */
+export async function contactsAt(ctx: Context, email: string): Promise<Contact[]> {
+  const rows = await ctx.db
+    .selectFrom('contacts')
+    .selectAll()
+    .where('email_digest', '=', emailDigest(ctx, email))
+    .execute();
+  return Promise.all(rows.map((row) => unseal(ctx, ctx.db, row)));
+}
+
+/** Finishes the migration that added the column, which had no keys to read the addresses with. */
+export async function digestAddresses(ctx: Context): Promise<void> {
+  for (const row of await ctx.db
+    .selectFrom('contacts')
+    .selectAll()
+    .where('email_digest', 'is', null)
+    .execute()) {
+    const email_digest = emailDigest(ctx, (await unseal(ctx, ctx.db, row)).email);
+    await ctx.db
+      .updateTable('contacts')
+      .set({ email_digest })
+      .where('id', '=', row.id)
+      .where('email_digest', 'is', null)
+      .execute();
+  }
+}
+
 export async function insertContact(
   ctx: Context,
   trx: Db,
@@ -57,6 +92,8 @@ export async function insertContact(
       sealed: sealer.seal(`contact/${id}`, person),
       sealed_disclosure: sealer.seal(`disclosure/${id}`, nothingShared),
       created_at: ctx.clock.now(),
+      email_digest: emailDigest(ctx, person.email),
+      addressed_at: 0,
     })
     .returningAll()
     .executeTakeFirstOrThrow();
@@ -77,4 +114,14 @@ export async function storeDisclosure(
 ): Promise<void> {
   const sealer = await ctx.keys.forOwner(trx, ownerId);
   await updateContact(trx, id, { sealed_disclosure: sealer.seal(`disclosure/${id}`, disclosure) });
+}
+
+export async function storePerson(
+  ctx: Context,
+  trx: Db,
+  { id, ownerId }: Contact,
+  person: Person,
+): Promise<void> {
+  const sealed = (await ctx.keys.forOwner(trx, ownerId)).seal(`contact/${id}`, person);
+  await updateContact(trx, id, { sealed, email_digest: emailDigest(ctx, person.email) });
 }

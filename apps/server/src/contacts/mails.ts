@@ -4,35 +4,62 @@ import type { Context } from '../platform/context';
 import { signToken } from '../platform/keys/codes';
 import type { Letter } from '../platform/mail/letter';
 import type { MailKind } from '../platform/mail/outbox';
+import type { Throttle } from '../platform/throttle';
 import { type Contact, findContact } from './contacts';
 
-const INVITATION_DAYS = 30;
+export const INVITATION_DAYS = 30;
 
-/** Composes mail about a contact, and drops it if they have been removed meanwhile. */
+/** Counts all mail that an owner can cause to be sent to an address of their choosing. */
+export const invitations: Throttle = { name: 'invitations', max: 30, window: DAY };
+
+export type ToContact = { contactId: string; isRehearsal?: boolean };
+
+/** Composes mail to a contact, and drops it if they have been removed meanwhile. A rehearsal's goes to the owner. */
 export const aboutContact =
-  <Params extends { contactId: string }>(
-    write: (ctx: Context, contact: Contact, owner: Owner, params: Params) => Letter,
+  <Params extends ToContact>(
+    write: (ctx: Context, contact: Contact, owner: Owner, params: Params) => Omit<Letter, 'to'>,
   ) =>
   async (ctx: Context, params: Params): Promise<Letter | null> => {
     const contact = await findContact(ctx, ctx.db, params.contactId);
-    return contact ? write(ctx, contact, await getOwner(ctx, ctx.db, contact.ownerId), params) : null;
+    if (!contact) return null;
+    const owner = await getOwner(ctx, ctx.db, contact.ownerId);
+    const letter = write(ctx, contact, owner, params);
+    if (!params.isRehearsal) return { ...letter, to: contact.email };
+    const footnote = `This is your rehearsal. Nothing was sent to ${contact.name}.`;
+    return {
+      ...letter,
+      to: owner.email,
+      subject: `Rehearsal: ${letter.subject}`,
+      blocks: [...letter.blocks, { footnote }],
+    };
   };
 
 export const whatBeingNamedMeans = (ownerName: string): string =>
   `${ownerName} has named you as a trusted contact. Nothing is shared yet. If ${ownerName} does not use Personal Asset Organizer for many months, we will send you what they chose for you.`;
 
-export const invitationMail: MailKind<{ contactId: string }> = {
+export function answerUrl(
+  { keys, config, clock }: Context,
+  contact: Contact,
+  { isRehearsal }: ToContact,
+  days = INVITATION_DAYS,
+): string {
+  const parts = [
+    contact.id,
+    clock.now() + days * DAY,
+    contact.addressedAt,
+    ...(isRehearsal ? ['rehearsal'] : []),
+  ];
+  return `${config.PUBLIC_URL}/invitation/${signToken(keys, 'invitation', parts.join('.'))}`;
+}
+
+export const invitationMail: MailKind<ToContact> = {
   name: 'invitation',
-  compose: aboutContact(({ keys, config, clock }, contact, owner) => ({
-    to: contact.email,
+  compose: aboutContact((ctx, contact, owner, params) => ({
     subject: `${owner.name} has named you as a trusted contact`,
     heading: `${contact.name}, please confirm your address`,
     blocks: [
       whatBeingNamedMeans(owner.name),
-      {
-        button: 'Confirm my address',
-        url: `${config.PUBLIC_URL}/invitation/${signToken(keys, 'invitation', `${contact.id}.${clock.now() + INVITATION_DAYS * DAY}`)}`,
-      },
+      { button: 'Confirm or decline', url: answerUrl(ctx, contact, params) },
       {
         footnote: `The link works for ${INVITATION_DAYS} days. You need no account. If you don’t know ${owner.name} (${owner.email}), ignore this e-mail.`,
       },
@@ -40,10 +67,9 @@ export const invitationMail: MailKind<{ contactId: string }> = {
   })),
 };
 
-export const stillNamedMail: MailKind<{ contactId: string }> = {
+export const stillNamedMail: MailKind<ToContact> = {
   name: 'still-named',
   compose: aboutContact((_ctx, contact, owner) => ({
-    to: contact.email,
     subject: `You are a trusted contact of ${owner.name}`,
     heading: `${contact.name}, a short reminder`,
     blocks: [whatBeingNamedMeans(owner.name), 'There is nothing that you need to do.'],

@@ -2,29 +2,63 @@ import { Readable } from 'node:stream';
 import { finished } from 'node:stream/promises';
 import type { StoredFile } from '@organizer/core/register/document';
 import { fileExtensions } from '@organizer/core/register/file-types';
-import { create as contentDisposition } from 'content-disposition';
 import type { FastifyReply } from 'fastify';
+import { distinctPaths, fileNameOf } from '../platform/archive/file-names';
+import type { ZipEntry } from '../platform/archive/zip';
 import type { Context } from '../platform/context';
 import { openChunks } from '../platform/files/sealed-stream';
+import { sendAttachment } from '../platform/http/attachment';
+
+export type Downloadable = StoredFile & { id: string; title: string };
+
+const nameOf = ({ title, mimeType }: Downloadable) => fileNameOf(title, fileExtensions[mimeType] ?? 'bin');
+
+export async function readerOf(ctx: Context, ownerId: string, id: string): Promise<() => Readable> {
+  const sealer = await ctx.keys.forOwner(ctx.db, ownerId);
+  return () =>
+    Readable.from(openChunks(sealer, id, ctx.files.read(`${ownerId}/${id}`)), { objectMode: false });
+}
+
+/** Reads the file through once first, so that no part of a damaged one is served. */
+export async function verifiedReaderOf(ctx: Context, ownerId: string, id: string): Promise<() => Readable> {
+  const open = await readerOf(ctx, ownerId, id);
+  await finished(open().resume());
+  return open;
+}
 
 export async function sendDocument(
   ctx: Context,
   reply: FastifyReply,
   ownerId: string,
-  { id, title, mimeType, sizeBytes }: StoredFile & { id: string; title: string },
+  document: Downloadable,
 ): Promise<FastifyReply> {
-  const sealer = await ctx.keys.forOwner(ctx.db, ownerId);
-  const plain = () =>
-    Readable.from(openChunks(sealer, id, ctx.files.read(`${ownerId}/${id}`)), { objectMode: false });
-  // Read through once first, so that no part of a damaged file is served.
-  await finished(plain().resume());
+  const open = await verifiedReaderOf(ctx, ownerId, document.id);
+  return sendAttachment(reply, { ...document, name: nameOf(document), content: open() });
+}
 
-  const extension = `.${fileExtensions[mimeType]}`;
-  const name =
-    title.replace(/[\\/:*?"<>|]/g, '-') + (title.toLowerCase().endsWith(extension) ? '' : extension);
-  return reply
-    .type(mimeType)
-    .header('content-length', sizeBytes)
-    .header('content-disposition', contentDisposition(name, { fallback: name.replace(/[^ -~]/g, '_') }))
-    .send(plain());
+const DAMAGED = Buffer.from(
+  'This document is damaged or missing on the server. Ask whoever runs it to restore it from a backup.\r\n',
+);
+
+/** One entry for each document. A damaged one becomes a note, so that it does not cost the reader all the others. */
+export async function documentEntries<Document extends Downloadable>(
+  ctx: Context,
+  ownerId: string,
+  documents: readonly Document[],
+  folderOf: (document: Document) => string,
+): Promise<ZipEntry[]> {
+  const distinct = distinctPaths();
+  const entries: ZipEntry[] = [];
+  for (const document of documents) {
+    const path = distinct(`${folderOf(document)}/${nameOf(document)}`);
+    const open = await verifiedReaderOf(ctx, ownerId, document.id).catch((error) =>
+      ctx.report(error, 'reading a document'),
+    );
+    entries.push(
+      typeof open === 'function'
+        ? { path, sizeBytes: document.sizeBytes, open }
+        : { path: `${path} (damaged).txt`, bytes: DAMAGED },
+    );
+  }
+  return entries;
 }

@@ -1,15 +1,12 @@
 import { announceDocument, getDocumentLink, uploadFile } from '@organizer/core/api/documents';
-import { MINUTE } from '@organizer/core/dates/instant';
 import type { Context } from '../platform/context';
 import type { App } from '../platform/http/app-type';
 import { ApiError, notFound } from '../platform/http/errors';
-import { readToken, signToken } from '../platform/keys/codes';
+import { idsInLink, signedLink } from '../platform/keys/links';
 import { linkedPage } from '../platform/pages/page';
 import { loadRecords } from '../sync/records';
 import { sendDocument } from './download';
 import { announce, checkSize, receiveFile } from './upload';
-
-const LINK_LIFETIME = 15 * MINUTE;
 
 export function documentRoutes(app: App, ctx: Context): void {
   async function storedDocument(ownerId: string, id: string) {
@@ -55,20 +52,12 @@ export function documentRoutes(app: App, ctx: Context): void {
     ...getDocumentLink,
     async handler({ ownerId, params }) {
       const { id } = await storedDocument(ownerId, params.id);
-      const token = signToken(ctx.keys, 'download', `${ownerId}.${id}.${ctx.clock.now() + LINK_LIFETIME}`);
-      return { url: `${ctx.config.PUBLIC_URL}/files/${token}` };
+      return signedLink(ctx, 'files', ownerId, id);
     },
   });
 
   app.get('/files/:token', linkedPage, async ({ params }, reply) => {
-    const [ownerId, id, expiresAt] = readToken(ctx.keys, 'download', params.token);
-    if (!ownerId || !id || Number(expiresAt) <= ctx.clock.now()) {
-      throw new ApiError(
-        403,
-        'link_expired',
-        'This link no longer works. Open the document from the app again.',
-      );
-    }
+    const [ownerId = '', id = ''] = idsInLink(ctx, 'files', params.token);
     return sendDocument(ctx, reply, ownerId, await storedDocument(ownerId, id));
   });
 }

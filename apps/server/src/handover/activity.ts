@@ -1,23 +1,38 @@
 import { HOUR } from '@organizer/core/dates/instant';
-import { afterActivity, type Plan } from '@organizer/core/handover/plan';
+import { afterActivity, isUnderWay, type Plan } from '@organizer/core/handover/plan';
 import { stillNamedMail } from '../contacts/mails';
 import type { Context } from '../platform/context';
 import { type Db, transact } from '../platform/db/database';
 import { cancelMail } from '../platform/mail/outbox';
 import { releaseMail } from '../release/mails';
-import { ownerMails } from './mails';
+import { endRequests } from '../requests/steps';
+import { silenceMails } from './mails';
 import { lockPlan, savePlan } from './plans';
 
-type Choice = Partial<Pick<Plan, 'status' | 'periodMonths'>>;
+type Choice = Partial<Pick<Plan, 'status' | 'periodMonths' | 'pausedUntil'>>;
+
+/** The furthest that things went while the owner was away. A contact who asked early is served while the plan is active. */
+async function whatWasUnderWay(trx: Db, ownerId: string, { status }: Plan) {
+  const contacts = await trx
+    .selectFrom('contacts')
+    .leftJoin('requests', 'requests.contact_id', 'contacts.id')
+    .select(['served_at', 'requests.contact_id as asked'])
+    .where('contacts.owner_id', '=', ownerId)
+    .execute();
+  if (contacts.some(({ served_at }) => served_at)) return 'released';
+  if (isUnderWay(status)) return status;
+  return contacts.some(({ asked }) => asked) ? 'request' : null;
+}
 
 /** Stops whatever has not gone out yet. Grants that have stay until they expire or are revoked. */
 async function welcomeBack(
   ctx: Context,
   trx: Db,
   ownerId: string,
-  from: 'warning' | 'released',
+  from: 'warning' | 'released' | 'request',
 ): Promise<void> {
-  await cancelMail(ctx, trx, { ownerId, kinds: [...ownerMails, stillNamedMail, releaseMail] });
+  await cancelMail(ctx, trx, { ownerId, kinds: [...silenceMails, stillNamedMail, releaseMail] });
+  await endRequests(ctx, trx, ownerId);
   await trx.deleteFrom('grants').where('owner_id', '=', ownerId).where('code_digest', 'is', null).execute();
   await trx
     .updateTable('contacts')
@@ -34,17 +49,15 @@ async function welcomeBack(
 /** Restarts the countdown, with the owner's new choices if there are any. */
 export async function changePlan(ctx: Context, trx: Db, ownerId: string, choice: Choice = {}): Promise<void> {
   const plan = await lockPlan(ctx, trx, ownerId);
-  if (plan.status === 'warning' || plan.status === 'released')
-    await welcomeBack(ctx, trx, ownerId, plan.status);
-  const { status = plan.status, periodMonths = plan.periodMonths } = choice;
-  await savePlan(ctx, trx, ownerId, afterActivity({ status, periodMonths }, ctx.clock.now()));
+  const from = await whatWasUnderWay(trx, ownerId, plan);
+  if (from) await welcomeBack(ctx, trx, ownerId, from);
+  await savePlan(ctx, trx, ownerId, afterActivity({ ...plan, ...choice }, ctx.clock.now()));
 }
 
-/** Recorded at most once an hour, unless it ends a warning or a release. */
+/** Recorded at most once an hour, unless it ends a warning, a release or a request. */
 export const recordActivity = (ctx: Context, db: Db, ownerId: string): Promise<void> =>
   transact(db, async (trx) => {
     const plan = await lockPlan(ctx, trx, ownerId);
-    const now = ctx.clock.now();
-    const changesStatus = afterActivity(plan, now).status !== plan.status;
-    if (changesStatus || Math.abs(now - plan.lastActiveAt) >= HOUR) await changePlan(ctx, trx, ownerId);
+    if (Math.abs(ctx.clock.now() - plan.lastActiveAt) >= HOUR || (await whatWasUnderWay(trx, ownerId, plan)))
+      await changePlan(ctx, trx, ownerId);
   });

@@ -1,16 +1,8 @@
-import type { PlanView } from '@organizer/core/api/plan';
-import { DAY, toIso } from '@organizer/core/dates/instant';
-import {
-  afterActivity,
-  deadlineOf,
-  nextStep,
-  type Plan,
-  releaseDateOf,
-  warningDateOf,
-} from '@organizer/core/handover/plan';
+import { afterActivity, nextStep, type Plan } from '@organizer/core/handover/plan';
 import type { Context } from '../platform/context';
 import type { Db } from '../platform/db/database';
 import type { HandoverTables } from '../platform/db/tables/handover';
+import { noticeColumnsOf, noticeIn } from './notice-columns';
 
 type PlanRow = HandoverTables['plans'];
 
@@ -18,9 +10,8 @@ const planOf = (row: PlanRow): Plan => ({
   status: row.status,
   periodMonths: row.period_months,
   lastActiveAt: row.last_active_at,
-  noticeOwedDays: row.notice_owed_days,
-  noticeEndsAt: row.notice_ends_at,
-  outageHolds: row.outage_holds,
+  ...noticeIn(row),
+  pausedUntil: row.paused_until,
   unservedWarningAt: row.unserved_warning_at,
 });
 
@@ -28,9 +19,8 @@ const columnsOf = (plan: Plan) => ({
   status: plan.status,
   period_months: plan.periodMonths,
   last_active_at: plan.lastActiveAt,
-  notice_owed_days: plan.noticeOwedDays,
-  notice_ends_at: plan.noticeEndsAt,
-  outage_holds: plan.outageHolds,
+  ...noticeColumnsOf(plan),
+  paused_until: plan.pausedUntil,
   unserved_warning_at: plan.unservedWarningAt,
 });
 
@@ -57,10 +47,10 @@ export const lockPlan = (ctx: Context, trx: Db, ownerId: string): Promise<Plan> 
 export const recipientsOf = (db: Db, ownerId: string) =>
   db
     .selectFrom('contacts')
-    .select('ready_at as readyAt')
+    .select(['ready_at as readyAt', 'served_at as servedAt'])
     .where('owner_id', '=', ownerId)
     .where('verified_at', 'is not', null)
-    .where('served_at', 'is', null)
+
     .execute();
 
 /** Also works out when the job must next look, so call it after any change to who can be served. */
@@ -71,22 +61,4 @@ export async function savePlan(ctx: Context, trx: Db, ownerId: string, plan: Pla
     .set({ ...columnsOf(plan), due_at })
     .where('owner_id', '=', ownerId)
     .execute();
-}
-
-export async function viewPlan(ctx: Context, ownerId: string): Promise<PlanView> {
-  const [row, now] = [await findRow(ctx.db, ownerId), ctx.clock.now()];
-  const plan = row ? planOf(row) : newPlan(ctx);
-  const whileOn = <T>(value: T) => (plan.status === 'off' || plan.status === 'paused' ? null : value);
-  const releaseAt = releaseDateOf(plan, now);
-  return {
-    status: plan.status,
-    periodMonths: plan.periodMonths,
-    lastActiveAt: toIso(plan.lastActiveAt),
-    warningAt: whileOn(toIso(warningDateOf(plan))),
-    deadline: whileOn(toIso(deadlineOf(plan))),
-    releaseAt: whileOn(toIso(releaseAt)),
-    daysLeft: whileOn(Math.max(0, Math.ceil((releaseAt - now) / DAY))),
-    returnedFrom:
-      plan.status === 'active' && row?.returned_at && now - row.returned_at < DAY ? row.returned_from : null,
-  };
 }

@@ -1,16 +1,18 @@
-import { afterWarningQueued, type Plan, type Step } from '@organizer/core/handover/plan';
+import { afterActivity, afterWarningQueued, type Plan, type Step } from '@organizer/core/handover/plan';
 import { contactsOf, updateContact } from '../contacts/contacts';
 import { stillNamedMail } from '../contacts/mails';
 import type { Context } from '../platform/context';
 import type { Db } from '../platform/db/database';
 import { cancelMail, queueMail } from '../platform/mail/outbox';
-import { grantPackage } from '../release/grants';
-import { releasedMail, warningMail } from './mails';
+import { serveContact } from '../release/grants';
+import { releasedMail, reminderMail, warningMail } from './mails';
+import { mailOwner } from './owner-mail';
+import { pausedMail, resumedMail } from './plan-mails';
 
 /** Replaces a warning that is still waiting, so that they never pile up behind a broken mailer. */
 export async function warnOwner(ctx: Context, trx: Db, ownerId: string): Promise<void> {
-  await cancelMail(ctx, trx, { ownerId, kinds: [warningMail] });
-  await queueMail(ctx, trx, warningMail, { ownerId }, { ownerId });
+  await cancelMail(ctx, trx, { ownerId, kinds: [warningMail, reminderMail] });
+  await mailOwner(ctx, trx, warningMail, { ownerId });
 }
 
 /** Each does its step's work inside the plan's transaction, and gives back the plan as it then stands. */
@@ -25,6 +27,22 @@ export const steps: Record<Step, (ctx: Context, trx: Db, ownerId: string, plan: 
     return afterWarningQueued(plan);
   },
 
+  async remind(ctx, trx, ownerId, plan) {
+    await cancelMail(ctx, trx, { ownerId, kinds: [reminderMail] });
+    await mailOwner(ctx, trx, reminderMail, { ownerId });
+    return { ...plan, remindedAt: ctx.clock.now() };
+  },
+
+  async 'remind-paused'(ctx, trx, ownerId, plan) {
+    await mailOwner(ctx, trx, pausedMail, { ownerId });
+    return { ...plan, remindedAt: ctx.clock.now() };
+  },
+
+  async resume(ctx, trx, ownerId, plan) {
+    await mailOwner(ctx, trx, resumedMail, { ownerId });
+    return afterActivity({ ...plan, status: 'active' }, ctx.clock.now());
+  },
+
   async 'warn-unserved'(ctx, trx, ownerId, plan) {
     ctx.log.warn({ ownerId }, 'a handover is due, but no contact has confirmed');
     await warnOwner(ctx, trx, ownerId);
@@ -35,10 +53,10 @@ export const steps: Record<Step, (ctx: Context, trx: Db, ownerId: string, plan: 
     const now = ctx.clock.now();
     for (const contact of await contactsOf(ctx, trx, ownerId)) {
       if (contact.servedAt || contact.readyAt === null || contact.readyAt > now) continue;
-      await grantPackage(ctx, trx, contact);
-      await updateContact(trx, contact.id, { served_at: now });
+      await serveContact(ctx, trx, contact);
     }
-    await queueMail(ctx, trx, releasedMail, { ownerId }, { ownerId });
+    await cancelMail(ctx, trx, { ownerId, kinds: [warningMail, reminderMail] });
+    await mailOwner(ctx, trx, releasedMail, { ownerId });
     return { ...plan, status: 'released' };
   },
 };

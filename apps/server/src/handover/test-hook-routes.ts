@@ -1,5 +1,5 @@
 import { addMonths, DAY } from '@organizer/core/dates/instant';
-import type { Plan } from '@organizer/core/handover/plan';
+import { isOn, type Plan } from '@organizer/core/handover/plan';
 import { emailSchema } from '@organizer/core/text/schemas';
 import { z } from 'zod';
 import { findOwnerId } from '../account/owners';
@@ -43,8 +43,7 @@ export function testHookRoutes(app: App, ctx: Context): void {
     },
     ({ body }) =>
       rewritePlan(body.email, async (plan, trx, ownerId) => {
-        if (plan.status === 'off' || plan.status === 'paused')
-          throw new ApiError(409, 'plan_not_on', 'This handover is not on.');
+        if (!isOn(plan.status)) throw new ApiError(409, 'plan_not_on', 'This handover is not on.');
         await trx
           .updateTable('contacts')
           .set((contact) => ({ ready_at: contact.ref('verified_at') }))

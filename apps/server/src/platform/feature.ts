@@ -1,7 +1,7 @@
 import type { Context } from './context';
 import type { Db } from './db/database';
 import type { App } from './http/app-type';
-import type { MailKind } from './mail/outbox';
+import type { MailKind, SettledMail } from './mail/outbox';
 
 /** What a feature folder adds to the server. */
 export interface Feature {
@@ -11,6 +11,10 @@ export interface Feature {
   chores?: Record<string, (ctx: Context) => Promise<unknown>>;
   /** Called inside the transaction that stores the deletions. */
   onDocumentsDeleted?(ctx: Context, trx: Db, ownerId: string, documentIds: string[]): Promise<void>;
+  /** Called inside the transaction that records what became of a mail to or about an owner. */
+  onMailSettled?(ctx: Context, trx: Db, mail: SettledMail): Promise<void>;
+  /** Called once, before anything is served or sent, when the data has come back from a backup. */
+  onRestored?(ctx: Context, trx: Db): Promise<void>;
   /** Called inside the transaction, for whatever does not go with the owner's row by cascade. */
   onAccountDeleted?(ctx: Context, trx: Db, ownerId: string): Promise<void>;
 }

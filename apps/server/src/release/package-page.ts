@@ -1,10 +1,11 @@
 import type { Package, SharedAsset } from '@organizer/core/handover/package';
-import { describeSharedAsset } from '@organizer/core/handover/package-wording';
+import { describeSharedAsset, firstStepsFor, NOT_PROOF } from '@organizer/core/handover/package-wording';
 import { describeFile } from '@organizer/core/register/file-types';
 import { countOf } from '@organizer/core/text/count';
 import { type Html, html } from '../platform/html';
 import { dayOf, LOCALE } from '../platform/mail/wording';
 import type { Page } from '../platform/pages/page';
+import { whyWeWrite } from './mails';
 
 function assetRow(asset: SharedAsset): Html {
   const { detail, amount, converted, lines } = describeSharedAsset(asset, LOCALE);
@@ -30,14 +31,16 @@ export function packagePage(
   );
   return {
     heading: `${contactName}, this is from ${ownerName}`,
-    body: html`<p class="muted">${ownerName} asked us to give you this after many months without a sign-in. We don’t know the reason for the silence. Take all the time you need.</p>
-<p class="note">This page is open until <b>${dayOf(openUntil)}</b>. You can print it and download any documents to keep a copy.</p>
+    body: html`<p class="muted">${whyWeWrite(ownerName)} Take all the time you need.</p>
+<p class="note">This page is open until <b>${dayOf(openUntil)}</b>. Please keep a copy.</p>
+<p><a class="button" href="${path}/everything">Download everything</a><small>One ZIP file with a summary to print, a spreadsheet and the documents.</small></p>
 ${message && html`<div class="card message"><p>${message}</p><small>A message from ${ownerName}</small></div>`}
 ${section('asset', assets.filter(({ isLiability }) => !isLiability).map(assetRow))}
 ${section('loan', assets.filter(({ isLiability }) => isLiability).map(assetRow))}
 ${section('document', documentRows)}
 ${assets.length + documents.length === 0 && html`<h2>No assets or documents were shared</h2>`}
-<h2>Before you act</h2>
-<p class="muted">Try to reach ${ownerName}, or someone close. Silence is not proof that anything has happened, and this page is not a will.</p>`,
+<h2>First steps</h2>
+<ol class="muted">${firstStepsFor(ownerName).map((step) => html`<li>${step}</li>`)}</ol>
+<p class="note">${NOT_PROOF}</p>`,
   };
 }

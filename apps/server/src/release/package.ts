@@ -1,18 +1,29 @@
-import { type Disclosure, narrowed } from '@organizer/core/handover/disclosure';
+import { type Disclosure, everythingIn, narrowed } from '@organizer/core/handover/disclosure';
 import { buildPackage, type Package } from '@organizer/core/handover/package';
 import { converterTo } from '@organizer/core/money/convert';
+import type { Register } from '@organizer/core/register/register';
 import type { Contact } from '../contacts/contacts';
 import type { Context } from '../platform/context';
 import { currentRates } from '../rates/current-rates';
 import { loadRegister } from '../sync/records';
 
-/** What a contact would receive now, or what is left of what was `released` to them. */
-export async function packageFor(ctx: Context, contact: Contact, released?: Disclosure): Promise<Package> {
-  const register = await loadRegister(ctx, ctx.db, contact.ownerId);
+async function packageOf(
+  ctx: Context,
+  ownerId: string,
+  choose: (register: Register) => Disclosure,
+): Promise<Package> {
+  const register = await loadRegister(ctx, ctx.db, ownerId);
   const convert = converterTo(register.preferences.baseCurrency, (await currentRates(ctx)).rates);
-  return buildPackage(
-    register,
-    released ? narrowed(released, contact.disclosure, register) : contact.disclosure,
-    convert,
-  );
+  return buildPackage(register, choose(register), convert);
 }
+
+/** What a contact would receive now, or what is left of what was `released` to them. */
+export const packageFor = (
+  ctx: Context,
+  { ownerId, disclosure }: Contact,
+  released?: Disclosure,
+): Promise<Package> =>
+  packageOf(ctx, ownerId, (register) => (released ? narrowed(released, disclosure, register) : disclosure));
+
+export const wholePackageOf = (ctx: Context, ownerId: string): Promise<Package> =>
+  packageOf(ctx, ownerId, everythingIn);

@@ -42,14 +42,19 @@ export async function startHousehold(options?: Parameters<typeof startTestServer
   }
 
   /** Enters a release mail's code, and gives back a browser that keeps the cookie. */
-  async function open(mail?: { text: string }, code = codeIn(mail)) {
-    const entered = await server.call('POST', pathIn(mail), `code=${code}`, {
-      'content-type': 'application/x-www-form-urlencoded',
-    });
+  async function open(mail?: { text: string }, code = codeIn(mail), passphrase = '') {
+    const entered = await server.submit(pathIn(mail), { code, passphrase });
     const cookie = entered.cookies.map(({ name, value }) => `${name}=${value}`).join(';');
     return { entered, get: (path = '') => server.call('GET', pathIn(mail) + path, undefined, { cookie }) };
   }
 
+  /** Asks early as a contact does, and gives back the page that answers. */
+  async function ask(email: string) {
+    await server.submit('/ask', { email });
+    return server.submit('/ask/code', { email, code: codeIn((await mails(email, /code to ask/)).at(-1)) });
+  }
+
+  const contacts = async () => (await owner.call('GET', '/contacts')).json().contacts;
   const plan = async () => (await owner.call('GET', '/plan')).json();
 
   /** Runs the job each day, as a server that is up does. */
@@ -83,6 +88,8 @@ export async function startHousehold(options?: Parameters<typeof startTestServer
     mails,
     warnings,
     open,
+    ask,
+    contacts,
     plan,
     passDays,
     passUntil,

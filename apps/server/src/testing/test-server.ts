@@ -94,6 +94,14 @@ export async function startTestServer(options: Options = {}) {
     close,
     addOwner,
     call: callerWith(async () => undefined),
+    /** Sends a page's form. */
+    submit: (url: string, fields: Record<string, string> = {}) =>
+      app.inject({
+        method: 'POST',
+        url,
+        payload: String(new URLSearchParams(fields)),
+        headers: { 'content-type': 'application/x-www-form-urlencoded' },
+      }),
     admin: callerWith(async () => ADMIN_TOKEN),
     runJob: () => runJob(ctx),
     /** The mail accepted for an address, once what is in hand has gone out. */

@@ -1,12 +1,21 @@
 import { z } from 'zod';
 import { disclosureSchema } from '../handover/disclosure';
 import { packageSchema } from '../handover/package';
+import { requestWaits } from '../handover/request';
 import { limits } from '../limits';
 import { emailSchema, idSchema, lineSchema } from '../text/schemas';
 import { endpoint } from './endpoint';
-import { doneSchema } from './problem';
+import { doneSchema, linkSchema } from './problem';
 
 const params = z.object({ id: idSchema });
+
+const requestWaitDays = z.literal(requestWaits, 'Choose 7, 14 or 30 days.').nullable();
+
+const personSchema = z.object({
+  name: lineSchema(limits.nameLength, 'Enter a name.'),
+  email: emailSchema,
+  relationship: lineSchema(limits.nameLength).optional(),
+});
 
 const contactViewSchema = z.object({
   id: z.string(),
@@ -15,7 +24,14 @@ const contactViewSchema = z.object({
   relationship: z.string(),
   verifiedAt: z.string().nullable(),
   createdAt: z.string(),
+  /** They said no, or did not answer the yearly question. Neither undoes a confirmation. */
+  doubt: z.enum(['declined', 'silent']).nullable(),
   disclosure: disclosureSchema,
+  /** Changes with the disclosure. */
+  revision: z.string(),
+  /** Null while they may not ask early. */
+  requestWaitDays,
+  hasPassphrase: z.boolean(),
   /** The latest release to this contact. */
   grant: z
     .object({ releasedAt: z.string(), openedAt: z.string().nullable(), isOpen: z.boolean() })
@@ -37,12 +53,55 @@ export const addContact = endpoint({
   url: '/contacts',
   schema: {
     summary: 'Name a contact and invite them to confirm. Nothing is shared until it is chosen',
-    body: z.object({
-      name: lineSchema(limits.nameLength, 'Enter a name.'),
-      email: emailSchema,
-      relationship: lineSchema(limits.nameLength).optional(),
-    }),
+    body: personSchema,
     response: { 200: contactViewSchema },
+  },
+});
+
+export const editContact = endpoint({
+  method: 'PUT',
+  url: '/contacts/:id',
+  schema: {
+    summary: 'Change a contact’s details. A new address ends their access, and must be confirmed',
+    params,
+    body: personSchema,
+    response: { 200: doneSchema },
+  },
+});
+
+export const putAccess = endpoint({
+  method: 'PUT',
+  url: '/contacts/:id/access',
+  schema: {
+    summary: 'Let a contact ask early, or set their passphrase. Null turns either off',
+    params,
+    body: z.object({
+      requestWaitDays: requestWaitDays.optional(),
+      passphrase: lineSchema(limits.lineLength)
+        .min(8, 'Use at least 8 characters. Two or three words work well.')
+        .nullish(),
+    }),
+    response: { 200: doneSchema },
+  },
+});
+
+export const rehearse = endpoint({
+  method: 'POST',
+  url: '/contacts/:id/rehearsal',
+  schema: {
+    summary: 'Send the owner the mails that this contact would get',
+    params,
+    response: { 200: doneSchema },
+  },
+});
+
+export const getLetterLink = endpoint({
+  method: 'GET',
+  url: '/contacts/:id/letter',
+  schema: {
+    summary: 'A link to a one-page PDF that tells the contact what to expect',
+    params,
+    response: { 200: linkSchema },
   },
 });
 
@@ -62,9 +121,9 @@ export const putDisclosure = endpoint({
   method: 'PUT',
   url: '/contacts/:id/disclosure',
   schema: {
-    summary: 'Choose what a contact receives',
+    summary: 'Choose what a contact receives. With `revision`, only if that is still the current one',
     params,
-    body: disclosureSchema,
+    body: disclosureSchema.extend({ revision: z.string().max(100).optional() }),
     response: { 200: doneSchema },
   },
 });

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { documentFieldsSchema, storedFileSchema } from '../register/document';
 import { idSchema } from '../text/schemas';
 import { endpoint } from './endpoint';
+import { linkSchema } from './problem';
 
 const params = z.object({ id: idSchema });
 
@@ -39,6 +40,6 @@ export const getDocumentLink = endpoint({
   schema: {
     summary: 'A signed download link, good for 15 minutes',
     params,
-    response: { 200: z.object({ url: z.string() }) },
+    response: { 200: linkSchema },
   },
 });

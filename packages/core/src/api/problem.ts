@@ -10,3 +10,6 @@ export type Problem = z.infer<typeof problemSchema>;
 
 /** The answer of a route that has nothing to report. */
 export const doneSchema = z.object({});
+
+/** A signed address that a browser can download from, for 15 minutes. */
+export const linkSchema = z.object({ url: z.string() });

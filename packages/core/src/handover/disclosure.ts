@@ -31,6 +31,15 @@ export function assetFilter(disclosure: Disclosure): (asset: Disclosable) => boo
     (chosen.has(asset.id) || disclosure.groups.includes(groupOf(asset)));
 }
 
+/** For the owner's own summary. */
+export const everythingIn = ({ documents }: Register): Disclosure => ({
+  ...nothingShared,
+  groups: [...assetGroups],
+  documentIds: [...documents.keys()],
+  includeValues: true,
+  includeNotes: true,
+});
+
 export const withoutDeleted = (disclosure: Disclosure, { assets, documents }: Register): Disclosure => ({
   ...disclosure,
   assetIds: disclosure.assetIds.filter((id) => assets.has(id)),

@@ -36,3 +36,14 @@ export function describeSharedAsset(asset: SharedAsset, locale: string) {
     ]),
   };
 }
+
+export const NOT_PROOF =
+  'A long silence is not proof of death, and this is not a will. It gives no right to any money or property.';
+
+export const firstStepsFor = (ownerName: string): string[] => [
+  `Try to reach ${ownerName}, or someone close to them.`,
+  'If they have died, get several official copies of the death certificate. Most institutions ask for one.',
+  'Look for a will. It names the executor, who can act for the estate.',
+  'Write to each institution. Give the name, and the end of the reference where there is one. Ask what they need from you.',
+  'Keep paying for insurance on any property, and take advice before you repay a loan or close an account.',
+];

@@ -21,6 +21,12 @@ const dateSchema = (today: CalendarDate) =>
     .transform((text) => readTypedDate(text, locale, today))
     .pipe(z.string(`Enter a real date, such as ${typedDate(today)}.`));
 
+export const optionalDateSchema = (today: CalendarDate) =>
+  z
+    .string()
+    .transform((text) => text.trim() || null)
+    .pipe(dateSchema(today).nullable());
+
 export const pastDateSchema = (today: CalendarDate) =>
   dateSchema(today).refine((date) => date <= today, 'This date is in the future.');
 
@@ -65,10 +71,7 @@ export const assetFormSchema = (today: CalendarDate) =>
         .overwrite((text) => text.replace(',', '.').replace(/[\s%]/g, ''))
         .pipe(assetFieldsSchema.shape.sharePercent),
       insured: z.string().trim(),
-      policyEndDate: z
-        .string()
-        .transform((text) => text.trim() || null)
-        .pipe(dateSchema(today).nullable()),
+      policyEndDate: optionalDateSchema(today),
     })
     .transform(({ amount, currency, date, insured, ...fields }, context) => ({
       valuation: {

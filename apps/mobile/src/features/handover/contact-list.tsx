@@ -5,16 +5,20 @@ import { countOf } from '@organizer/core/text/count';
 import { router } from 'expo-router';
 import { useServerData } from '../../data/server-data';
 import { useSnapshot } from '../../data/use-vault';
+import { Avatar } from '../../ui/avatar';
 import { Button } from '../../ui/button';
 import { Rows, Section } from '../../ui/card';
 import { Row } from '../../ui/row';
 import type { Status } from '../../ui/status';
 import { Loading } from './loading';
 
-export const confirmationOf = ({ verifiedAt }: ContactView): Status =>
-  verifiedAt
+export function standingOf({ verifiedAt, doubt }: ContactView): Status {
+  if (doubt)
+    return { icon: 'alert', tone: 'warn', text: doubt === 'declined' ? 'Declined' : 'No answer this year' };
+  return verifiedAt
     ? { icon: 'confirmed', tone: 'accent', text: 'Confirmed' }
     : { icon: 'waiting', tone: 'warn', text: 'Not confirmed yet' };
+}
 
 export function ContactList() {
   const { register } = useSnapshot();
@@ -47,7 +51,8 @@ export function ContactList() {
             key={contact.id}
             title={contact.name}
             detail={detailOf(contact)}
-            note={confirmationOf(contact)}
+            leading={<Avatar name={contact.name} />}
+            note={standingOf(contact)}
             onPress={() => router.push(`/contact/${contact.id}`)}
           />
         ))}

@@ -1,4 +1,5 @@
 import { getPlan, type PlanView } from '@organizer/core/api/plan';
+import { isUnderWay } from '@organizer/core/handover/plan';
 import { countOf } from '@organizer/core/text/count';
 import { router } from 'expo-router';
 import { useServerData } from '../../data/server-data';
@@ -16,7 +17,7 @@ export function countdownOf({ status, daysLeft }: PlanView): string {
 export function CountdownRow() {
   const plan = useServerData(getPlan).data;
   if (!plan) return null;
-  const isUrgent = plan.status === 'warning' || plan.status === 'released';
+  const isUrgent = isUnderWay(plan.status);
   return (
     <Rows>
       <Row

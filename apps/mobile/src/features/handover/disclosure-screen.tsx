@@ -1,64 +1,35 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import {
-  type ContactView,
-  inviteAgain,
-  listContacts,
-  putDisclosure,
-  removeContact,
-} from '@organizer/core/api/contacts';
+import { type ContactView, putDisclosure } from '@organizer/core/api/contacts';
 import { type Disclosure, disclosureSchema } from '@organizer/core/handover/disclosure';
 import { limits } from '@organizer/core/limits';
 import { formatCount } from '@organizer/core/text/count';
-import { router, useLocalSearchParams } from 'expo-router';
+import { router } from 'expo-router';
 
 import { useForm } from 'react-hook-form';
-import { messageOf } from '../../data/http';
-import { useHandoverChange, useServerData } from '../../data/server-data';
+import { Refused } from '../../data/http';
+import { useHandoverChange } from '../../data/server-data';
 import { toasts } from '../../platform/toasts';
+import { Avatar } from '../../ui/avatar';
 import { Button } from '../../ui/button';
 import { Rows } from '../../ui/card';
 import { FormField } from '../../ui/form-field';
 import { Row } from '../../ui/row';
-import { goBack, Screen } from '../../ui/screen';
-import { ErrorNote } from '../../ui/status';
+import { goBack } from '../../ui/screen';
 import { SwitchRow } from '../../ui/toggles';
-import { DangerButton } from '../shell/danger-button';
 import { FormScreen } from '../shell/form-screen';
-import { Missing } from '../shell/missing';
+import { LinkRow } from '../shell/link-row';
 import { submitting } from '../shell/submit';
 import { Synced } from '../shell/synced';
-import { confirmationOf } from './contact-list';
+import { standingOf } from './contact-list';
 import { AssetChoices, DocumentChoices } from './item-choices';
-import { Loading } from './loading';
+import { RoutedContact } from './routed-contact';
 
-function Address({ contact }: { contact: ContactView }) {
-  const { mutate, isPending, error } = useHandoverChange(inviteAgain);
-  const resend = () =>
-    mutate(
-      { params: { id: contact.id } },
-      { onSuccess: () => toasts.show('The invitation was sent again.') },
-    );
-  return (
-    <>
-      <Rows>
-        <Row
-          title={contact.email}
-          note={confirmationOf(contact)}
-          trailing={
-            !contact.verifiedAt && (
-              <Button variant="text" label="Resend" busy={isPending} busyLabel="Sending…" onPress={resend} />
-            )
-          }
-        />
-      </Rows>
-      {error && <ErrorNote message={messageOf(error)} />}
-    </>
-  );
-}
+const termsOf = ({ requestWaitDays, hasPassphrase }: ContactView) =>
+  `${requestWaitDays ? 'May ask early' : 'Only after your silence'}, ${hasPassphrase ? 'with a' : 'no'} passphrase`;
 
 function DisclosureForm({ contact }: { contact: ContactView }) {
-  const { id, name } = contact;
-  const [save, remove] = [useHandoverChange(putDisclosure), useHandoverChange(removeContact)];
+  const { id, name, revision } = contact;
+  const save = useHandoverChange(putDisclosure);
 
   const form = useForm({
     resolver: zodResolver(disclosureSchema),
@@ -72,7 +43,11 @@ function DisclosureForm({ contact }: { contact: ContactView }) {
   }
   const saveThen = (next: () => void) =>
     submitting(form, async (body) => {
-      await save.mutateAsync({ params: { id }, body });
+      // A toast, since the form starts again on the other device's choices.
+      await save.mutateAsync({ params: { id }, body: { ...body, revision } }).catch((error) => {
+        if (error instanceof Refused && error.status === 409) toasts.show(error.message);
+        throw error;
+      });
 
       next();
     });
@@ -97,7 +72,15 @@ function DisclosureForm({ contact }: { contact: ContactView }) {
       onSubmit={saveThen(leave)}
       secondary={previewButton}
     >
-      <Address contact={contact} />
+      <Rows>
+        <Row
+          leading={<Avatar name={name} />}
+          title={contact.email}
+          note={standingOf(contact)}
+          onPress={() => router.push(`/contact/${id}/details`)}
+        />
+        <LinkRow icon="lock" to={`/contact/${id}/access`} title="How they get it" detail={termsOf(contact)} />
+      </Rows>
       <Rows>
         <SwitchRow
           title="Include values"
@@ -127,28 +110,11 @@ function DisclosureForm({ contact }: { contact: ContactView }) {
         hint={`${formatCount(disclosure.message.length)} of ${formatCount(limits.textLength)}`}
         multiline
       />
-      <DangerButton
-        icon="remove"
-        label="Remove this contact"
-        title={`Remove ${name}?`}
-        text="They will receive nothing, and any access that they have is closed."
-        confirmLabel="Remove"
-        action={() => remove.mutateAsync({ params: { id } }).then(leave)}
-      />
     </FormScreen>
   );
 }
 
-export function DisclosureScreen() {
-  const { id } = useLocalSearchParams();
-  const query = useServerData(listContacts);
-  const contact = query.data?.contacts.find((contact) => contact.id === id);
-  // Starts again when the server's choices differ, so that a remembered answer never brings back what was withdrawn.
-  if (contact) return <DisclosureForm key={JSON.stringify(contact.disclosure)} contact={contact} />;
-  if (query.data && !query.isFetching) return <Missing />;
-  return (
-    <Screen title="Trusted contact" back="/handover">
-      <Loading query={query} />
-    </Screen>
-  );
-}
+// Starts again when the server's choices differ, so that a remembered answer never brings back what was withdrawn.
+export const DisclosureScreen = () => (
+  <RoutedContact>{(contact) => <DisclosureForm key={contact.revision} contact={contact} />}</RoutedContact>
+);

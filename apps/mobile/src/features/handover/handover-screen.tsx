@@ -1,40 +1,48 @@
-import { getPlan, type PlanView, putPlan } from '@organizer/core/api/plan';
+import { getPlan, getSummaryLink, type PlanView, putPlan } from '@organizer/core/api/plan';
 import { periods } from '@organizer/core/handover/plan';
-import { useFocusEffect } from 'expo-router';
+import { router, useFocusEffect } from 'expo-router';
 import { useCallback } from 'react';
 import { messageOf } from '../../data/http';
 import { useHandoverChange, useRefreshHandover, useServerData } from '../../data/server-data';
+import { api } from '../../data/session';
 import { Button } from '../../ui/button';
-import { Section } from '../../ui/card';
+import { Rows, Section } from '../../ui/card';
 import { Segmented } from '../../ui/choices';
 import { Screen } from '../../ui/screen';
 import { Badge, Banner, ErrorNote } from '../../ui/status';
+import { DownloadRow } from '../shell/download-row';
+import { LinkRow } from '../shell/link-row';
 import { LocalMailNotice } from '../shell/local-mail-notice';
 import { ContactList } from './contact-list';
 import { Loading } from './loading';
 import { PlanSummary, statusBadges } from './plan-summary';
+import { Readiness } from './readiness';
 import { ReturnNotice } from './return-notice';
 
-function PlanControls({ plan }: { plan: PlanView }) {
+function Plan({ plan }: { plan: PlanView }) {
   const { mutate, isPending, error, variables, reset } = useHandoverChange(putPlan);
-  const setStatus = (status: 'active' | 'paused' | 'off') => mutate({ body: { status } });
   useFocusEffect(reset);
-  const isTurningOn = variables?.body.status === 'active';
+  const { status, periodMonths } = variables?.body ?? {};
   const failure = error && <ErrorNote message={messageOf(error)} />;
+  const isAtTop = status !== 'off' && !periodMonths;
+  const { secondAddress } = plan;
 
   return (
     <>
-      {plan.status === 'warning' && (
-        <Button label="I’m here, cancel release" busy={isPending} onPress={() => mutate({ body: {} })} />
-      )}
-      {!plan.deadline && (
-        <Button
-          label={plan.status === 'off' ? 'Turn handover on' : 'Resume handover'}
-          busy={isPending && isTurningOn}
-          onPress={() => setStatus('active')}
-        />
-      )}
-      {isTurningOn && failure}
+      <PlanSummary plan={plan}>
+        {plan.status === 'warning' && (
+          <Button label="I’m here, cancel release" busy={isPending} onPress={() => mutate({ body: {} })} />
+        )}
+        {!plan.deadline && (
+          <Button
+            label={plan.status === 'off' ? 'Turn handover on' : 'Resume handover'}
+            busy={isPending && status === 'active'}
+            onPress={() => mutate({ body: { status: 'active' } })}
+          />
+        )}
+      </PlanSummary>
+      {isAtTop && failure}
+      <Readiness plan={plan} />
       <ContactList />
       <Section title="Time away before handover">
         <Segmented
@@ -45,12 +53,33 @@ function PlanControls({ plan }: { plan: PlanView }) {
           onChange={(periodMonths) => mutate({ body: { periodMonths } })}
         />
       </Section>
-      {!isTurningOn && failure}
+      {!isAtTop && failure}
+      <Rows>
+        <LinkRow
+          icon="bell"
+          to="/warnings"
+          title="Where we warn you"
+          detail={secondAddress?.isVerified ? `Also at ${secondAddress.email}` : 'Add a second address'}
+        />
+        <LinkRow icon="play" to="/rehearsal" title="Rehearsal" detail="See it as your contact would" />
+        <LinkRow icon="history" to="/history" title="History" detail="What was sent, opened and downloaded" />
+        <DownloadRow
+          icon="print"
+          title="Summary for your safe"
+          detail="Everything you own, as a PDF"
+          fileName="Summary.pdf"
+          getLink={() => api(getSummaryLink)}
+        />
+      </Rows>
       {plan.deadline && (
-        <Button variant="outline" icon="pause" label="Pause handover" onPress={() => setStatus('paused')} />
+        <Button variant="outline" icon="pause" label="Pause handover" onPress={() => router.push('/pause')} />
       )}
       {plan.status !== 'off' && (
-        <Button variant="text" label="Turn handover off" onPress={() => setStatus('off')} />
+        <Button
+          variant="text"
+          label="Turn handover off"
+          onPress={() => mutate({ body: { status: 'off' } })}
+        />
       )}
     </>
   );
@@ -73,8 +102,7 @@ export function HandoverScreen() {
         />
       )}
       <ReturnNotice />
-      {plan ? <PlanSummary plan={plan} /> : <Loading query={query} />}
-      {plan && <PlanControls plan={plan} />}
+      {plan ? <Plan plan={plan} /> : <Loading query={query} />}
       <LocalMailNotice />
     </Screen>
   );

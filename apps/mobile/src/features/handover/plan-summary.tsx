@@ -1,11 +1,12 @@
 import type { PlanView } from '@organizer/core/api/plan';
-import { NOTICE_DAYS } from '@organizer/core/handover/plan';
-import { Card, Rows } from '../../ui/card';
-import { IconTile } from '../../ui/icon';
-import { Row } from '../../ui/row';
+import { isUnderWay, NOTICE_DAYS } from '@organizer/core/handover/plan';
+import { countOf } from '@organizer/core/text/count';
+import type { ReactNode } from 'react';
+import { Card } from '../../ui/card';
 import type { Status } from '../../ui/status';
 import { Text } from '../../ui/text';
-import { dateOfInstant } from '../shell/formats';
+import { type Stage, Timeline } from '../../ui/timeline';
+import { date, dateOfInstant } from '../shell/formats';
 import { countdownOf } from './countdown-row';
 
 export const statusBadges: Record<PlanView['status'], Status> = {
@@ -16,56 +17,64 @@ export const statusBadges: Record<PlanView['status'], Status> = {
   released: { icon: 'send', tone: 'warn', text: 'Released' },
 };
 
-function wordsFor(plan: PlanView): [heading: string, text: string] {
-  const countdown = countdownOf(plan);
-  switch (plan.status) {
+function explanationOf({ status, periodMonths, lastActiveAt, pausedUntil }: PlanView): string {
+  switch (status) {
     case 'active':
-      return [countdown, `Only if you stay away. Using the app restarts the ${plan.periodMonths} months.`];
+      return `Only if you stay away. Using the app restarts the ${periodMonths} months.`;
     case 'warning':
-      return [
-        countdown,
-        `Your last visit was on ${dateOfInstant(plan.lastActiveAt)}. Nothing has been shared yet.`,
-      ];
+      return `Your last visit was on ${dateOfInstant(lastActiveAt)}. It is not too late to stop it.`;
     case 'released':
-      return [countdown, 'Your confirmed contacts were sent what you chose.'];
-    default:
-      return [
-        countdown,
-        'While it is on, a long silence from you sends the people you trust exactly what you chose for them.',
-      ];
+      return 'Your confirmed contacts were sent what you chose.';
+    case 'paused':
+      return `Your contacts receive nothing until ${pausedUntil ? `it starts again on ${date(pausedUntil)}` : 'you resume it'}. We will remind you every three months.`;
+    case 'off':
+      return 'While it is on, a long silence from you sends the people you trust exactly what you chose for them.';
   }
 }
 
-export function PlanSummary({ plan }: { plan: PlanView }) {
-  const [heading, text] = wordsFor(plan);
-  const isCalm = plan.status === 'active';
-  const step = (title: string, detail: string, icon: 'check' | 'mail' | 'send', at: string | null) =>
-    at && (
-      <Row
-        leading={<IconTile name={icon} tone={icon === 'check' ? 'accent' : 'neutral'} />}
-        title={title}
-        detail={detail}
-        trailing={<Text variant="label">{dateOfInstant(at)}</Text>}
-      />
-    );
+function stagesOf({ status, lastActiveAt, warningAt, reminders, releaseAt }: PlanView): Stage[] {
+  const toCome = reminders.filter(({ isPast }) => !isPast);
+  const stages = [
+    { title: 'Last seen', detail: 'You used the app', at: lastActiveAt, icon: 'check', isDone: true },
+    {
+      title: 'Warning',
+      detail: `${NOTICE_DAYS} days ahead, by e-mail`,
+      at: warningAt,
+      icon: 'mail',
+      isDone: isUnderWay(status),
+    },
+    {
+      title: 'Reminders',
+      detail: toCome.length > 0 ? `${countOf(toCome.length, 'more e-mail')} to you` : 'No more to come',
+      at: (toCome[0] ?? reminders.at(-1))?.at,
+      icon: 'bell',
+      isDone: toCome.length === 0,
+    },
+    {
+      title: 'Release',
+      detail: 'Only what you chose',
+      at: releaseAt,
+      icon: 'send',
+      isDone: status === 'released',
+    },
+  ] as const;
+  return stages.map(({ at, ...stage }) => ({ ...stage, when: at ? dateOfInstant(at) : '' }));
+}
 
+export function PlanSummary({ plan, children }: { plan: PlanView; children: ReactNode }) {
+  const isCalm = plan.status === 'active';
   return (
     <>
       <Card fill={isCalm ? 'hero' : plan.deadline ? 'warnSoft' : 'sunken'}>
         <Text variant="heading" color={isCalm ? 'onHero' : 'text'}>
-          {heading}
+          {countdownOf(plan)}
         </Text>
         <Text variant="secondary" color={isCalm ? 'onHeroMuted' : 'text'}>
-          {text}
+          {explanationOf(plan)}
         </Text>
+        {children}
       </Card>
-      {plan.deadline && (
-        <Rows>
-          {step('Last seen', 'You used the app', 'check', plan.lastActiveAt)}
-          {step('Warning', `${NOTICE_DAYS} days ahead, by e-mail`, 'mail', plan.warningAt)}
-          {step('Release', 'Only what you chose', 'send', plan.releaseAt)}
-        </Rows>
-      )}
+      {plan.deadline && <Timeline stages={stagesOf(plan)} tone={isCalm ? 'accent' : 'warn'} />}
     </>
   );
 }

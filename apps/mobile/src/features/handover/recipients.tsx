@@ -1,7 +1,7 @@
 import { listContacts } from '@organizer/core/api/contacts';
 import { assetFilter, type Disclosable } from '@organizer/core/handover/disclosure';
-
 import { useServerData } from '../../data/server-data';
+import { Avatar } from '../../ui/avatar';
 import { Rows, Section } from '../../ui/card';
 import { Row } from '../../ui/row';
 
@@ -17,6 +17,7 @@ export function Recipients({ asset }: { asset: Disclosable }) {
         {recipients.map(({ id, name, disclosure }) => (
           <Row
             key={id}
+            leading={<Avatar name={name} />}
             title={`${name} will receive this`}
             detail={`${disclosure.includeValues ? 'With' : 'Without'} its value, ${disclosure.includeNotes ? 'with' : 'without'} your notes`}
           />

@@ -1,5 +1,5 @@
 import { listContacts, revokeGrant } from '@organizer/core/api/contacts';
-import { getPlan } from '@organizer/core/api/plan';
+import { getPlan, revokeAllGrants } from '@organizer/core/api/plan';
 import { useHandoverChange, useServerData } from '../../data/server-data';
 import { Card } from '../../ui/card';
 import { Banner } from '../../ui/status';
@@ -7,11 +7,14 @@ import { Text } from '../../ui/text';
 import { DangerButton } from '../shell/danger-button';
 import { dateOfInstant } from '../shell/formats';
 
+const NO_TAKING_BACK =
+  'The link stops working at once. Anything already seen or downloaded cannot be taken back.';
+
 /** What happened while the owner was away. */
 export function ReturnNotice() {
   const returnedFrom = useServerData(getPlan).data?.returnedFrom;
   const contacts = useServerData(listContacts).data?.contacts ?? [];
-  const revoke = useHandoverChange(revokeGrant);
+  const [revoke, revokeAll] = [useHandoverChange(revokeGrant), useHandoverChange(revokeAllGrants)];
   return (
     <>
       {returnedFrom === 'warning' && (
@@ -20,6 +23,14 @@ export function ReturnNotice() {
           tone="accent"
           lead="Welcome back."
           text="Your visit stopped the release before anything went out."
+        />
+      )}
+      {returnedFrom === 'request' && (
+        <Banner
+          icon="confirmed"
+          tone="accent"
+          lead="A contact asked early."
+          text="Your visit ended their request, and nothing went out. The history says who it was."
         />
       )}
       {returnedFrom === 'released' && (
@@ -41,12 +52,21 @@ export function ReturnNotice() {
               <DangerButton
                 label={`Close access for ${name}`}
                 title={`Close access for ${name}?`}
-                text="The link stops working at once. Anything already seen or downloaded cannot be taken back."
+                text={NO_TAKING_BACK}
                 confirmLabel="Close access"
                 action={() => revoke.mutateAsync({ params: { id } })}
               />
             </Card>
           ),
+      )}
+      {contacts.filter(({ grant }) => grant?.isOpen).length > 1 && (
+        <DangerButton
+          label="Close access for everyone"
+          title="Close access for everyone?"
+          text={NO_TAKING_BACK}
+          confirmLabel="Close access"
+          action={() => revokeAll.mutateAsync(undefined)}
+        />
       )}
     </>
   );

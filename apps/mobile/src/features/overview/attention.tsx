@@ -51,9 +51,14 @@ export function Attention() {
         : [];
     }),
     ...contacts
-      .filter(({ verifiedAt }) => !verifiedAt)
-      .map(({ id, name }) =>
-        item('mail', `${name} has yet to confirm`, 'Until then they receive nothing', `/contact/${id}`),
+      .filter(({ verifiedAt, doubt }) => !verifiedAt || doubt)
+      .map(({ id, name, verifiedAt, doubt }) =>
+        item(
+          'mail',
+          `${name} ${doubt === 'declined' ? 'has declined' : 'has yet to confirm'}`,
+          verifiedAt ? 'Check that the address still works' : 'Until then they receive nothing',
+          `/contact/${id}/details`,
+        ),
       ),
     ...[...register.documents.values()]
       .filter(({ id }) => uploads.get(id)?.failure)

@@ -8,5 +8,8 @@ export const money = (amount: Decimal, currency: string, places?: number): strin
   formatMoney(amount, currency, locale, places);
 export const date = (day: CalendarDate): string => formatDate(day, locale);
 export const dateOfInstant = (iso: string): string => date(localDateOf(Date.parse(iso)));
+export const timeOfInstant = (iso: string): string =>
+  `${dateOfInstant(iso)}, ${new Date(iso).toLocaleTimeString(locale, { hour: 'numeric', minute: '2-digit' })}`;
+
 export const percent = (permille: number): string =>
   `${Math.floor(permille / 10)}${decimalMark}${permille % 10}%`;

@@ -6,6 +6,7 @@ import { createQueryClient } from '../../data/server-data';
 import { session } from '../../data/session';
 import { VaultContext } from '../../data/use-vault';
 import { openVault, type Vault } from '../../data/vault';
+import { ScheduledWarnings } from '../handover/notifications';
 import { AppLock } from './app-lock';
 import { Opening } from './opening';
 import { Presence } from './presence';
@@ -19,6 +20,7 @@ function OwnerScreens({ ownerId }: { ownerId: string }) {
   if (typeof vault !== 'object') return <Opening hasFailed={vault === 'failed'} />;
   return (
     <VaultContext value={vault}>
+      <ScheduledWarnings />{' '}
       <AppLock>
         <Presence>
           <Stack screenOptions={{ headerShown: false }} />

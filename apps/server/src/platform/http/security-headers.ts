@@ -24,7 +24,7 @@ export function sendSecurityHeaders(app: App, config: Config): void {
     'referrer-policy': 'no-referrer',
     'x-content-type-options': 'nosniff',
     'x-robots-tag': 'noindex',
-    ...(config.PUBLIC_URL.startsWith('https:') && { 'strict-transport-security': 'max-age=31536000' }),
+    ...(config.isHttps && { 'strict-transport-security': 'max-age=31536000' }),
   };
   app.addHook('onRequest', (_request, reply, done) => {
     reply.headers(headers);

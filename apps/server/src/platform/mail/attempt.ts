@@ -61,7 +61,12 @@ async function send(ctx: Context, row: MailRow): Promise<void> {
     const { numUpdatedRows } = await whileQueued(trx, id)
       .set({ ...update, sealed_copy: sealer.seal(`mail-copy/${id}`, copy) })
       .executeTakeFirst();
-    if (outcome && numUpdatedRows > 0n) await kind.onOutcome?.(ctx, trx, params, outcome);
+    if (!outcome || numUpdatedRows === 0n) return;
+    await kind.onOutcome?.(ctx, trx, params, outcome);
+    // Mail that keeps trying is reported at its first bounce only.
+    if (!row.owner_id || (!update.state && row.attempts > 1)) return;
+    const mail = { ownerId: row.owner_id, kind: row.kind, to: message.to, subject: message.subject, outcome };
+    for (const feature of ctx.features) await feature.onMailSettled?.(ctx, trx, mail);
   });
 }
 

@@ -24,6 +24,12 @@ export interface MailKind<Params> {
 /** What the outbox keeps of a sent mail. The body stays only with the local mailer. */
 export type MailCopy = Pick<Message, 'to' | 'subject'> & Partial<Message>;
 
+export type SettledMail = Pick<Message, 'to' | 'subject'> & {
+  ownerId: string;
+  kind: string;
+  outcome: MailOutcome;
+};
+
 const KEEP_SETTLED_MAIL = 30 * DAY;
 
 export const mailSealer = (ctx: Context, db: Db, ownerId: string | null): Promise<Sealer> | Sealer =>

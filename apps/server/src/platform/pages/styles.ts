@@ -13,10 +13,13 @@ p{margin:0 0 16px}
 a{color:var(--accent);font-weight:600}
 form{max-width:420px;margin:0 0 16px}
 label{display:block;margin-bottom:6px;font-size:.9375rem;font-weight:500}
-input,button{width:100%;min-height:52px;margin-bottom:12px;padding:8px 16px;border:1px solid var(--control);border-radius:12px;font:inherit;font-weight:600}
-input{background:var(--surface);color:inherit;font-size:1.375rem;letter-spacing:.2em}
+input,button,.button{width:100%;min-height:52px;margin-bottom:12px;padding:8px 16px;border:1px solid var(--control);border-radius:12px;font:inherit;font-weight:600}
+input{background:var(--surface);color:inherit;font-weight:400}
+input.code{font-size:1.375rem;font-weight:600;letter-spacing:.2em}
 input[aria-invalid=true]{border:2px solid var(--danger)}
-button{border-color:var(--accent);background:var(--accent);color:var(--on-accent);cursor:pointer}
+.button{display:flex;align-items:center;justify-content:center;max-width:420px;margin-bottom:6px;text-decoration:none}
+ol li{margin-bottom:8px}
+button,.button{border-color:var(--accent);background:var(--accent);color:var(--on-accent);cursor:pointer}
 button.outline{border-color:var(--control);background:var(--surface);color:var(--accent)}
 :focus-visible{outline:2px solid var(--accent);outline-offset:2px}
 small{display:block;color:var(--muted);font-size:.9375rem;line-height:1.33;font-weight:400;white-space:pre-line}

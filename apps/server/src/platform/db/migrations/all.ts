@@ -6,6 +6,7 @@ import { sync } from './040-sync';
 import { documents } from './050-documents';
 import { handover } from './060-handover';
 import { rates } from './070-rates';
+import { handoverTrust } from './080-handover-trust';
 
 /** Run in order of name. A released migration never changes. */
 export const migrations: Record<string, Migration> = {
@@ -16,4 +17,5 @@ export const migrations: Record<string, Migration> = {
   '050-documents': documents,
   '060-handover': handover,
   '070-rates': rates,
+  '080-handover-trust': handoverTrust,
 };

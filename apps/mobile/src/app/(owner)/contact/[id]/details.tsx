@@ -1,0 +1,1 @@
+export { ContactDetailsScreen as default } from '../../../../features/handover/contact-details-screen';

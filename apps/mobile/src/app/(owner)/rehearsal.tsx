@@ -1,0 +1,1 @@
+export { RehearsalScreen as default } from '../../features/handover/rehearsal-screen';

@@ -1,0 +1,40 @@
+import {
+  AndroidImportance,
+  cancelAllScheduledNotificationsAsync,
+  requestPermissionsAsync,
+  SchedulableTriggerInputTypes,
+  scheduleNotificationAsync,
+  setNotificationChannelAsync,
+} from 'expo-notifications';
+import { Platform } from 'react-native';
+import type { Notifications } from './types';
+
+const channelId = 'handover';
+let lastTurn: Promise<unknown> = Promise.resolve();
+
+export const notifications: Notifications | null = {
+  async allow() {
+    // Android shows its question only once a channel exists.
+    if (Platform.OS === 'android')
+      await setNotificationChannelAsync(channelId, {
+        name: 'Handover warnings',
+        importance: AndroidImportance.HIGH,
+      });
+    return (await requestPermissionsAsync()).granted;
+  },
+
+  replaceAll(dates, content) {
+    const turn = lastTurn.then(async () => {
+      await cancelAllScheduledNotificationsAsync();
+      for (const date of dates)
+        await scheduleNotificationAsync({
+          content,
+          trigger: { type: SchedulableTriggerInputTypes.DATE, date, channelId },
+        });
+    });
+    lastTurn = turn.catch(() => {});
+    return turn;
+  },
+
+  clear: cancelAllScheduledNotificationsAsync,
+};

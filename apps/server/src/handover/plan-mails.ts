@@ -1,0 +1,81 @@
+import { DAY } from '@organizer/core/dates/instant';
+import { GRACE_DAYS } from '@organizer/core/handover/notice';
+import { getOwner } from '../account/owners';
+import { signToken } from '../platform/keys/codes';
+import type { MailKind } from '../platform/mail/outbox';
+import { dayOf } from '../platform/mail/wording';
+import { signInButton, type ToOwner, toOwner } from './owner-mail';
+import { findSecondAddress } from './second-address';
+
+const CONFIRM_DAYS = 7;
+
+export const pausedMail: MailKind<ToOwner> = {
+  name: 'paused',
+  compose: toOwner((ctx, _owner, { status, pausedUntil }) =>
+    status !== 'paused'
+      ? null
+      : {
+          subject: 'Your handover is still paused',
+          heading: 'Your handover is still paused',
+          blocks: [
+            'While it is paused, your contacts receive nothing, however long you are away.',
+            pausedUntil
+              ? `It starts again on ${dayOf(pausedUntil)}.`
+              : 'It stays paused until you resume it.',
+            signInButton(ctx),
+          ],
+        },
+  ),
+};
+
+export const resumedMail: MailKind<ToOwner> = {
+  name: 'resumed',
+  compose: toOwner((ctx, _owner, { periodMonths, lastActiveAt }) => ({
+    subject: 'Your handover is on again',
+    heading: 'Your pause has ended',
+    blocks: [
+      `Your ${periodMonths} months began again on ${dayOf(lastActiveAt)}. There is nothing that you need to do.`,
+      signInButton(ctx),
+    ],
+  })),
+};
+
+export const restoredMail: MailKind<ToOwner> = {
+  name: 'restored',
+  compose: toOwner((ctx) => ({
+    subject: 'Please check your trusted contacts',
+    heading: 'The server was restored from a backup',
+    blocks: [
+      'A contact that you removed lately, or an item that you withdrew, may have come back. The same goes for a password that you changed.',
+      `Please sign in and check your contacts and what each one receives. Nothing is handed over, or can be opened, for ${GRACE_DAYS} days after the restore.`,
+      signInButton(ctx),
+    ],
+  })),
+};
+
+export const secondAddressMail: MailKind<{ ownerId: string }> = {
+  name: 'second-address',
+  async compose(ctx, { ownerId }) {
+    const address = await findSecondAddress(ctx, ctx.db, ownerId);
+    if (!address || address.isVerified) return null;
+    const token = signToken(
+      ctx.keys,
+      'second-address',
+      `${ownerId}.${address.id}.${ctx.clock.now() + CONFIRM_DAYS * DAY}`,
+    );
+    return {
+      to: address.email,
+      subject: 'Confirm your second address',
+      heading: 'Confirm your second address',
+      blocks: [
+        `The owner of the account ${(await getOwner(ctx, ctx.db, ownerId)).email} asked for its handover warnings to come here too.`,
+        { button: 'Confirm this address', url: `${ctx.config.PUBLIC_URL}/second-address/${token}` },
+        {
+          footnote: `The link works for ${CONFIRM_DAYS} days. If this is not your account, ignore this e-mail.`,
+        },
+      ],
+    };
+  },
+};
+
+export const planMails = [pausedMail, resumedMail, restoredMail, secondAddressMail];

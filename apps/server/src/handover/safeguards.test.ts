@@ -1,0 +1,125 @@
+import { DAY } from '@organizer/core/dates/instant';
+import { expect, test } from 'vitest';
+import { NoSuchMailbox } from '../platform/mail/mailer';
+import { markRestored, settleRestore } from '../platform/restored';
+import { pathIn, startHousehold } from '../testing/household';
+
+const SECOND_ADDRESS = 'margaret.work@example.com';
+
+async function addSecondAddress({ server, owner, mails }, email = SECOND_ADDRESS) {
+  await owner.call('PUT', '/plan/second-address', { email });
+  const link = pathIn((await mails(email, /^Confirm/)).at(-1));
+  return { link, confirm: () => server.submit(link) };
+}
+
+test('reminders come 14, 7 and 1 days ahead, to both addresses, each with a working button', async () => {
+  const home = await startHousehold();
+  await (await addSecondAddress(home)).confirm();
+  await home.passUntil('warning');
+  const daysLeftAtReminders = [];
+  while ((await home.plan()).daysLeft > 1) {
+    await home.passDays(1);
+    if ((await home.mails(home.owner.email, /^Reminder/)).length > daysLeftAtReminders.length)
+      daysLeftAtReminders.push((await home.plan()).daysLeft);
+  }
+  expect(daysLeftAtReminders).toEqual([14, 7, 1]);
+  const copies = await home.mails(SECOND_ADDRESS, /please sign in/i);
+  expect(copies).toHaveLength(4);
+  await home.server.submit(pathIn(copies.at(-1)));
+  expect((await home.plan()).status).toBe('active');
+});
+
+test('a second address gets nothing until its own link’s button is pressed, and cannot be a contact’s', async () => {
+  const home = await startHousehold();
+  expect((await home.owner.call('PUT', '/plan/second-address', { email: home.anna.email })).statusCode).toBe(
+    400,
+  );
+  const earlier = await addSecondAddress(home, 'old@example.com');
+  const { link } = await addSecondAddress(home);
+  await home.server.call('GET', link);
+  expect((await earlier.confirm()).statusCode).toBe(410);
+  await home.passUntil('warning');
+  expect(await home.mails(SECOND_ADDRESS, /sign in/)).toEqual([]);
+});
+
+test('a closed second mailbox does not start the 30 days', async () => {
+  const home = await startHousehold();
+  await (await addSecondAddress(home)).confirm();
+  home.server.mailer.refuse = ({ to }) =>
+    to === SECOND_ADDRESS ? new NoSuchMailbox() : new Error('Try later');
+  await home.passDays(200);
+  expect(await home.plan()).toMatchObject({ status: 'warning', daysLeft: 30 });
+});
+
+test('a pause reminds even an owner who visits, and ends on its date with a whole new period', async () => {
+  const { owner, mails, plan, passDays, passUntil } = await startHousehold();
+  expect((await owner.call('PUT', '/plan', { status: 'paused', pausedUntil: '2027-03-10' })).statusCode).toBe(
+    400,
+  );
+  await owner.call('PUT', '/plan', { status: 'paused', pausedUntil: '2027-07-01' });
+  await passDays(60);
+  await owner.call('POST', '/activity');
+  await passUntil('active');
+  expect(await mails(owner.email, /still paused|on again/)).toHaveLength(2);
+  expect(await plan()).toMatchObject({ pausedUntil: null, deadline: '2028-01-01T09:00:00.000Z' });
+});
+
+test('a restore suspends open grants for 7 days, and asks the owner to check', async () => {
+  const { server, owner, anna, mails, open, contacts, passDays, passUntil } = await startHousehold();
+  await passUntil('released');
+  await passDays(5);
+  const browser = await open((await anna.releases())[0]);
+  await markRestored(server.ctx.db);
+  await settleRestore(server.ctx);
+  await passDays(6);
+
+  expect((await browser.get()).statusCode).toBe(503);
+  expect((await server.submit(`${pathIn((await anna.releases())[0])}/new-code`)).statusCode).toBe(503);
+  expect((await contacts())[0].grant.isOpen).toBe(true);
+  expect(await mails(owner.email, /check your trusted contacts/)).toHaveLength(1);
+  await passDays(1);
+  expect((await browser.get()).body).toContain('Savings');
+});
+
+test('a rehearsal sends the owner the contact’s mails and opens the page, and changes nothing', async () => {
+  const { server, owner, anna, addContact, mails, open, plan, contacts, passUntil } = await startHousehold();
+  const ben = await addContact('Ben', { confirmed: false });
+  server.clock.advance(DAY);
+  const [planBefore, contactsBefore] = [await plan(), await contacts()];
+  await owner.call('POST', `/contacts/${ben.id}/rehearsal`);
+  const [invitation, , release] = await mails(owner.email, /^Rehearsal/);
+  await server.submit(pathIn(invitation));
+  expect((await (await open(release)).get()).body).toMatch(/Ben, this is from Margaret.*Savings/s);
+  expect(await plan()).toEqual({ ...planBefore, rehearsedAt: expect.any(String) });
+  expect(await contacts()).toEqual(contactsBefore);
+  expect(await server.mailTo(ben.email)).toHaveLength(1);
+
+  await passUntil('released');
+  await owner.call('POST', `/contacts/${anna.id}/rehearsal`);
+  const [real, rehearsed] = [(await anna.releases())[0], (await mails(owner.email, /^Rehearsal/)).at(-1)];
+  const wording = ({ text }) => text.replace(/\d{8}|http\S+|This is your rehearsal.*\n\n/g, '');
+  expect(wording(rehearsed)).toBe(wording(real));
+  expect((await open(real)).entered.statusCode).toBe(303);
+});
+
+test('the history tells what was sent, opened, downloaded and closed, and revoking all closes everyone', async () => {
+  const { owner, anna, addContact, documentId, open, passUntil } = await startHousehold();
+  const ben = await addContact('Ben');
+  await passUntil('released');
+  const browsers = [await open((await anna.releases())[0]), await open((await ben.releases())[0])];
+  for (const path of [`/documents/${documentId}`, `/documents/${documentId}`, '/everything'])
+    await browsers[0].get(path);
+  await owner.call('DELETE', '/plan/grants');
+
+  for (const browser of browsers) expect((await browser.get('/everything')).statusCode).toBe(410);
+  const { events } = (await owner.call('GET', '/plan/history')).json();
+  expect(events.slice(0, 7).map(({ title }) => title)).toEqual([
+    'You closed access for Ben',
+    'You closed access for Anna',
+    'Anna downloaded everything',
+    'Anna downloaded “Terms”',
+    'Ben opened the package',
+    'Anna opened the package',
+    `E-mail to ${owner.email}`,
+  ]);
+});
