@@ -21,7 +21,7 @@ export const buildServer = () =>
       rmSync(join(root, 'dist/server'), { recursive: true, force: true });
       await build({
         absWorkingDir: root,
-        entryPoints: { main: 'apps/server/src/main.ts' },
+        entryPoints: { main: 'apps/server/src/main.ts', reader: 'apps/server/src/reading/worker/reader.ts' },
         outdir: 'dist/server',
         bundle: true,
         splitting: true,

@@ -31,6 +31,16 @@ const settingsSchema = z.object({
   SENTRY_DSN: z
     .url({ protocol: /^https?$/, error: 'must be the DSN that Sentry shows for your project' })
     .optional(),
+  OCR_LANGUAGES: z
+    .string()
+    .prefault('eng')
+    .transform((codes) =>
+      codes
+        .toLowerCase()
+        .split(/[\s,;+]+/)
+        .filter(Boolean),
+    )
+    .pipe(z.array(z.string().regex(/^[a-z_]+$/, 'must be codes such as eng,deu')).min(1)),
   TEST_HOOKS: z.stringbool('must be 1 or 0').default(false),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
 });

@@ -4,11 +4,13 @@ import { auth } from './auth/feature';
 import { contacts } from './contacts/feature';
 import { crashes } from './crashes/feature';
 import { documents } from './documents/feature';
+import { expiries } from './expiries/feature';
 import { handover } from './handover/feature';
 import { historyOf } from './history/feature';
 import type { Feature } from './platform/feature';
 import { printouts } from './printouts/feature';
 import { rates } from './rates/feature';
+import { reading } from './reading/feature';
 import { release } from './release/feature';
 import { requests } from './requests/feature';
 import { sync } from './sync/feature';
@@ -22,6 +24,8 @@ export const features: readonly Feature[] = [
   historyOf(handover, requests, release, contacts),
   printouts,
   documents,
+  reading,
+  expiries,
   sync,
   rates,
   auth,

@@ -7,6 +7,8 @@ const migrations = [
    create table changes (key text primary key, json text not null);
    create table uploads (key text primary key, json text not null);
    create table settings (key text primary key, json text not null);`,
+  // The server's remembered answers, which lack newer fields. They are fetched again.
+  `delete from settings where key like '/%';`,
 ];
 
 const tables = ['records', 'changes', 'uploads', 'settings'] as const;

@@ -49,7 +49,11 @@ export function editsOn(store: Store, onSaved: () => void) {
     removePoint: (assetId: string, id: string) =>
       queue(() => ({ type: 'asset', id: assetId, fields: {}, stamps: {}, points: [{ id, removed: true }] })),
 
-    async addDocument(details: Omit<DocumentFields, 'addedOn'>, file: PickedFile): Promise<void> {
+    async addDocument(
+      details: Omit<DocumentFields, 'addedOn'>,
+      file: PickedFile,
+      sha256: string,
+    ): Promise<void> {
       const id = randomUUID();
       await file.keepAs(id);
       await save((snapshot) => ({
@@ -57,7 +61,7 @@ export function editsOn(store: Store, onSaved: () => void) {
           changeTo(snapshot, 'document', id, { ...details, addedOn: localDateOf(serverNow(snapshot)) })
             .change,
         ]),
-        uploads: [[id, { sizeBytes: file.sizeBytes }]],
+        uploads: [[id, { sizeBytes: file.sizeBytes, sha256 }]],
       }));
     },
 

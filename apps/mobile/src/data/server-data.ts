@@ -36,10 +36,9 @@ export function useServerData<E extends Endpoint>(
   ...[input]: Input<E> | []
 ): UseQueryResult<AnswerOf<E>> {
   const vault = useVault();
-  // What an earlier version kept is not read, as its answers may lack fields.
-  const name = `answer ${endpoint.url}`;
+
   const kept = () =>
-    vault.snapshot.get().settings.get(name) as { input?: unknown; answer: AnswerOf<E> } | undefined;
+    vault.snapshot.get().settings.get(endpoint.url) as { input?: unknown; answer: AnswerOf<E> } | undefined;
   return useQuery<AnswerOf<E>>({
     queryKey: [endpoint.url, ...(input ? [input] : [])],
     staleTime,
@@ -48,7 +47,7 @@ export function useServerData<E extends Endpoint>(
     async queryFn(): Promise<AnswerOf<E>> {
       const answer = await api(endpoint, ...([input] as Input<E>));
       if (JSON.stringify(kept()) !== JSON.stringify({ input, answer }))
-        await vault.remember(name, { input, answer });
+        await vault.remember(endpoint.url, { input, answer });
       return answer;
     },
   });

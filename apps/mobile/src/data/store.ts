@@ -12,6 +12,7 @@ export interface QueuedChange {
 
 export interface Upload {
   sizeBytes: number;
+  sha256?: string;
   failure?: string;
 }
 

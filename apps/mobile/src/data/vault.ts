@@ -7,6 +7,7 @@ import { openDatabase } from './database';
 import { editsOn } from './edits';
 import { keepTrying } from './keep-trying';
 import { observable } from './observable';
+import { papersOn } from './papers';
 import { pull } from './pull';
 import { pushBatch } from './push';
 import { endSession } from './session';
@@ -29,12 +30,15 @@ export async function openVault(ownerId: string) {
       throw error;
     }
   });
-  const uploads = keepTrying(() => sendUploads(store, sync.run));
+  const papers = papersOn(store, ownerId);
+  const uploads = keepTrying(() => papers.letGoOfDeleted().then(() => sendUploads(store, sync.run)));
   const catchUp = () => void Promise.all([sync.run(), uploads.run()]);
 
   return {
     snapshot: store.snapshot,
     isOffline,
+    papers,
+    syncNow: sync.run,
     edits: editsOn(store, catchUp),
     remember: (name: string, value: unknown) => store.update(() => ({ settings: [[name, value]] })),
 
@@ -56,6 +60,7 @@ export async function openVault(ownerId: string) {
     async signOut(): Promise<void> {
       for (const id of store.snapshot.get().uploads.keys()) await deviceFiles.discard(id);
       downloads.clear();
+      await papers.letGoOfAll();
       await notifications?.clear();
       await store.wipe();
       await endSession();

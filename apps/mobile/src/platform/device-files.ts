@@ -1,49 +1,40 @@
-import { errorCodes, isErrorWithCode, keepLocalCopy, pick } from '@react-native-documents/picker';
-import { File, Paths } from 'expo-file-system';
-import { Linking, Platform } from 'react-native';
-import type { DeviceFiles } from './types';
+import { Directory, File, Paths } from 'expo-file-system';
+import type { DeviceFiles, SendFile } from './types';
 
-const keptFile = (documentId: string) => new File(Paths.document, `upload-${documentId}`);
+export const waitingFile = (documentId: string) => new File(Paths.document, `upload-${documentId}`);
+const keptFolder = () => new Directory(Paths.document, 'kept');
+
+export const senderOf =
+  (file: File): SendFile =>
+  async (url, { onProgress, ...options }) => {
+    const { body, status } = await file.upload(url, {
+      ...options,
+      httpMethod: 'PUT',
+      sessionType: 'foreground',
+      onProgress: ({ bytesSent, totalBytes }) => onProgress(bytesSent / totalBytes),
+    });
+    return new Response(body, { status });
+  };
 
 export const deviceFiles: DeviceFiles = {
-  async pick(mimeTypes) {
-    try {
-      // iOS names types by UTI.
-      const [{ uri, name, size }] = await pick({
-        type: Platform.OS === 'ios' ? ['com.adobe.pdf', 'public.image'] : mimeTypes,
-      });
-      const [copy] = await keepLocalCopy({
-        files: [{ uri, fileName: 'picked' }],
-        destination: 'cachesDirectory',
-      });
-      if (copy.status === 'error') throw new Error(copy.copyError);
-      const file = new File(copy.localUri);
-      return {
-        name: name ?? '',
-        sizeBytes: size ?? file.size,
-        keepAs: (documentId) => file.move(keptFile(documentId)),
-      };
-    } catch (error) {
-      if (isErrorWithCode(error) && error.code === errorCodes.OPERATION_CANCELED) return null;
-      throw error;
-    }
-  },
-  async kept(documentId) {
-    const file = keptFile(documentId);
-    if (!file.exists) return null;
-    return async (url, headers) => {
-      const { body, status } = await file.upload(url, {
-        httpMethod: 'PUT',
-        headers,
-        sessionType: 'foreground',
-      });
-      return new Response(body, { status });
-    };
-  },
+  waiting: async (documentId) => (waitingFile(documentId).exists ? senderOf(waitingFile(documentId)) : null),
+
   async discard(documentId) {
-    const file = keptFile(documentId);
-    if (file.exists) file.delete();
+    if (waitingFile(documentId).exists) waitingFile(documentId).delete();
   },
-  download: (url) => Linking.openURL(url),
-  openSettings: () => Linking.openSettings(),
+
+  async read(name) {
+    const file = new File(keptFolder(), name);
+    return file.exists ? file.bytes() : null;
+  },
+
+  async write(name, bytes) {
+    keptFolder().create({ idempotent: true });
+    new File(keptFolder(), name).write(bytes);
+  },
+
+  async removeAll(prefix) {
+    for (const file of keptFolder().exists ? keptFolder().list() : [])
+      if (file.name.startsWith(prefix)) file.delete();
+  },
 };

@@ -1,25 +1,44 @@
-import { getDocumentAsync } from 'expo-document-picker';
-import type { DeviceFiles } from './types';
+import type { DeviceFiles, SendFile } from './types';
 
-const waitingFiles = () => caches.open('uploads');
+export const waitingFiles = () => caches.open('uploads');
+const keptFiles = () => caches.open('kept');
+
+// fetch() cannot tell how far an upload has come.
+export const senderOf =
+  (body: Blob): SendFile =>
+  (url, { headers, signal, onProgress }) =>
+    new Promise((answered, failed) => {
+      signal?.throwIfAborted();
+      const request = new XMLHttpRequest();
+      request.open('PUT', url);
+      for (const [name, value] of Object.entries(headers)) request.setRequestHeader(name, value);
+      request.upload.onprogress = ({ loaded, total }) => onProgress(loaded / total);
+      request.onload = () => answered(new Response(request.responseText, { status: request.status }));
+      request.onloadend = failed;
+      signal?.addEventListener('abort', () => request.abort());
+      request.send(body);
+    });
 
 export const deviceFiles: DeviceFiles = {
-  async pick(mimeTypes) {
-    const file = (await getDocumentAsync({ type: mimeTypes, base64: false })).assets?.[0]?.file;
-    if (!file) return null;
-    return {
-      name: file.name,
-      sizeBytes: file.size,
-      keepAs: async (documentId) => (await waitingFiles()).put(`/${documentId}`, new Response(file)),
-    };
-  },
-  async kept(documentId) {
+  async waiting(documentId) {
     const body = await (await (await waitingFiles()).match(`/${documentId}`))?.blob();
-    return body ? (url, headers) => fetch(url, { method: 'PUT', headers, body }) : null;
+    return body ? senderOf(body) : null;
   },
+
   async discard(documentId) {
     await (await waitingFiles()).delete(`/${documentId}`);
   },
-  // The answer is an attachment, so the page stays.
-  download: async (url) => window.location.assign(url),
+
+  async read(name) {
+    const stored = await (await keptFiles()).match(`/${name}`);
+    return stored ? new Uint8Array(await stored.arrayBuffer()) : null;
+  },
+
+  write: async (name, bytes) => (await keptFiles()).put(`/${name}`, new Response(bytes as BodyInit)),
+
+  async removeAll(prefix) {
+    const files = await keptFiles();
+    for (const key of await files.keys())
+      if (new URL(key.url).pathname.startsWith(`/${prefix}`)) await files.delete(key);
+  },
 };

@@ -1,37 +1,32 @@
-import { randomUUID } from 'expo-crypto';
-import { Directory, File, Paths } from 'expo-file-system';
+import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
+import { temporaryFolder } from './temporary-folder';
 import type { Downloads } from './types';
 
-const outgoing = () => new Directory(Paths.cache, 'outgoing');
-
-function clear(): void {
-  if (outgoing().exists) outgoing().delete();
-}
-
-// Android's share sheet returns before the other app has read the file, so a copy stays until the next one, or the next start.
-function temporaryFile(name: string): File {
-  clear();
-  const folder = new Directory(outgoing(), randomUUID());
-  folder.create({ intermediates: true });
-  return new File(folder, name.replace(/[\\/]/g, '-'));
+async function shareCopy(name: string, fill: (file: File) => unknown, mimeType?: string): Promise<void> {
+  const outgoing = temporaryFolder('outgoing');
+  outgoing.clear();
+  const file = new File(outgoing.make(), name.replace(/[\\/]/g, '-'));
+  await fill(file);
+  await shareAsync(file.uri, { mimeType });
+  // Android's share sheet returns before the other app has read the file, so there it stays until the next copy or start.
+  if (Platform.OS === 'ios') outgoing.clear();
 }
 
 export const downloads: Downloads = {
-  async save(url, name, onProgress) {
-    const file = temporaryFile(name);
-    await File.downloadFileAsync(url, file, {
-      onProgress: ({ bytesWritten, totalBytes }) =>
-        onProgress(totalBytes > 0 ? bytesWritten / totalBytes : 0),
-    });
-    await shareAsync(file.uri);
-  },
+  save: (url, name, onProgress) =>
+    shareCopy(name, (file) =>
+      File.downloadFileAsync(url, file, {
+        onProgress: ({ bytesWritten, totalBytes }) =>
+          onProgress(totalBytes > 0 ? bytesWritten / totalBytes : 0),
+      }),
+    ),
 
-  async share(bytes, name, mimeType) {
-    const file = temporaryFile(name);
-    file.write(bytes);
-    await shareAsync(file.uri, { mimeType });
-  },
+  share: (bytes, name, mimeType) => shareCopy(name, (file) => file.write(bytes), mimeType),
 
-  clear,
+  clear() {
+    temporaryFolder('incoming').clear();
+    temporaryFolder('outgoing').clear();
+  },
 };

@@ -36,21 +36,41 @@ export interface DatabaseAccess {
 export interface PickedFile {
   name: string;
   sizeBytes: number;
-  /** Copies the file into the app's own storage, where it waits for its upload. */
+  bytes(): Promise<Uint8Array<ArrayBuffer>>;
+  /** Moves the file into the app's own storage, where it waits for its upload. */
   keepAs(documentId: string): Promise<void>;
+  send: SendFile;
+}
+
+export interface Sending {
+  headers: Record<string, string>;
+  signal?: AbortSignal;
+  onProgress(fraction: number): void;
+}
+
+/** Streams a file as the body of a PUT. */
+export type SendFile = (url: string, sending: Sending) => Promise<Response>;
+
+/** Each gives nothing if the owner changes their mind, and throws if the app is not allowed. */
+export interface FilePickers {
+  /** Of any type, unless `mimeTypes` are given. */
+  files(options: { mimeTypes?: string[]; multiple: boolean }): Promise<PickedFile[]>;
+  camera?(): Promise<PickedFile[]>;
+  photos?(): Promise<PickedFile[]>;
+  /** Gives back the way to stop listening. */
+  onDrop?(listener: (files: PickedFile[]) => void): () => void;
+  /** Where the owner can give back a permission, if the device has such a place. */
+  openSettings?(): Promise<void>;
 }
 
 export interface DeviceFiles {
-  /** Null if the owner changes their mind. */
-  pick(mimeTypes: string[]): Promise<PickedFile | null>;
-  /** The kept file, as a way to send it. Null if it is no longer there. */
-  kept(
-    documentId: string,
-  ): Promise<((url: string, headers: Record<string, string>) => Promise<Response>) | null>;
+  /** A file that waits for its upload. Null if it is no longer there. */
+  waiting(documentId: string): Promise<SendFile | null>;
   discard(documentId: string): Promise<void>;
-  download(url: string): Promise<void>;
-  /** Where the owner can give back a permission, if the device has such a place. */
-  openSettings?(): Promise<void>;
+  read(name: string): Promise<Uint8Array | null>;
+  write(name: string, bytes: Uint8Array): Promise<void>;
+  /** Removes every written file whose name starts so. */
+  removeAll(prefix: string): Promise<void>;
 }
 
 /** Calls back on each real key press. Gives back the way to stop. */

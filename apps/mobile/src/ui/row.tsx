@@ -13,6 +13,8 @@ export interface RowProps extends Pick<PressableProps, 'role' | 'aria-checked'> 
   detail?: string;
   note?: Status | false;
   leading?: ReactNode;
+  /** Below the words. */
+  children?: ReactNode;
   /** A row that can be pressed shows an arrow unless it is given something else, or null. */
   trailing?: ReactNode;
   isSelected?: boolean;
@@ -27,6 +29,7 @@ export function Row({
   onPress,
   trailing = onPress && <Icon name="forward" />,
   isSelected,
+  children,
   ...access
 }: RowProps) {
   const colors = useColors();
@@ -39,7 +42,7 @@ export function Row({
         <View style={{ flexGrow: 1, flexBasis: 110 * fontScale }}>
           <Text variant="row">{title}</Text>
           {detail ? <Text variant="secondary">{detail}</Text> : null}
-          {note && <Note {...note} />}
+          {note && <Note {...note} />} {children}
         </View>
         {trailing}
       </Line>

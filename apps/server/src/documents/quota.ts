@@ -1,4 +1,4 @@
-import { DAY } from '@organizer/core/dates/instant';
+import { HOUR } from '@organizer/core/dates/instant';
 import { limits } from '@organizer/core/limits';
 import { formatFileSize } from '@organizer/core/text/file-size';
 import type { Context } from '../platform/context';
@@ -6,7 +6,7 @@ import type { Db } from '../platform/db/database';
 import { ApiError } from '../platform/http/errors';
 
 /** An upload that has not finished by then gives its room back. It can still claim it again. */
-const RESERVATION_LIFETIME = DAY;
+const RESERVATION_LIFETIME = HOUR;
 
 /** Takes room for a file, or for good once it has a `digest`. Call it with the owner's register locked. */
 export async function claimRoom(
@@ -33,3 +33,16 @@ export async function claimRoom(
     .onConflict((conflict) => conflict.columns(['owner_id', 'document_id']).doUpdateSet(claim))
     .execute();
 }
+
+/** After a failed upload. Each attempt reserves its room again. */
+export const giveRoomBack = (db: Db, ownerId: string, documentId: string): Promise<unknown> =>
+  db
+    .deleteFrom('files')
+    .where('owner_id', '=', ownerId)
+    .where('document_id', '=', documentId)
+    .where('digest', 'is', null)
+    .execute();
+
+/** A start finds only the reservations of uploads that a crash cut. Room is checked again when a file arrives. */
+export const dropReservations = ({ db }: Context): Promise<unknown> =>
+  db.deleteFrom('files').where('digest', 'is', null).execute();

@@ -6,9 +6,12 @@ import { idsInLink, signedLink } from '../platform/keys/links';
 import { linkedPage } from '../platform/pages/page';
 import { loadRecords } from '../sync/records';
 import { sendDocument } from './download';
+import { dropReservations, giveRoomBack } from './quota';
 import { announce, checkSize, receiveFile } from './upload';
 
 export function documentRoutes(app: App, ctx: Context): void {
+  app.addHook('onReady', async () => void (await dropReservations(ctx)));
+
   async function storedDocument(ownerId: string, id: string) {
     const [record] = await loadRecords(ctx, ctx.db, ownerId, { type: 'document', ids: [id] });
     if (!record?.file) throw notFound('file');
@@ -38,6 +41,7 @@ export function documentRoutes(app: App, ctx: Context): void {
           const file = await receiveFile(ctx, ownerId, params.id, raw.iterator({ destroyOnReturn: false }));
           return { ...file, uploadState: 'uploaded' as const };
         } catch (error) {
+          await giveRoomBack(ctx.db, ownerId, params.id).catch(() => {});
           if (raw.errored)
             throw new ApiError(400, 'upload_cut', 'The connection was lost during the upload.');
           // The rest is read and dropped, or the sender would see a broken connection and not the reason.

@@ -3,16 +3,17 @@ import type { announceDocument } from '@organizer/core/api/documents';
 import { utcDateOf } from '@organizer/core/dates/calendar-date';
 import { limits } from '@organizer/core/limits';
 import type { StoredFile } from '@organizer/core/register/document';
-import { fileSizeProblem } from '@organizer/core/register/file-types';
+import { fileSizeProblem, mimeTypeOf, UNSUPPORTED_FILE } from '@organizer/core/register/file-types';
 import { stampAll } from '@organizer/core/sync/stamps';
 import { formatFileSize } from '@organizer/core/text/file-size';
 import type { z } from 'zod';
 import type { Context } from '../platform/context';
 import { type Chunk, inChunks, sealChunks } from '../platform/files/sealed-stream';
 import { ApiError, fieldError, notFound } from '../platform/http/errors';
+import { queueReading } from '../reading/readings';
 import { loadRecords } from '../sync/records';
 import { writeRegister } from '../sync/register-writer';
-import { typeOf } from './file-type';
+
 import { claimRoom } from './quota';
 
 type Announcement = z.output<typeof announceDocument.schema.body>;
@@ -66,7 +67,8 @@ export async function receiveFile(
   async function* inspected(): AsyncGenerator<Chunk> {
     for await (const chunk of inChunks(body)) {
       checkSize(chunk.bytes.length);
-      file.mimeType ||= typeOf(chunk.bytes);
+      file.mimeType ||= mimeTypeOf(chunk.bytes) ?? '';
+      if (!file.mimeType) throw new ApiError(415, 'unsupported_file', UNSUPPORTED_FILE);
       file.sizeBytes += chunk.bytes.length;
       if (file.sizeBytes > limits.fileBytes) {
         throw new ApiError(
@@ -80,7 +82,8 @@ export async function receiveFile(
     }
   }
   const draft = await ctx.files.draft(sealChunks(await ctx.keys.forOwner(ctx.db, ownerId), id, inspected()));
-  const digest = ctx.keys.digest(`file/${ownerId}`, hash.digest('hex'));
+  const sha256 = hash.digest('hex');
+  const digest = ctx.keys.digest(`file/${ownerId}`, sha256);
 
   return writeRegister(ctx, ctx.db, ownerId, async ({ trx, find, put }) => {
     const record = await find('document', id);
@@ -100,8 +103,9 @@ export async function receiveFile(
       );
     }
     await claimRoom(ctx, trx, { ownerId, documentId: id, bytes: file.sizeBytes, digest });
-    const refusal = await put({ ...record, file });
+    const refusal = await put({ ...record, file: { ...file, sha256 } });
     if (refusal) throw new ApiError(409, refusal.code, refusal.message);
+    await queueReading(ctx, trx, ownerId, id);
     await draft.publish(`${ownerId}/${id}`);
     return file;
   }).finally(draft.discard);

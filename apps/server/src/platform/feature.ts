@@ -9,6 +9,8 @@ export interface Feature {
   mails?: readonly MailKind<never>[];
   /** Run by the job, in order. Each must be safe to repeat, and to run in two processes at once. */
   chores?: Record<string, (ctx: Context) => Promise<unknown>>;
+  /** For long work that the job must not wait for. Gives back the way to stop it. */
+  startInBackground?(ctx: Context): () => Promise<void>;
   /** Called inside the transaction that stores the deletions. */
   onDocumentsDeleted?(ctx: Context, trx: Db, ownerId: string, documentIds: string[]): Promise<void>;
   /** Called inside the transaction that records what became of a mail to or about an owner. */

@@ -7,9 +7,10 @@ export function startSchedule(ctx: Context): () => Promise<void> {
   const run = () => runJob(ctx).catch((error) => ctx.report(error, 'the job'));
   const timers = [setInterval(run, HOUR), setInterval(ctx.courier.wake, MINUTE)];
   void run();
+  const background = ctx.features.flatMap((feature) => feature.startInBackground?.(ctx) ?? []);
   return async () => {
     timers.forEach(clearInterval);
-    await ctx.courier.stop();
+    await Promise.all([ctx.courier.stop(), ...background.map((stop) => stop())]);
     await jobSettled(ctx);
   };
 }

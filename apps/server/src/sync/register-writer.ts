@@ -120,7 +120,7 @@ export function writeRegister<T>(
     }
     await trx
       .updateTable('registers')
-      .set({ seq, ...usage })
+      .set({ seq, ...usage, review_at: 0 })
       .where('owner_id', '=', ownerId)
       .execute();
     if (deletedDocuments.length > 0) {

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { limits } from '../limits';
 import { documentFieldsSchema, storedFileSchema } from '../register/document';
 import { idSchema } from '../text/schemas';
 import { endpoint } from './endpoint';
@@ -41,5 +42,55 @@ export const getDocumentLink = endpoint({
     summary: 'A signed download link, good for 15 minutes',
     params,
     response: { 200: linkSchema },
+  },
+});
+
+/** A JPEG as a data URI, which no cache on the way keeps. */
+const pictureSchema = z.object({ uri: z.string(), width: z.int(), height: z.int() });
+export type Picture = z.infer<typeof pictureSchema>;
+
+export const getThumbnail = endpoint({
+  method: 'GET',
+  url: '/documents/:id/thumbnail',
+  schema: {
+    summary: 'A small picture of the first page, once the file has been read',
+    params,
+    response: { 200: pictureSchema },
+  },
+});
+
+export const drawPage = endpoint({
+  method: 'POST',
+  url: '/documents/:id/page',
+  schema: {
+    summary: 'A picture of one page, upright. A PDF’s password is used for this, and not kept',
+    params,
+    body: z.object({
+      page: z.int().min(1).default(1),
+      password: z.string().max(limits.lineLength).optional(),
+    }),
+    response: { 200: pictureSchema.extend({ pages: z.int() }) },
+  },
+});
+
+export const searchDocuments = endpoint({
+  method: 'POST',
+  url: '/documents/search',
+  schema: {
+    summary: 'Find documents whose title and text hold every word, ignoring case and accents',
+    body: z.object({
+      query: z.string().max(limits.lineLength, `Search for at most ${limits.lineLength} characters.`),
+    }),
+    response: {
+      200: z.object({
+        /** Only the first 50 have a snippet. */
+        matches: z.array(
+          z.object({
+            id: z.string(),
+            snippet: z.array(z.object({ text: z.string(), isMatch: z.boolean() })),
+          }),
+        ),
+      }),
+    },
   },
 });

@@ -20,6 +20,7 @@ export const documentFieldsSchema = z.strictObject({
   folder: z.enum(folders, 'Choose a folder.'),
   assetId: idSchema.nullable(),
   addedOn: calendarDateSchema.nullable(),
+  expiresOn: calendarDateSchema.nullable(),
 });
 export type DocumentFields = z.infer<typeof documentFieldsSchema>;
 
@@ -28,6 +29,7 @@ export const blankDocument: DocumentFields = {
   folder: 'other',
   assetId: null,
   addedOn: null,
+  expiresOn: null,
 };
 
 /** What the server found in the uploaded bytes. Only the server writes it. */
@@ -37,8 +39,17 @@ export const storedFileSchema = z.object({
 });
 export type StoredFile = z.infer<typeof storedFileSchema>;
 
+export const readingProblems = ['password', 'unreadable'] as const;
+
+/** The same for the owner, with what the server has since read from it. */
+export const ownFileSchema = storedFileSchema.extend({
+  sha256: z.string().optional(),
+  reading: z.object({ pages: z.int(), problem: z.enum(readingProblems).optional() }).optional(),
+});
+export type OwnFile = z.infer<typeof ownFileSchema>;
+
 export interface VaultDocument extends DocumentFields {
   id: string;
   /** Null until the upload has finished. */
-  file: StoredFile | null;
+  file: OwnFile | null;
 }

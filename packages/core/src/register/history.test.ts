@@ -5,7 +5,7 @@ import { newAsset, pointChange } from '../testing/changes';
 import { historyDates, netWorthOverTime } from './history';
 import { equityOf } from './position';
 import { readRegister } from './register';
-import { isPolicyEnding, isStale } from './upkeep';
+import { endsSoon, isStale } from './upkeep';
 
 const assetsOf = (...records) => [...readRegister(records).assets.values()];
 const valued = (fields, values, currency = 'USD') => ({
@@ -83,7 +83,7 @@ test('an account is stale after six months, a house after twelve, and nothing on
     newAsset({ date, closedOn: date }),
   );
   expect(assets.map((asset) => isStale(asset, '2027-01-01'))).toEqual([true, false, false]);
-  expect(['2026-12-31', '2027-01-01'].map((today) => isPolicyEnding(assets[1], today))).toEqual([
+  expect(['2026-12-31', '2027-01-01'].map((today) => endsSoon(assets[1].policyEndDate, today))).toEqual([
     false,
     true,
   ]);

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { limits } from '../limits';
 import { assetFieldsSchema, valuePointSchema } from '../register/asset';
-import { documentFieldsSchema, storedFileSchema } from '../register/document';
+import { documentFieldsSchema, ownFileSchema } from '../register/document';
 import { PREFERENCES_ID, preferencesSchema } from '../register/preferences';
 import { idSchema } from '../text/schemas';
 
@@ -60,7 +60,7 @@ export type Change = z.infer<typeof changeSchema>;
 
 export const recordSchema = z.discriminatedUnion('type', [
   ...sharedSchemas,
-  documentChangeSchema.extend({ file: storedFileSchema.optional() }),
+  documentChangeSchema.extend({ file: ownFileSchema.optional() }),
 ]);
 export type SyncRecord = z.infer<typeof recordSchema> & { deleted?: true };
 export type RecordType = SyncRecord['type'];

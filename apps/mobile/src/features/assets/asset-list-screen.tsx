@@ -5,16 +5,14 @@ import { isStale } from '@organizer/core/register/upkeep';
 import { folded } from '@organizer/core/text/folded';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { useRates } from '../../data/server-data';
 import { useSnapshot, useToday } from '../../data/use-vault';
 import { Button } from '../../ui/button';
-import { Chips } from '../../ui/choices';
-import { Field } from '../../ui/field';
 import { GroupedList } from '../../ui/grouped-list';
-import { Icon } from '../../ui/icon';
 import { Row } from '../../ui/row';
 import { Screen } from '../../ui/screen';
+import { SearchBar } from '../../ui/search-bar';
 import type { Status } from '../../ui/status';
 import { Amount, Text } from '../../ui/text';
 import { useColors, useLayout } from '../../ui/theme';
@@ -28,8 +26,6 @@ import { FirstAsset, NoRateNotice, RatesDate } from './notices';
 import { shareOf } from './ownership';
 import { useWorth } from './worth';
 
-const filters = ['all', ...assetGroups] as const;
-
 const detailOf = ({ institution, referenceLast4, locationText }: Asset) =>
   `${institution || locationText} ${referenceLast4 && `••${referenceLast4}`}`.trim();
 
@@ -42,7 +38,7 @@ export function AssetListScreen() {
   const [search, setSearch] = useState('');
   const [selectedId, select] = useState('');
 
-  const filter = filters.find((option) => option === kind) ?? 'all';
+  const filter = assetGroups.find((option) => option === kind) ?? 'all';
   const wanted = folded(search);
   const shown = [...snapshot.register.assets.values()]
     .filter(
@@ -117,28 +113,15 @@ export function AssetListScreen() {
               <FirstAsset />
             ) : (
               <>
-                <Field
-                  hideLabel
+                <SearchBar
                   label="Search assets"
-                  placeholder="Search assets"
-                  inputMode="search"
-                  value={search}
+                  text={search}
                   onChangeText={setSearch}
-                  trailing={<Icon name="search" />}
+                  filters={assetGroups}
+                  nameOf={(group) => groupNames[group]}
+                  filter={filter}
+                  onChangeFilter={(kind) => router.setParams({ kind })}
                 />
-                <ScrollView
-                  horizontal
-                  showsHorizontalScrollIndicator={false}
-                  style={{ flexGrow: 0, flexShrink: 0 }}
-                >
-                  <Chips
-                    label="Show"
-                    options={filters}
-                    nameOf={(option) => (option === 'all' ? 'All' : groupNames[option])}
-                    value={filter}
-                    onChange={(kind) => router.setParams({ kind })}
-                  />
-                </ScrollView>
                 <NoRateNotice assets={groups.flatMap(({ withoutRate }) => withoutRate)} />
                 <GroupedList groups={[...groups, closed]} renderRow={renderRow} footer={footer} />
               </>

@@ -1,37 +1,82 @@
+import type { CalendarDate } from '@organizer/core/dates/calendar-date';
 import type { VaultDocument } from '@organizer/core/register/document';
 import { describeFile } from '@organizer/core/register/file-types';
+import { endsSoon } from '@organizer/core/register/upkeep';
+import type { Snippet } from '@organizer/core/text/search';
 import { router } from 'expo-router';
-import type { Upload } from '../../data/store';
-import { useSnapshot } from '../../data/use-vault';
+import { useSnapshot, useToday } from '../../data/use-vault';
 import { Button } from '../../ui/button';
 import { Rows, Section } from '../../ui/card';
-import { IconTile } from '../../ui/icon';
 import { Row } from '../../ui/row';
 import type { Status } from '../../ui/status';
 import { Text } from '../../ui/text';
+import { useColors } from '../../ui/theme';
 import { date } from '../shell/formats';
-
-export function uploadStatusOf({ file }: VaultDocument, upload: Upload | undefined): Status {
-  if (file) return { icon: 'confirmed', text: 'Uploaded' };
-  if (upload?.failure) return { icon: 'alert', tone: 'danger', text: `Upload failed. ${upload.failure}` };
-  return { icon: 'pending', text: upload ? 'Pending, waiting to upload' : 'Pending on another device' };
-}
+import { Thumbnail } from './thumbnail';
+import { UploadState } from './upload-state';
 
 export const detailOf = ({ file, addedOn }: VaultDocument): string =>
   [file && describeFile(file), addedOn && date(addedOn)].filter(Boolean).join(' · ');
 
 export const byTitle = (a: VaultDocument, b: VaultDocument): number => a.title.localeCompare(b.title);
 
-export function DocumentRow({ document }: { document: VaultDocument }) {
-  const note = uploadStatusOf(document, useSnapshot().uploads.get(document.id));
+export const expiryNote = (end: CalendarDate, today: CalendarDate): Status => ({
+  icon: 'calendar',
+  tone: endsSoon(end, today) ? 'warn' : 'neutral',
+  text: `${end < today ? 'Expired' : 'Expires'} ${date(end)}`,
+});
+
+function Highlighted({ snippet }: { snippet: Snippet }) {
+  const mark = { fontWeight: '600', backgroundColor: useColors().accentSoft } as const;
+  return (
+    <Text variant="secondary" numberOfLines={3}>
+      {snippet.map(({ text, isMatch }, place) =>
+        isMatch ? (
+          <Text key={place} variant="label" style={mark}>
+            {text}
+          </Text>
+        ) : (
+          text
+        ),
+      )}
+    </Text>
+  );
+}
+
+export function DocumentRow({
+  document,
+  snippet = [],
+  showsUpload,
+}: {
+  document: VaultDocument;
+  snippet?: Snippet;
+  showsUpload?: boolean;
+}) {
+  const [today, isOwnUpload] = [useToday(), useSnapshot().uploads.has(document.id)];
+  const { id, title, file, expiresOn } = document;
+  const open = () => router.push(`/document/${id}`);
+  if (!file) {
+    // With buttons of its own inside, the row cannot be one.
+    return (
+      <Row leading={<Thumbnail document={document} />} title={title} onPress={isOwnUpload ? undefined : open}>
+        <UploadState document={document} />
+      </Row>
+    );
+  }
+  const note =
+    expiresOn && endsSoon(expiresOn, today)
+      ? expiryNote(expiresOn, today)
+      : showsUpload && ({ icon: 'confirmed', text: 'Uploaded' } as const);
   return (
     <Row
-      leading={<IconTile name="document" tone="neutral" />}
-      title={document.title}
-      detail={detailOf(document)}
+      leading={<Thumbnail document={document} />}
+      title={title}
+      detail={snippet.length > 0 ? undefined : detailOf(document)}
       note={note}
-      onPress={() => router.push(`/document/${document.id}`)}
-    />
+      onPress={open}
+    >
+      {snippet.length > 0 && <Highlighted snippet={snippet} />}
+    </Row>
   );
 }
 
@@ -55,7 +100,7 @@ export function AssetDocuments({ assetId }: { assetId: string }) {
       )}
       <Rows>
         {documents.map((document) => (
-          <DocumentRow key={document.id} document={document} />
+          <DocumentRow key={document.id} document={document} showsUpload />
         ))}
       </Rows>
     </Section>

@@ -1,5 +1,5 @@
 import { listContacts } from '@organizer/core/api/contacts';
-import { isPolicyEnding, isStale } from '@organizer/core/register/upkeep';
+import { endsSoon, expiriesIn, isStale } from '@organizer/core/register/upkeep';
 import { countOf } from '@organizer/core/text/count';
 import { router } from 'expo-router';
 import { useServerData } from '../../data/server-data';
@@ -37,19 +37,11 @@ export function Attention() {
           ),
         ]
       : []),
-    ...assets.flatMap((asset) => {
-      const end = asset.policyEndDate;
-      return end && isPolicyEnding(asset, today)
-        ? [
-            item(
-              'calendar',
-              `${asset.name} ${end < today ? 'has ended' : 'ends soon'}`,
-              date(end),
-              `/asset/${asset.id}`,
-            ),
-          ]
-        : [];
-    }),
+    ...expiriesIn(register)
+      .filter((expiry) => endsSoon(expiry.date, today))
+      .map(({ type, id, name, date: end }) =>
+        item('calendar', `${name} ${end < today ? 'has ended' : 'ends soon'}`, date(end), `/${type}/${id}`),
+      ),
     ...contacts
       .filter(({ verifiedAt, doubt }) => !verifiedAt || doubt)
       .map(({ id, name, verifiedAt, doubt }) =>

@@ -1,13 +1,24 @@
 import { randomUUID } from 'node:crypto';
 import { createReadStream } from 'node:fs';
-import { mkdir, open, readdir, rename, rm, stat, writeFile } from 'node:fs/promises';
+import { mkdir, open, readdir, rename, rm, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
-import { HOUR } from '@organizer/core/dates/instant';
 import type { FileStore } from './file-store';
 
 async function flush(path: string, flags: 'r' | 'r+'): Promise<void> {
   const handle = await open(path, flags);
   await handle.sync().finally(() => handle.close());
+}
+
+// A draft is named after its process. In a container every start has the same process id, hence the random part.
+const THIS_PROCESS = `${process.pid}_${randomUUID()}`;
+
+function isOfLiveProcess(draft: string): boolean {
+  const pid = Number(draft.split('_')[0]);
+  try {
+    return pid === process.pid ? draft.startsWith(THIS_PROCESS) : process.kill(pid, 0);
+  } catch {
+    return false;
+  }
 }
 
 export function createDiskStore(dataDir: string): FileStore {
@@ -16,7 +27,7 @@ export function createDiskStore(dataDir: string): FileStore {
 
   return {
     async draft(content) {
-      const path = join(drafts, randomUUID());
+      const path = join(drafts, `${THIS_PROCESS}_${randomUUID()}`);
       const discard = () => rm(path, { force: true });
       try {
         await makeFolder(drafts);
@@ -43,8 +54,7 @@ export function createDiskStore(dataDir: string): FileStore {
     async sweep() {
       await makeFolder(drafts);
       for (const name of await readdir(drafts)) {
-        const draft = await stat(join(drafts, name)).catch(() => null);
-        if (draft && draft.mtimeMs < Date.now() - HOUR) await rm(join(drafts, name), { force: true });
+        if (!isOfLiveProcess(name)) await rm(join(drafts, name), { force: true });
       }
     },
   };

@@ -57,6 +57,14 @@ export function answerTo(ctx: Context, error: FastifyError, request: FastifyRequ
   }
   if (statusCode < 500) return [statusCode, { code: 'bad_request', message }];
   ctx.report(error, `${request.method} ${request.routeOptions.url}`);
+  if (['ENOSPC', 'EDQUOT', 'SQLITE_FULL'].includes(code))
+    return [
+      507,
+      {
+        code: 'disk_full',
+        message: 'The server’s disk is full, so this was not saved. Please tell whoever runs it.',
+      },
+    ];
   return [500, { code: 'server_error', message: 'Something went wrong on the server. Please try again.' }];
 }
 

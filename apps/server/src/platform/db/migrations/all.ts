@@ -7,6 +7,7 @@ import { documents } from './050-documents';
 import { handover } from './060-handover';
 import { rates } from './070-rates';
 import { handoverTrust } from './080-handover-trust';
+import { readings } from './090-readings';
 
 /** Run in order of name. A released migration never changes. */
 export const migrations: Record<string, Migration> = {
@@ -18,4 +19,5 @@ export const migrations: Record<string, Migration> = {
   '060-handover': handover,
   '070-rates': rates,
   '080-handover-trust': handoverTrust,
+  '090-readings': readings,
 };

@@ -1,6 +1,17 @@
 export interface DocumentTables {
   /** Room taken from an owner's storage. It is only reserved until `digest`, a keyed hash of the file, is set. */
   files: { owner_id: string; document_id: string; bytes: number; digest: string | null; reserved_at: number };
+  readings: {
+    owner_id: string;
+    document_id: string;
+    /** Null once it is read. While it is being read, the time at which another process may take it over. */
+    due_at: number | null;
+    attempts: number;
+    /** The text without case or accents. */
+    sealed_index: Buffer | null;
+    sealed_thumbnail: Buffer | null;
+    sealed_text: Buffer | null;
+  };
   /** Files to remove. Written with the deletion, so that a crash cannot leave one behind. */
   file_removals: { key: string };
 }

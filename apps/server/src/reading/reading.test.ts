@@ -1,0 +1,159 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { createCanvas } from '@napi-rs/canvas';
+import { HOUR } from '@organizer/core/dates/instant';
+import { deletionOf } from '@organizer/core/testing/changes';
+import { PDFDocument } from 'pdf-lib';
+import sharp from 'sharp';
+import { expect, onTestFinished, test } from 'vitest';
+import { makeLockedPdf, makeScan } from '../../../../tests/support/pdf';
+import { printoutOf } from '../platform/archive/printout';
+import { PDF, upload } from '../testing/household';
+import { startTestServer } from '../testing/test-server';
+import { CannotRead, createReader } from './reader-process';
+import { readWaitingDocuments, startReading, stopReading } from './readings';
+
+async function startVault(options?) {
+  const server = await startTestServer(options);
+  const owner = await server.addOwner();
+  onTestFinished(() => stopReading(server.ctx));
+  return {
+    server,
+    owner,
+    add: async (title, bytes) => (await upload(owner, bytes, { title })).id,
+    read: () => readWaitingDocuments(server.ctx),
+    search: async (query, who = owner) =>
+      (await who.call('POST', '/documents/search', { query })).json().matches,
+    readingOf: async (id) =>
+      (await owner.call('GET', '/assets')).json().records.find((record) => record.id === id).file.reading,
+    draw: (id, body = {}) => owner.call('POST', `/documents/${id}/page`, body),
+  };
+}
+
+const idsOf = (matches) => matches.map(({ id }) => id).sort();
+
+test('words are found in titles, text layers, scans and photos, sealed, and go with their document', async () => {
+  const { server, owner, add, read, search, readingOf } = await startVault();
+  const policy = await add(
+    'Life policy',
+    await printoutOf([
+      [
+        'paragraph',
+        'It is agreed between both parties that the named Bénéficiaire is Zoë, daughter of the insured, in all events and at all times.',
+      ],
+    ]),
+  );
+  const photo = await add('Photo', await makeScan('Harbor cottage deed'));
+  const scanned = await PDFDocument.create();
+  scanned.addPage();
+  scanned.addPage().drawImage(await scanned.embedPng(await makeScan('Lighthouse cottage lease')), {
+    x: 20,
+    y: 600,
+    width: 500,
+    height: 100,
+  });
+  const scan = await add('Scan', Buffer.from(await scanned.save()));
+  await read();
+
+  expect(idsOf(await search('COTTAGE'))).toEqual([photo, scan].sort());
+  expect(idsOf(await search('life zoe'))).toEqual([policy]);
+  const [{ snippet }] = await search('beneficiaire');
+  expect(snippet.map(({ text, isMatch }) => (isMatch ? `[${text}]` : text)).join('')).toBe(
+    '…parties that the named [Bénéficiaire] is Zoë, daughter of the insured, in all events…',
+  );
+  expect(await search('cottage', await server.addOwner())).toEqual([]);
+  expect(await readingOf(scan)).toEqual({ pages: 2 });
+  expect((await owner.call('GET', `/documents/${scan}/thumbnail`)).json()).toMatchObject({ height: 160 });
+
+  const { DATA_DIR } = server.ctx.config;
+  for (const name of readdirSync(DATA_DIR).filter((name) => name.includes('.db')))
+    expect(readFileSync(join(DATA_DIR, name), 'latin1')).not.toMatch(/cottage|image\/jpeg/i);
+  await owner.call('PUT', '/assets', {
+    changes: [policy, photo, scan].map((id) => deletionOf({ type: 'document', id })),
+  });
+  expect(await server.ctx.db.selectFrom('readings').selectAll().execute()).toEqual([]);
+});
+
+test('a turned photo is shown upright, and a locked PDF asks for its password each time', async () => {
+  const { add, draw } = await startVault();
+  const sideways = await sharp(createCanvas(300, 100).toBuffer('image/png'))
+    .jpeg()
+    .withMetadata({ orientation: 6 })
+    .toBuffer();
+  expect((await draw(await add('Photo', sideways))).json()).toMatchObject({
+    width: 100,
+    height: 300,
+    pages: 1,
+  });
+
+  const locked = await add('Locked', await makeLockedPdf('open sesame'));
+  expect((await draw(locked, { password: 'open sesame', page: 2 })).json()).toMatchObject({
+    pages: 2,
+    height: 2000,
+  });
+  expect((await draw(locked, { password: 'open sesame', page: 3 })).statusCode).toBe(404);
+  for (const body of [{}, { password: 'wrong' }])
+    expect((await draw(locked, body)).json().code).toBe('password');
+});
+
+test('a file that cannot be read says why, stays stored, and does not hold up the next', async () => {
+  const { owner, add, read, readingOf, draw } = await startVault();
+  const vast = await sharp({ create: { width: 10_001, height: 10_001, channels: 3, background: 'white' } })
+    .toColorspace('b-w')
+    .png()
+    .toBuffer();
+  const ids = [
+    await add('Broken', PDF),
+    await add('Vast', vast),
+    await add('Locked', await makeLockedPdf('x')),
+    await add('Fine', await printoutOf([['paragraph', 'word '.repeat(20)]])),
+  ];
+  await read();
+  expect(await Promise.all(ids.map(async (id) => (await readingOf(id)).problem))).toEqual([
+    'unreadable',
+    'unreadable',
+    'password',
+    undefined,
+  ]);
+  expect((await draw(ids[0])).json().message).toContain('you can still download it');
+  expect((await owner.call('GET', `/documents/${ids[0]}/link`)).statusCode).toBe(200);
+});
+
+test('a reader that takes too long is ended', async () => {
+  const reader = createReader(1);
+  await expect(reader.ask('open', { bytes: PDF, mimeType: 'application/pdf' })).rejects.toBeInstanceOf(
+    CannotRead,
+  );
+  expect(reader.isRunning()).toBe(false);
+});
+
+test('reading resumes after a stop, and after a crash', async () => {
+  const { server, add } = await startVault();
+  const text = await printoutOf([['paragraph', 'word '.repeat(20)]]);
+  const [, crashed] = [await add('Stopped', text), await add('Crashed', text)];
+  const waiting = ({ db }) =>
+    db.selectFrom('readings').select('attempts').where('due_at', 'is not', null).execute();
+  const stop = startReading(server.ctx);
+  await expect.poll(() => waiting(server.ctx), { interval: 1 }).toContainEqual({ attempts: 1 });
+  await stop();
+  expect(await waiting(server.ctx)).toEqual([{ attempts: 0 }, { attempts: 0 }]);
+  await server.ctx.db
+    .updateTable('readings')
+    .set({ attempts: 1, due_at: server.clock.now() + HOUR / 2 })
+    .where('document_id', '=', crashed)
+    .execute();
+  await server.close();
+
+  const restarted = await startVault(server);
+  await restarted.read();
+  expect(await waiting(restarted.server.ctx)).toHaveLength(1);
+  server.clock.advance(HOUR);
+  await restarted.read();
+  expect(await waiting(restarted.server.ctx)).toEqual([]);
+});
+
+test('a language that is not installed stops the start, and says what to install', async () => {
+  await expect(startTestServer({ env: { OCR_LANGUAGES: 'eng, deu' } })).rejects.toThrow(
+    'npm install @tesseract.js-data/deu',
+  );
+});
