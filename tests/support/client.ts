@@ -39,10 +39,32 @@ export function clientOf(url: string, request: typeof fetch = fetch) {
   async function signUp(email: string, name = 'Margaret Ellis') {
     await callerWith()('POST', '/auth/sign-up', { email, name, password: PASSWORD });
     const code = codeIn((await mailTo(email, 'code')).at(-1));
-    const call = callerWith((await callerWith()('POST', '/auth/code/verify', { email, code })).accessToken);
+    return ownerWith(email, await callerWith()('POST', '/auth/code/verify', { email, code }));
+  }
+
+  const signIn = async (email: string) =>
+    ownerWith(email, await callerWith()('POST', '/auth/sign-in', { email, password: PASSWORD }));
+
+  function ownerWith(email: string, { accessToken }: { accessToken: string }) {
+    const call = callerWith(accessToken);
     return {
       email,
+      accessToken,
       call,
+      /** Every record, by its id. */
+      async pull() {
+        const records = new Map();
+        for (let page = { cursor: 0, more: true, records: [] as { id: string }[] }; page.more; ) {
+          page = await call('GET', `/assets?after=${page.cursor}`);
+          for (const record of page.records) records.set(record.id, record);
+        }
+        return records;
+      },
+      /** Null if the server does not have the file. */
+      async download(id: string): Promise<Buffer | null> {
+        const link = await call('GET', `/documents/${id}/link`).catch(() => null);
+        return link && Buffer.from(await (await request(url + new URL(link.url).pathname)).arrayBuffer());
+      },
       push: (...changes: object[]) => call('PUT', '/assets', { changes }),
       async upload(
         details: { title: string; folder?: string; assetId?: string },
@@ -70,7 +92,7 @@ export function clientOf(url: string, request: typeof fetch = fetch) {
     };
   }
 
-  return { admin, mailTo, signUp, runJob: () => admin('POST', '/admin/job') };
+  return { admin, mailTo, signUp, signIn, ownerWith, runJob: () => admin('POST', '/admin/job') };
 }
 
 export type Client = ReturnType<typeof clientOf>;

@@ -14,7 +14,8 @@ const PUBLIC = `GET / | GET /app | GET /app/* | GET /health | GET /openapi.json 
   GET /check-in/:token | POST /check-in/:token | GET /invitation/:token | POST /invitation/:token | GET /release/:token | POST /release/:token
   POST /release/:token/new-code | GET /release/:token/documents/:id | GET /release/:token/everything
 GET /ask | POST /ask | POST /ask/code | GET /second-address/:token | POST /second-address/:token
-GET /summary/:token | GET /letter/:token`.split(/\s*[|\n]\s*/);
+GET /summary/:token | GET /letter/:token | GET /export/:token | PUT /restore/:token
+POST /auth/passkey | POST /auth/passkey/challenge | GET /health/handover`.split(/\s*[|\n]\s*/);
 
 const BODIES = { 'PUT /contacts/:id': { name: 'Eve', email: 'eve@example.com' } };
 
@@ -141,6 +142,7 @@ test('deleting the account leaves no row, no file and no open link', async () =>
   const { server, owner, anna, open, passUntil } = await startHousehold();
   await passUntil('released');
   const browser = await open((await anna.releases())[0]);
+  const token = (await owner.signIn()).accessToken;
   expect((await owner.call('DELETE', '/account', { email: 'other@example.com' })).statusCode).toBe(400);
   await owner.call('DELETE', '/account', { email: owner.email });
 
@@ -149,7 +151,8 @@ test('deleting the account leaves no row, no file and no open link', async () =>
     expect(JSON.stringify(await db.selectFrom(name).selectAll().execute()), name).not.toContain(owner.id);
   }
   expect(readdirSync(join(config.DATA_DIR, 'storage'))).toEqual([]);
-  expect([(await browser.get()).statusCode, (await owner.call('GET', '/plan')).statusCode]).toEqual([
-    410, 401,
-  ]);
+  expect([
+    (await browser.get()).statusCode,
+    (await server.call('GET', '/plan', undefined, { authorization: `Bearer ${token}` })).statusCode,
+  ]).toEqual([410, 401]);
 });

@@ -23,6 +23,16 @@ const settingsSchema = z.object({
   DATA_DIR: path.default(join(folders.data, 'data')),
   MASTER_KEY_FILE: path.default(join(folders.config, 'master-key.json')),
   WEB_DIR: path.optional(),
+  BACKUP_DIR: path.optional(),
+  BACKUP_DAYS: z.coerce.number('must be a number of days').int().min(0).default(30),
+  DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/, error: 'must start with postgres://' }).optional(),
+  S3_URL: z
+    .url({ protocol: /^(s3|https?)$/, error: 'must be s3://bucket or https://host/bucket' })
+    .optional(),
+  OPERATOR_EMAIL: z.email('must be an e-mail address').optional(),
+  HEARTBEAT_URL: z
+    .url({ protocol: /^https?$/, error: 'must be the address that your monitor gave you' })
+    .optional(),
   SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must start with smtp:// or smtps://' }).optional(),
   MAIL_FROM: z.string().optional(),
   ALLOWED_SIGN_UPS: z.string().optional(),
@@ -41,6 +51,7 @@ const settingsSchema = z.object({
         .filter(Boolean),
     )
     .pipe(z.array(z.string().regex(/^[a-z_]+$/, 'must be codes such as eng,deu')).min(1)),
+  RATES_URL: z.url({ protocol: /^https?$/, error: 'must be the address of a rates file' }).optional(),
   TEST_HOOKS: z.stringbool('must be 1 or 0').default(false),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
 });
@@ -83,14 +94,17 @@ export function readConfig(environment: Environment) {
       'Unset TEST_HOOKS. They can force a release, so they are for local servers only.',
     ['0.0.0.0', '[::]'].includes(publicUrl.hostname) &&
       'Set PUBLIC_URL to the address that people use. Links in mail lead there.',
-    isInside(settings.DATA_DIR, settings.MASTER_KEY_FILE) &&
-      'Put MASTER_KEY_FILE outside DATA_DIR, so that a copy of the data does not hold its key.',
+    [settings.DATA_DIR, settings.BACKUP_DIR].some(
+      (folder) => folder && isInside(folder, settings.MASTER_KEY_FILE),
+    ) &&
+      'Put MASTER_KEY_FILE outside DATA_DIR and BACKUP_DIR, so that a copy of the data does not hold its key.',
   ].filter(Boolean);
   if (faults.length > 0) throw new OperatorError(faults.join('\n'));
 
   return {
     ...settings,
     PUBLIC_URL: publicUrl.origin,
+    BACKUP_DIR: settings.BACKUP_DIR ?? join(settings.DATA_DIR, 'backups'),
     MAIL_FROM: settings.MAIL_FROM ?? `Personal Asset Organizer <no-reply@${publicUrl.hostname}>`,
     isLocal,
     isHttps: publicUrl.protocol === 'https:',

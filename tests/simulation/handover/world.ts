@@ -1,11 +1,27 @@
-import { copyFileSync, rmSync } from 'node:fs';
+import { copyFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { sql } from 'kysely';
 import { DATABASE_FILE } from '../../../apps/server/src/platform/db/sqlite';
 import { markRestored, settleRestore } from '../../../apps/server/src/platform/restored';
 import { startTestServer, type TestServer } from '../../../apps/server/src/testing/test-server';
+import { administer } from '../../support/shared-storage';
 
-export class Crash extends Error {}
+class Crash extends Error {}
+
+/** Copies the database of a stopped server to its backup, or back. */
+async function copyDatabase(
+  { folder, ctx: { config } }: TestServer,
+  direction: 'out' | 'back',
+): Promise<void> {
+  const live = config.DATABASE_URL
+    ? new URL(config.DATABASE_URL).pathname.slice(1)
+    : join(config.DATA_DIR, DATABASE_FILE);
+  const backup = config.DATABASE_URL ? `${live}_backup` : join(folder, 'backup.db');
+  const [from, to] = direction === 'out' ? [live, backup] : [backup, live];
+  if (!config.DATABASE_URL) return copyFileSync(from, to);
+  await administer(`drop database if exists ${to}`);
+  await administer(`create database ${to} template ${from}`);
+}
 
 /** A server that can die at any statement, be backed up, and be restored. */
 export async function startWorld() {
@@ -14,7 +30,7 @@ export async function startWorld() {
   async function start(previous?: TestServer): Promise<TestServer> {
     const server = await startTestServer(previous);
     // A dead process's commits are all that outlive it, so waiting for the disk would only slow the run.
-    await sql`pragma synchronous = off`.execute(server.ctx.db);
+    if (!server.ctx.config.DATABASE_URL) await sql`pragma synchronous = off`.execute(server.ctx.db);
     server.ctx.db = server.ctx.db.withPlugin({
       transformQuery({ node }) {
         if (statementsLeft-- <= 0) throw new Crash();
@@ -23,6 +39,12 @@ export async function startWorld() {
       transformResult: async ({ result }) => result,
     });
     return server;
+  }
+
+  async function restartAfterCopy(direction: 'out' | 'back'): Promise<void> {
+    await world.server.close();
+    await copyDatabase(world.server, direction);
+    world.server = await start(world.server);
   }
 
   const world = {
@@ -37,18 +59,9 @@ export async function startWorld() {
         ...world.server.reported.splice(0).filter((error) => !(error instanceof Crash)),
       );
     },
-    async backUp() {
-      const backup = join(world.server.folder, 'backup.db');
-      rmSync(backup, { force: true });
-      await sql`vacuum into ${backup}`.execute(world.server.ctx.db);
-    },
+    backUp: () => restartAfterCopy('out'),
     async restore() {
-      await world.server.close();
-      copyFileSync(
-        join(world.server.folder, 'backup.db'),
-        join(world.server.ctx.config.DATA_DIR, DATABASE_FILE),
-      );
-      world.server = await start(world.server);
+      await restartAfterCopy('back');
       await markRestored(world.server.ctx.db);
       await settleRestore(world.server.ctx);
     },

@@ -1,7 +1,8 @@
 import { localDateOf } from '@organizer/core/dates/calendar-date';
-import type { AssetFields, ValuePoint } from '@organizer/core/register/asset';
+import type { AssetEdit, AssetFields, ValuePoint } from '@organizer/core/register/asset';
 import type { DocumentFields } from '@organizer/core/register/document';
 import { PREFERENCES_ID, type Preferences } from '@organizer/core/register/preferences';
+import type { AssetRecord } from '@organizer/core/sync/record';
 import { keyOf, type RecordType, type SyncRecord } from '@organizer/core/sync/record';
 import { nextStamp, stampAll } from '@organizer/core/sync/stamps';
 import { randomUUID } from 'expo-crypto';
@@ -30,6 +31,21 @@ function pointFor(
   return { id, ...valuation, ...(rank ? { rank } : {}) };
 }
 
+function changeFor(
+  snapshot: Snapshot,
+  { id, fields = {}, points = [], removedPointIds = [], isDeleted }: AssetEdit,
+): SyncRecord {
+  if (isDeleted) return { type: 'asset', id, fields: {}, stamps: {}, deleted: true };
+  const { change, stamp } = changeTo(snapshot, 'asset', id, fields);
+  return {
+    ...(change as AssetRecord),
+    points: [
+      ...points.map((point) => ({ ...point, stamp })),
+      ...removedPointIds.map((id) => ({ id, removed: true as const })),
+    ],
+  };
+}
+
 /** What the owner can do to the register. Each resolves once it is on disk, and never waits for the network. */
 export function editsOn(store: Store, onSaved: () => void) {
   const save = (decide: (snapshot: Snapshot) => Writes) => store.update(decide).then(onSaved);
@@ -47,7 +63,17 @@ export function editsOn(store: Store, onSaved: () => void) {
     },
 
     removePoint: (assetId: string, id: string) =>
-      queue(() => ({ type: 'asset', id: assetId, fields: {}, stamps: {}, points: [{ id, removed: true }] })),
+      queue((snapshot) => changeFor(snapshot, { id: assetId, removedPointIds: [id] })),
+
+    /** All of them or none, together with the `settings`. */
+    editAssets: (edits: AssetEdit[], settings: Writes['settings']) =>
+      save((snapshot) => ({
+        changes: queueing(
+          snapshot,
+          edits.map((edit) => changeFor(snapshot, edit)),
+        ),
+        settings,
+      })),
 
     async addDocument(
       details: Omit<DocumentFields, 'addedOn'>,

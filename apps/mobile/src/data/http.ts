@@ -17,6 +17,9 @@ export class Refused extends Error {
   }
 }
 
+export const refusedFor = (error: unknown, code: string): boolean =>
+  error instanceof Refused && error.problem.code === code;
+
 export class Unreachable extends Error {
   constructor() {
     super('Can’t reach the server. Check your connection and try again.');
@@ -31,6 +34,9 @@ export function urlOf({ url }: Endpoint, { params = {}, querystring }: Parts): s
   const path = url.replace(/:(\w+)/g, (_, name) => encodeURIComponent(params[name] ?? ''));
   return serverUrl.get() + path + (querystring ? `?${new URLSearchParams(querystring)}` : '');
 }
+
+/** A link names the server's public address, which need not be the one that this device reaches it by. */
+export const onOwnServer = (link: string): string => serverUrl.get() + link.replace(/^https?:\/\/[^/]+/, '');
 
 /** An answer that is not ours, such as a proxy's error page or a hotel's sign-in, counts as no connection. */
 export async function answerOf<T>(request: Promise<Response>): Promise<T> {

@@ -3,9 +3,8 @@ import type { AnswerOf } from '@organizer/core/api/endpoint';
 import { limits } from '@organizer/core/limits';
 import type { VaultDocument } from '@organizer/core/register/document';
 import { deviceFiles } from '../platform/device-files';
-import { Unreachable } from './http';
+import { onOwnServer, Unreachable } from './http';
 import { readSealed, writeSealed } from './sealed-files';
-import { serverUrl } from './server-address';
 import { api } from './session';
 import type { Store, Stored } from './store';
 
@@ -16,7 +15,7 @@ export const isKept = ({ settings }: Stored, id: string): boolean => settings.ha
 
 async function fetchOriginal(id: string): Promise<Uint8Array> {
   const { url } = await api(getDocumentLink, { params: { id } });
-  const bytes = await fetch(serverUrl.get() + new URL(url).pathname)
+  const bytes = await fetch(onOwnServer(url))
     .then((response) => (response.ok ? response.arrayBuffer() : null))
     .catch(() => null);
   if (!bytes) throw new Unreachable();

@@ -1,7 +1,7 @@
 import type { AnswerOf, Endpoint } from '@organizer/core/api/endpoint';
 import { refreshSession, signOut, type Tokens } from '@organizer/core/api/sessions';
 import { deviceStorage } from '../platform/device-storage';
-import { type Input, Refused, type RequestHeaders, send } from './http';
+import { type Input, Refused, type RequestHeaders, refusedFor, send } from './http';
 import { observable } from './observable';
 import { restoreServerAddress } from './server-address';
 
@@ -19,7 +19,7 @@ let accessToken: Promise<string> | null = null;
 const readSaved = async (): Promise<Saved | null> => JSON.parse((await deviceStorage.get(SAVED)) ?? 'null');
 const save = ({ ownerId, refreshToken }: Tokens) =>
   deviceStorage.set(SAVED, JSON.stringify({ ownerId, refreshToken }));
-const isSignedOut = (error: unknown) => error instanceof Refused && error.problem.code === 'signed_out';
+const isSignedOut = (error: unknown) => refusedFor(error, 'signed_out');
 
 export async function restoreSession(): Promise<void> {
   await restoreServerAddress();
@@ -85,7 +85,26 @@ export async function authorized<T>(
   }
 }
 
-export const api = <E extends Endpoint>(endpoint: E, ...input: Input<E>): Promise<AnswerOf<E>> =>
-  endpoint.config?.access === 'public'
-    ? send(endpoint, {}, ...input)
-    : authorized((headers) => send(endpoint, headers, ...input));
+/** Set while a request waits for the owner to prove who they are. It is told whether they did. */
+export const identityQuestion = observable<((isConfirmed: boolean) => void) | null>(null);
+
+function askForIdentity(): Promise<boolean> {
+  identityQuestion.get()?.(false);
+  return new Promise((answered) =>
+    identityQuestion.set((isConfirmed) => {
+      identityQuestion.set(null);
+      answered(isConfirmed);
+    }),
+  );
+}
+
+export async function api<E extends Endpoint>(endpoint: E, ...input: Input<E>): Promise<AnswerOf<E>> {
+  if (endpoint.config?.access === 'public') return send(endpoint, {}, ...input);
+  const call = () => authorized((headers) => send(endpoint, headers, ...input));
+  try {
+    return await call();
+  } catch (error) {
+    if (refusedFor(error, 'confirm_identity') && (await askForIdentity())) return call();
+    throw error;
+  }
+}

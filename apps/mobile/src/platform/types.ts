@@ -110,3 +110,11 @@ export interface Downloads {
   /** Removes the temporary copies. */
   clear(): void;
 }
+
+/** Both take and give WebAuthn's JSON, and give null if the owner changes their mind. */
+export interface Passkeys {
+  /** A passkey belongs to one host name, and never to a bare IP address. */
+  workAt(publicUrl: string): boolean;
+  create(options: object): Promise<{ id: string } | null>;
+  prove(options: object): Promise<{ id: string } | null>;
+}

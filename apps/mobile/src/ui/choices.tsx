@@ -4,7 +4,7 @@ import { useColors } from './theme';
 import { radius, space } from './tokens';
 import { Touchable } from './touchable';
 
-interface Props<Value> {
+export interface ChoiceProps<Value> {
   label: string;
   options: readonly Value[];
   nameOf(option: Value): string;
@@ -13,7 +13,7 @@ interface Props<Value> {
 }
 
 /** One choice among a few. Wraps unless it is inside something that scrolls sideways. */
-export function Chips<Value>({ label, options, nameOf, value, onChange }: Props<Value>) {
+export function Chips<Value>({ label, options, nameOf, value, onChange }: ChoiceProps<Value>) {
   const colors = useColors();
   return (
     <Line role="radiogroup" aria-label={label} style={{ flexWrap: 'wrap' }}>
@@ -38,7 +38,7 @@ export function Chips<Value>({ label, options, nameOf, value, onChange }: Props<
   );
 }
 
-export const ChipField = <Value,>(props: Props<Value>) => (
+export const ChipField = <Value,>(props: ChoiceProps<Value>) => (
   <Column gap="xs">
     <Text variant="label">{props.label}</Text>
     <Chips {...props} />
@@ -52,7 +52,7 @@ export function Segmented<Value>({
   value,
   onChange,
   isOnHero,
-}: Props<Value> & { isOnHero?: boolean }) {
+}: ChoiceProps<Value> & { isOnHero?: boolean }) {
   const colors = useColors();
   const chosen = isOnHero
     ? { borderColor: colors.onHeroMuted }

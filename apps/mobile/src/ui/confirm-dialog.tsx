@@ -12,6 +12,8 @@ export interface ConfirmDialogProps {
   text: string;
   confirmLabel: string;
   cancelLabel?: string;
+  /** The action destroys nothing, so it is the main button, and the owner may leave to fetch a code. */
+  isHarmless?: boolean;
   busy?: boolean;
   error?: string;
   children?: ReactNode;
@@ -24,6 +26,7 @@ export function ConfirmDialog({
   text,
   confirmLabel,
   cancelLabel = 'Cancel',
+  isHarmless,
   busy,
   error,
   children,
@@ -33,10 +36,10 @@ export function ConfirmDialog({
   const backgroundColor = useColors().surface;
   // On a phone a dialog lies over everything, and would come back on top of the lock screen.
   useEffect(() => {
-    if (Platform.OS === 'web') return;
+    if (Platform.OS === 'web' || isHarmless) return;
     const subscription = AppState.addEventListener('change', (state) => state === 'background' && onCancel());
     return () => subscription.remove();
-  }, [onCancel]);
+  }, [onCancel, isHarmless]);
   return (
     <Modal transparent aria-label={title} onRequestClose={onCancel}>
       <KeyboardAvoidingView behavior="padding" style={{ flex: 1, backgroundColor: '#00000080' }}>
@@ -64,9 +67,9 @@ export function ConfirmDialog({
             <Text color="muted">{text}</Text>
             {children}
             <ErrorNote message={error} />
-            <Button variant="soft" label={cancelLabel} onPress={onCancel} />
+            <Button variant="soft" label={cancelLabel} onPress={onCancel} />{' '}
             <Button
-              variant="danger"
+              variant={isHarmless ? 'filled' : 'danger'}
               label={confirmLabel}
               busy={busy}
               busyLabel="One moment…"

@@ -7,11 +7,12 @@ import { space } from './tokens';
 interface Props<Item> {
   groups: (SectionHeaderProps & { items: Item[] })[];
   renderRow(item: Item): ReactElement;
+  header?: ReactElement;
   footer?: ReactElement;
 }
 
 /** Cards of rows under headings, of which only those in view are drawn. */
-export function GroupedList<Item extends { id: string }>({ groups, renderRow, footer }: Props<Item>) {
+export function GroupedList<Item extends { id: string }>({ groups, renderRow, header, footer }: Props<Item>) {
   const entries = groups
     .filter(({ items }) => items.length > 0)
     .flatMap(({ items, ...header }) => [
@@ -30,6 +31,7 @@ export function GroupedList<Item extends { id: string }>({ groups, renderRow, fo
       getItemType={(entry) => ('header' in entry ? 'header' : 'row')}
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={{ disabled: true }}
+      ListHeaderComponent={header}
       ListFooterComponent={<View style={{ paddingBottom: space.xl }}>{footer}</View>}
       renderItem={({ item: entry }) =>
         'header' in entry ? (

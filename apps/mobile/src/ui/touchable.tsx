@@ -1,3 +1,4 @@
+import { createContext, use } from 'react';
 import {
   type GestureResponderEvent,
   Pressable,
@@ -15,23 +16,35 @@ const pressOnSpace =
     onPress?.(event);
   };
 
+/** Hears of every press below it, also a screen reader's, which comes with no touch. */
+export const PressListener = createContext(() => {});
+
 /** Whatever can be tapped: large enough for a thumb, and dimmed while pressed. */
-export const Touchable = ({
+export function Touchable({
   style,
+  onPress,
   ...props
-}: Omit<PressableProps, 'style'> & { style?: StyleProp<ViewStyle> }) => (
-  <Pressable
-    role="button"
-    {...props}
-    {...(props.role && { onKeyDown: pressOnSpace(props.onPress) })}
-    style={({ pressed }) => [
-      {
-        minHeight: size.touch,
-        minWidth: size.touch,
-        justifyContent: 'center',
-        opacity: pressed || props.disabled ? 0.6 : 1,
-      },
-      style,
-    ]}
-  />
-);
+}: Omit<PressableProps, 'style'> & { style?: StyleProp<ViewStyle> }) {
+  const listener = use(PressListener);
+  function press(event: GestureResponderEvent) {
+    listener();
+    onPress?.(event);
+  }
+  return (
+    <Pressable
+      role="button"
+      {...props}
+      onPress={press}
+      {...(props.role && { onKeyDown: pressOnSpace(press) })}
+      style={({ pressed }) => [
+        {
+          minHeight: size.touch,
+          minWidth: size.touch,
+          justifyContent: 'center',
+          opacity: pressed || props.disabled ? 0.6 : 1,
+        },
+        style,
+      ]}
+    />
+  );
+}

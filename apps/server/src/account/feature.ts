@@ -1,4 +1,5 @@
 import type { Feature } from '../platform/feature';
+import { noticeMail } from './notices';
 import { accountRoutes } from './routes';
 
-export const account: Feature = { routes: accountRoutes };
+export const account: Feature = { routes: accountRoutes, mails: [noticeMail] };

@@ -48,3 +48,12 @@ export async function findOwnerId(ctx: Context, db: Db, email: string): Promise<
     .executeTakeFirst();
   return row?.id;
 }
+
+export async function storeProfile(ctx: Context, trx: Db, { id, ...profile }: Owner): Promise<void> {
+  const sealed = (await ctx.keys.forOwner(trx, id)).seal(`owner/${id}`, profile);
+  await trx
+    .updateTable('owners')
+    .set({ sealed, email_digest: emailDigest(ctx, profile.email) })
+    .where('id', '=', id)
+    .execute();
+}

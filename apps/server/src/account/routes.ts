@@ -1,9 +1,10 @@
 import { deleteAccount, getAccount } from '@organizer/core/api/account';
+import { forgetCodesFor } from '../auth/email-codes';
 import type { Context } from '../platform/context';
 import { transact } from '../platform/db/database';
 import type { App } from '../platform/http/app-type';
 import { fieldError } from '../platform/http/errors';
-import { emailDigest, getOwner } from './owners';
+import { getOwner } from './owners';
 
 export function accountRoutes(app: App, ctx: Context): void {
   app.route({ ...getAccount, handler: ({ ownerId }) => getOwner(ctx, ctx.db, ownerId) });
@@ -16,7 +17,7 @@ export function accountRoutes(app: App, ctx: Context): void {
         if (body.email !== email)
           throw fieldError(400, 'wrong_address', 'email', 'That is not this account’s address.');
         for (const feature of ctx.features) await feature.onAccountDeleted?.(ctx, trx, ownerId);
-        await trx.deleteFrom('email_codes').where('email_digest', '=', emailDigest(ctx, email)).execute();
+        await forgetCodesFor(ctx, trx, email);
         await trx.deleteFrom('owners').where('id', '=', ownerId).execute();
         return {};
       }),

@@ -2,7 +2,8 @@ import { DAY } from '@organizer/core/dates/instant';
 import { v7 as orderedId } from 'uuid';
 import { emailDigest } from '../account/owners';
 import type { Context } from '../platform/context';
-import { transact } from '../platform/db/database';
+import { type Db, transact } from '../platform/db/database';
+import type { AccountTables } from '../platform/db/tables/accounts';
 import { fieldError } from '../platform/http/errors';
 import { randomCode } from '../platform/keys/codes';
 import { queueMail } from '../platform/mail/outbox';
@@ -18,7 +19,7 @@ export interface SignUp {
   passwordHash?: string;
 }
 
-type Purpose = 'sign-in' | 'reset';
+type Purpose = AccountTables['email_codes']['purpose'];
 type Addressee = { ownerId: string } | { signUp: SignUp };
 
 const signUpIn = (ctx: Context, row?: { id: string; sealed: Buffer | null }) =>
@@ -46,7 +47,8 @@ export async function mailCode(
         created_at: ctx.clock.now(),
       })
       .execute();
-    const occasion = isSignUp && purpose === 'sign-in' ? 'sign-up' : purpose;
+    const occasion =
+      purpose === 'reset' ? purpose : purpose !== 'sign-in' ? 'address' : isSignUp ? 'sign-up' : purpose;
     await queueMail(
       ctx,
       trx,
@@ -58,11 +60,15 @@ export async function mailCode(
   return id;
 }
 
-/** Uses the code up, with every other code for that address, and gives back the sign-up that it was for. */
+/**
+ * Uses the code up, with every other code for that address, and gives back the sign-up that it was for.
+ * `secondStep` runs once the code is known to be right. If it refuses, the code is still good.
+ */
 export async function redeemCode(
   ctx: Context,
   purpose: Purpose,
   { email, code, codeId }: { email: string; code: string; codeId?: string },
+  secondStep?: () => Promise<void>,
 ): Promise<SignUp | undefined> {
   const address = emailDigest(ctx, email);
   // The try is counted first, so that guesses made in parallel are counted too.
@@ -78,6 +84,7 @@ export async function redeemCode(
   const match = live.find(
     ({ id, code_digest }) => id === (codeId ?? id) && ctx.keys.matches(`code/${id}`, code, code_digest),
   );
+  if (match) await secondStep?.();
   const used =
     match &&
     (await ctx.db.deleteFrom('email_codes').where('email_digest', '=', address).returning('id').execute());
@@ -101,6 +108,9 @@ export async function latestSignUp(ctx: Context, email: string): Promise<SignUp 
     .executeTakeFirst();
   return signUpIn(ctx, row);
 }
+
+export const forgetCodesFor = (ctx: Context, db: Db, email: string): Promise<unknown> =>
+  db.deleteFrom('email_codes').where('email_digest', '=', emailDigest(ctx, email)).execute();
 
 export async function forgetOldCodes({ db, clock }: Context): Promise<void> {
   await db

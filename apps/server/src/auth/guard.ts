@@ -1,8 +1,11 @@
+import { MINUTE } from '@organizer/core/dates/instant';
 import type { Context } from '../platform/context';
 import type { App } from '../platform/http/app-type';
 import { ApiError } from '../platform/http/errors';
 import { readAccessToken } from './access-token';
-import { isSessionLive } from './sessions';
+import { signInTimeOf } from './sessions';
+
+const RECENT = 15 * MINUTE;
 
 export const signedOut = (): ApiError => new ApiError(401, 'signed_out', 'Please sign in again.');
 
@@ -13,7 +16,7 @@ export function guardRoutes(app: App, ctx: Context): void {
   app.decorateRequest('sessionId', '');
 
   app.addHook('onRequest', async (request) => {
-    const { access = 'owner' } = request.routeOptions.config;
+    const { access = 'owner', needsRecentSignIn } = request.routeOptions.config;
     if (access === 'public' || request.is404) return;
     const token = /^Bearer (.+)$/i.exec(request.headers.authorization ?? '')?.[1] ?? '';
 
@@ -22,7 +25,10 @@ export function guardRoutes(app: App, ctx: Context): void {
       throw new ApiError(401, 'admin_only', 'Send the ADMIN_TOKEN as a Bearer token.');
     }
     const bearer = await readAccessToken(ctx, token);
-    if (!bearer || !(await isSessionLive(ctx, bearer))) throw signedOut();
+    const signedInAt = bearer && (await signInTimeOf(ctx, bearer));
+    if (!bearer || !signedInAt) throw signedOut();
+    if (needsRecentSignIn && ctx.clock.now() - signedInAt > RECENT)
+      throw new ApiError(403, 'confirm_identity', 'Please confirm that it is you first.');
     request.ownerId = bearer.ownerId;
     request.sessionId = bearer.sessionId;
   });

@@ -6,6 +6,7 @@ export const CODE_LIFETIME = 30 * MINUTE;
 const wording = {
   'sign-up': ['Confirm your e-mail address', 'Enter this code to finish creating your account.'],
   'sign-in': ['Your sign-in code', 'Enter this code to sign in.'],
+  address: ['Confirm your new address', 'Enter this code in the app to move your account to this address.'],
   reset: ['Choose a new password', 'Enter this code to choose a new password.'],
 } as const;
 

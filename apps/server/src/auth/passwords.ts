@@ -1,6 +1,8 @@
 import { hash, verify } from '@node-rs/argon2';
+import type { Profile } from '../account/owners';
 import type { Context } from '../platform/context';
 import type { Db } from '../platform/db/database';
+import { fieldError } from '../platform/http/errors';
 
 /** argon2id, at the library's defaults. Normalized, as keyboards compose accents in different ways. */
 export const hashPassword = (password: string): Promise<string> => hash(password.normalize('NFKC'));
@@ -8,6 +10,18 @@ export const hashPassword = (password: string): Promise<string> => hash(password
 /** Takes as long without a hash as with one, so that the time does not tell who has an account. */
 export const isPassword = (password: string, passwordHash: string | undefined): Promise<boolean> =>
   passwordHash ? verify(passwordHash, password.normalize('NFKC')) : hashPassword(password).then(() => false);
+
+export async function checkStrength(password: string, person: Partial<Profile>): Promise<void> {
+  // Its word lists are loaded on first use, as they would slow every start.
+  const advice = (await import('./password-advice')).adviceOn(password, person);
+  if (advice)
+    throw fieldError(
+      400,
+      'weak_password',
+      'password',
+      `This password is too easy to guess. ${advice} A few unrelated words work well.`,
+    );
+}
 
 export async function storePasswordHash(
   ctx: Context,

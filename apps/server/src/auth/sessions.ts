@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { Tokens } from '@organizer/core/api/sessions';
-import { DAY, MINUTE } from '@organizer/core/dates/instant';
+import { DAY, MINUTE, toIso } from '@organizer/core/dates/instant';
 import type { Context } from '../platform/context';
 import type { Db } from '../platform/db/database';
 import { readToken, signToken } from '../platform/keys/codes';
@@ -9,6 +9,7 @@ import { type Bearer, signAccessToken } from './access-token';
 /** Longer than the longest handover period, so that opening the app is always enough to check in. */
 export const SESSION_IDLE_LIMIT = 400 * DAY;
 const REPEAT_GRACE = MINUTE;
+const MAX_LISTED = 100;
 
 export type TokenPair = Required<Tokens>;
 
@@ -27,11 +28,25 @@ function readRefreshToken(ctx: Context, token: string) {
   return sessionId ? { sessionId, generation: Number(generation) } : null;
 }
 
-export async function startSession(ctx: Context, db: Db, ownerId: string): Promise<TokenPair> {
+export async function startSession(
+  ctx: Context,
+  db: Db,
+  ownerId: string,
+  device: string,
+): Promise<TokenPair> {
   const [id, now] = [randomUUID(), ctx.clock.now()];
+  const sealed_device = (await ctx.keys.forOwner(db, ownerId)).seal(`device/${id}`, device);
   await db
     .insertInto('sessions')
-    .values({ id, owner_id: ownerId, generation: 0, received_at: now, signed_in_at: now, refreshed_at: now })
+    .values({
+      id,
+      owner_id: ownerId,
+      generation: 0,
+      received_at: now,
+      signed_in_at: now,
+      refreshed_at: now,
+      sealed_device,
+    })
     .execute();
   return tokensFor(ctx, { ownerId, sessionId: id, generation: 0 });
 }
@@ -46,7 +61,6 @@ export async function rotateSession(ctx: Context, refreshToken: string): Promise
   const { sessionId } = token;
   const [now, generation] = [ctx.clock.now(), token.generation + 1];
 
-  // Also accepts a token from ahead of the database, which is what devices hold after a restore.
   await ctx.db
     .updateTable('sessions')
     .set({ generation, received_at: null, refreshed_at: now })
@@ -75,11 +89,36 @@ export async function endSession(ctx: Context, refreshToken: string): Promise<vo
   if (token) await ctx.db.deleteFrom('sessions').where('id', '=', token.sessionId).execute();
 }
 
-/** Asked on every request, so that signing a device out works at once. */
-export async function isSessionLive(ctx: Context, { sessionId, generation }: Bearer): Promise<boolean> {
+export async function devicesOf(ctx: Context, ownerId: string) {
+  const sealer = await ctx.keys.forOwner(ctx.db, ownerId);
+  const sessions = await ctx.db
+    .selectFrom('sessions')
+    .selectAll()
+    .where('owner_id', '=', ownerId)
+    .orderBy('refreshed_at', 'desc')
+    .limit(MAX_LISTED)
+    .execute();
+  return sessions.map(({ id, sealed_device, refreshed_at }) => ({
+    id,
+    name: sealed_device ? sealer.open<string>(`device/${id}`, sealed_device) : 'A device',
+    lastSeenAt: toIso(refreshed_at),
+  }));
+}
+
+export const forgetIdleSessions = ({ db, clock }: Context): Promise<unknown> =>
+  db
+    .deleteFrom('sessions')
+    .where('refreshed_at', '<=', clock.now() - SESSION_IDLE_LIMIT)
+    .execute();
+
+/** Asked on every request, so that signing a device out works at once. Undefined if it was. */
+export async function signInTimeOf(
+  ctx: Context,
+  { sessionId, generation }: Bearer,
+): Promise<number | undefined> {
   const session = await ctx.db
     .selectFrom('sessions')
-    .select(['generation', 'received_at'])
+    .select(['generation', 'received_at', 'signed_in_at'])
     .where('id', '=', sessionId)
     .executeTakeFirst();
   if (session?.generation === generation && session.received_at === null) {
@@ -90,5 +129,5 @@ export async function isSessionLive(ctx: Context, { sessionId, generation }: Bea
       .where('generation', '=', generation)
       .execute();
   }
-  return session !== undefined;
+  return session?.signed_in_at;
 }

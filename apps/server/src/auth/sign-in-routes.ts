@@ -7,20 +7,26 @@ import {
   signUp,
   verifyCode,
 } from '@organizer/core/api/auth';
+import { beginPasskeySignIn, signInWithPasskey } from '@organizer/core/api/security';
 import { MINUTE } from '@organizer/core/dates/instant';
 import type { FastifyRequest } from 'fastify';
 import type { Context } from '../platform/context';
 import type { App } from '../platform/http/app-type';
+import { clientOf } from '../platform/http/client';
 import { spend, type Throttle } from '../platform/throttle';
+import { deviceOf } from './device';
 import { handOutTokens } from './session-cookie';
-import { beginSignUp, resetPassword, sendCode, signInWithCode, signInWithPassword } from './sign-in';
+import { admit, beginSignUp, resetPassword, sendCode, signInWithCode, signInWithPassword } from './sign-in';
 
 const attemptsFromClient: Throttle = { name: 'sign-in attempts', max: 600, window: 15 * MINUTE };
 
 export function signInRoutes(app: App, ctx: Context): void {
-  const preHandler = (request: FastifyRequest) => spend(ctx, attemptsFromClient, request.ip);
+  const preHandler = (request: FastifyRequest) => spend(ctx, attemptsFromClient, clientOf(request));
 
-  app.route({ ...getServerInfo, handler: () => ({ mailIsLocal: ctx.mailer.transport === 'local' }) });
+  app.route({
+    ...getServerInfo,
+    handler: () => ({ mailIsLocal: ctx.mailer.transport === 'local', publicUrl: ctx.config.PUBLIC_URL }),
+  });
   app.route({
     ...signUp,
     preHandler,
@@ -39,17 +45,38 @@ export function signInRoutes(app: App, ctx: Context): void {
   app.route({
     ...signIn,
     preHandler,
-    handler: async ({ body, ip }, reply) =>
-      handOutTokens(ctx, reply, await signInWithPassword(ctx, body.email, body.password, ip)),
+    handler: async ({ body }, reply) =>
+      handOutTokens(
+        ctx,
+        reply,
+        await signInWithPassword(ctx, body, clientOf(reply.request), deviceOf(reply.request)),
+      ),
   });
   app.route({
     ...verifyCode,
     preHandler,
-    handler: async ({ body }, reply) => handOutTokens(ctx, reply, await signInWithCode(ctx, body)),
+    handler: async ({ body }, reply) =>
+      handOutTokens(ctx, reply, await signInWithCode(ctx, body, deviceOf(reply.request))),
   });
   app.route({
     ...confirmReset,
     preHandler,
-    handler: async ({ body }, reply) => handOutTokens(ctx, reply, await resetPassword(ctx, body)),
+    handler: async ({ body }, reply) =>
+      handOutTokens(ctx, reply, await resetPassword(ctx, body, deviceOf(reply.request))),
+  });
+
+  const passkeys = () => import('../security/passkeys');
+  app.route({
+    ...beginPasskeySignIn,
+    preHandler,
+    handler: async () => ({ options: await (await passkeys()).signInOptions(ctx) }),
+  });
+  app.route({
+    ...signInWithPasskey,
+    preHandler,
+    async handler({ body }, reply) {
+      const ownerId = await (await passkeys()).ownerProvedBy(ctx, body.credential);
+      return handOutTokens(ctx, reply, await admit(ctx, ctx.db, ownerId, deviceOf(reply.request)));
+    },
   });
 }

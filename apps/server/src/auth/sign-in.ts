@@ -1,6 +1,7 @@
 import { HOUR, MINUTE } from '@organizer/core/dates/instant';
 import { PREFERENCES_ID } from '@organizer/core/register/preferences';
 import { v7 as orderedId } from 'uuid';
+import { tellOwner } from '../account/notices';
 import { createOwner, findOwnerId } from '../account/owners';
 import { recordActivity } from '../handover/activity';
 import type { Context } from '../platform/context';
@@ -8,10 +9,11 @@ import { type Db, transact } from '../platform/db/database';
 import { fieldError } from '../platform/http/errors';
 import { queueMail } from '../platform/mail/outbox';
 import { forgive, spend, type Throttle } from '../platform/throttle';
+import { checkSecondFactor } from '../security/authenticator';
 import { writeRegister } from '../sync/register-writer';
 import { latestSignUp, mailCode, redeemCode, type SignUp } from './email-codes';
 import { alreadySignedUpMail } from './mails';
-import { hashPassword, isPassword, loadPasswordHash, storePasswordHash } from './passwords';
+import { checkStrength, hashPassword, isPassword, loadPasswordHash, storePasswordHash } from './passwords';
 import { startSession, type TokenPair } from './sessions';
 
 const mailsToAddress: Throttle = { name: 'code mails', max: 10, window: HOUR };
@@ -25,10 +27,27 @@ function maySignUp({ config }: Context, email: string): boolean {
   return allowed.some((entry) => ['*', email, domain, `@${domain}`].includes(entry));
 }
 
-async function admit(ctx: Context, db: Db, ownerId: string): Promise<TokenPair> {
-  await recordActivity(ctx, db, ownerId);
-  return startSession(ctx, db, ownerId);
-}
+export const admit = (
+  ctx: Context,
+  db: Db,
+  ownerId: string,
+  device: string,
+  news: string | null = `A new sign-in: ${device}`,
+): Promise<TokenPair> =>
+  transact(db, async (trx) => {
+    await recordActivity(ctx, trx, ownerId);
+    if (news) await tellOwner(ctx, trx, ownerId, news);
+    return startSession(ctx, trx, ownerId, device);
+  });
+
+type Proof = { email: string; secondFactor?: string };
+
+const secondStepFor =
+  (ctx: Context, { email, secondFactor }: Proof) =>
+  async () => {
+    const ownerId = await findOwnerId(ctx, ctx.db, email);
+    if (ownerId) await checkSecondFactor(ctx, ownerId, secondFactor);
+  };
 
 /** The owner of an address that has just been proved, created now if a sign-up was waiting for that. */
 async function ownerAt(ctx: Context, trx: Db, email: string, signUp: SignUp | undefined): Promise<string> {
@@ -61,6 +80,7 @@ export async function beginSignUp(
       'This address cannot sign up here. Ask whoever runs this server.',
     );
   }
+  await checkStrength(password, { email, name: profile.name });
   await spend(ctx, mailsToAddress, email);
   const passwordHash = await hashPassword(password);
   const ownerId = await findOwnerId(ctx, ctx.db, email);
@@ -78,12 +98,8 @@ export async function sendCode(ctx: Context, email: string, purpose: 'sign-in' |
   else if (signUp) await mailCode(ctx, email, purpose, { signUp: { ...signUp, passwordHash: undefined } });
 }
 
-export async function signInWithPassword(
-  ctx: Context,
-  email: string,
-  password: string,
-  client: string,
-): Promise<TokenPair> {
+/** Gives back the account, or else the unfinished sign-up, whose password it is. */
+export async function checkPassword(ctx: Context, email: string, password: string, client: string) {
   await spend(ctx, passwordsFromClient, `${email} ${client}`);
   await spend(ctx, passwordsForAddress, email);
   const ownerId = await findOwnerId(ctx, ctx.db, email);
@@ -93,7 +109,18 @@ export async function signInWithPassword(
   }
   await forgive(ctx, passwordsFromClient, `${email} ${client}`);
   await forgive(ctx, passwordsForAddress, email);
-  if (ownerId) return admit(ctx, ctx.db, ownerId);
+  return { ownerId, signUp };
+}
+
+export async function signInWithPassword(
+  ctx: Context,
+  { email, password, secondFactor }: Proof & { password: string },
+  client: string,
+  device: string,
+): Promise<TokenPair> {
+  const { ownerId, signUp } = await checkPassword(ctx, email, password, client);
+  if (ownerId)
+    return checkSecondFactor(ctx, ownerId, secondFactor).then(() => admit(ctx, ctx.db, ownerId, device));
   await spend(ctx, mailsToAddress, email);
   if (signUp) await mailCode(ctx, email, 'sign-in', { signUp });
   throw fieldError(
@@ -106,22 +133,27 @@ export async function signInWithPassword(
 
 export async function signInWithCode(
   ctx: Context,
-  proof: { email: string; code: string; codeId?: string },
+  proof: Proof & { code: string; codeId?: string },
+  device: string,
 ): Promise<TokenPair> {
-  const signUp = await redeemCode(ctx, 'sign-in', proof);
-  return transact(ctx.db, async (trx) => admit(ctx, trx, await ownerAt(ctx, trx, proof.email, signUp)));
+  const signUp = await redeemCode(ctx, 'sign-in', proof, secondStepFor(ctx, proof));
+  return transact(ctx.db, async (trx) =>
+    admit(ctx, trx, await ownerAt(ctx, trx, proof.email, signUp), device, signUp && null),
+  );
 }
 
 export async function resetPassword(
   ctx: Context,
-  reset: { email: string; code: string; password: string },
+  reset: Proof & { code: string; password: string },
+  device: string,
 ): Promise<TokenPair> {
-  const signUp = await redeemCode(ctx, 'reset', reset);
+  await checkStrength(reset.password, reset);
+  const signUp = await redeemCode(ctx, 'reset', reset, secondStepFor(ctx, reset));
   const passwordHash = await hashPassword(reset.password);
   return transact(ctx.db, async (trx) => {
     const ownerId = await ownerAt(ctx, trx, reset.email, signUp);
     await storePasswordHash(ctx, trx, ownerId, passwordHash);
     await trx.deleteFrom('sessions').where('owner_id', '=', ownerId).execute();
-    return admit(ctx, trx, ownerId);
+    return admit(ctx, trx, ownerId, device, 'Your password was reset');
   });
 }

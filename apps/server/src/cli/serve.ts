@@ -2,6 +2,7 @@ import { crashOf } from '@organizer/core/text/crash';
 import type { Config } from '../config';
 import { recordCrash } from '../platform/monitoring';
 import { startServer } from '../server';
+import { startDailyBackup } from './daily-backup';
 
 export async function serve(config: Config): Promise<void> {
   const { ctx, stop } = await startServer(config);
@@ -9,10 +10,17 @@ export async function serve(config: Config): Promise<void> {
   process.on('uncaughtException', (error) =>
     recordCrash(ctx, crashOf(error), 'the process').then(() => process.exit(1)),
   );
-  for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, stop);
+  const stopBackups = startDailyBackup(ctx);
+  for (const signal of ['SIGINT', 'SIGTERM']) {
+    process.once(signal, () => {
+      ctx.log.info({ signal }, 'stopping, once the requests and the mail in hand are done');
+      stopBackups();
+      return stop();
+    });
+  }
 
   console.log(`Personal Asset Organizer is running at ${config.PUBLIC_URL}`);
-  console.log(`  Data: ${config.DATA_DIR}`);
+  console.log(`  Data: ${config.DATABASE_URL ? 'PostgreSQL' : config.DATA_DIR}`);
   console.log(`  Key:  ${config.MASTER_KEY_FILE} (keep a copy: nothing can be read without it)`);
   if (!config.SMTP_URL)
     console.log('  No e-mail leaves this computer. Messages and their codes appear here.');

@@ -5,20 +5,24 @@ import {
   rehearse,
   revokeGrant,
 } from '@organizer/core/api/contacts';
+import { DAY } from '@organizer/core/dates/instant';
+import { tellOwner } from '../account/notices';
 import { lockPlan } from '../handover/plans';
 import type { Context } from '../platform/context';
 import { transact } from '../platform/db/database';
 import type { App } from '../platform/http/app-type';
 import { ApiError } from '../platform/http/errors';
 import { queueMail } from '../platform/mail/outbox';
-import { spend } from '../platform/throttle';
+import { spend, type Throttle } from '../platform/throttle';
 import { grantPackage, revoke } from '../release/grants';
 import { packageFor } from '../release/package';
 import { revisionOf } from './contact-view';
 import { storeDisclosure, updateContact } from './contacts';
-import { invitationMail, invitations, stillNamedMail } from './mails';
+import { invitationMail, stillNamedMail } from './mails';
 import { changeContact, ownContact } from './own-contact';
 import { hashPassphrase, storePassphraseHash } from './passphrase';
+
+const rehearsals: Throttle = { name: 'rehearsals', max: 20, window: DAY };
 
 /** What a contact receives, and on what terms. */
 export function disclosureRoutes(app: App, ctx: Context): void {
@@ -26,7 +30,7 @@ export function disclosureRoutes(app: App, ctx: Context): void {
     ...putDisclosure,
     bodyLimit: 2 * 2 ** 20,
     handler: (request) =>
-      changeContact(ctx, request, (trx, contact) => {
+      changeContact(ctx, request, async (trx, contact) => {
         const { revision, ...disclosure } = request.body;
         // A form left open on one device must not bring back what was withdrawn on another.
         if (revision && revision !== revisionOf(ctx, contact))
@@ -35,7 +39,9 @@ export function disclosureRoutes(app: App, ctx: Context): void {
             'changed_elsewhere',
             'These choices were changed on another device. Please look at them again.',
           );
-        return storeDisclosure(ctx, trx, contact, disclosure);
+        if (JSON.stringify(disclosure) === JSON.stringify(contact.disclosure)) return;
+        await storeDisclosure(ctx, trx, contact, disclosure);
+        await tellOwner(ctx, trx, contact.ownerId, `What ${contact.name} would receive was changed`);
       }),
   });
 
@@ -48,6 +54,7 @@ export function disclosureRoutes(app: App, ctx: Context): void {
         if (requestWaitDays !== undefined)
           await updateContact(trx, contact.id, { request_wait_days: requestWaitDays });
         if (hash !== undefined) await storePassphraseHash(ctx, trx, contact, hash);
+        await tellOwner(ctx, trx, contact.ownerId, `How ${contact.name} would get their package was changed`);
       });
     },
   });
@@ -61,7 +68,7 @@ export function disclosureRoutes(app: App, ctx: Context): void {
     ...rehearse,
     async handler(request) {
       const { ownerId } = request;
-      await spend(ctx, invitations, ownerId);
+      await spend(ctx, rehearsals, ownerId);
       return transact(ctx.db, async (trx) => {
         await lockPlan(ctx, trx, ownerId);
         const contact = await ownContact(ctx, trx, request);

@@ -4,13 +4,19 @@ import type { Context } from '../platform/context';
 import { signToken } from '../platform/keys/codes';
 import type { Letter } from '../platform/mail/letter';
 import type { MailKind } from '../platform/mail/outbox';
-import type { Throttle } from '../platform/throttle';
+import { spend, type Throttle } from '../platform/throttle';
 import { type Contact, findContact } from './contacts';
 
 export const INVITATION_DAYS = 30;
 
-/** Counts all mail that an owner can cause to be sent to an address of their choosing. */
-export const invitations: Throttle = { name: 'invitations', max: 30, window: DAY };
+const fromOwner: Throttle = { name: 'invitations', max: 30, window: DAY };
+const toAddress: Throttle = { name: 'invitations to an address', max: 10, window: DAY };
+
+/** Counts a mail that an owner has sent to an address of their choosing, so that the server is no use for spam. */
+export async function spendInvitation(ctx: Context, ownerId: string, email: string): Promise<void> {
+  await spend(ctx, fromOwner, ownerId);
+  await spend(ctx, toAddress, email);
+}
 
 export type ToContact = { contactId: string; isRehearsal?: boolean };
 

@@ -1,11 +1,8 @@
-import { folded } from '@organizer/core/text/folded';
+import { asSpoken } from '@organizer/core/handover/passphrase';
 import { hashPassword, isPassword } from '../auth/passwords';
 import type { Context } from '../platform/context';
 import type { Db } from '../platform/db/database';
 import { type Contact, updateContact } from './contacts';
-
-/** It is said aloud and typed years later, so case, accents, spaces and punctuation do not count. */
-const asSpoken = (passphrase: string) => folded(passphrase).replace(/[\s\p{P}]/gu, '');
 
 export const hashPassphrase = (passphrase: string): Promise<string> => hashPassword(asSpoken(passphrase));
 

@@ -6,6 +6,7 @@ import {
   removeContact,
 } from '@organizer/core/api/contacts';
 import { limits } from '@organizer/core/limits';
+import { tellOwner } from '../account/notices';
 import { getOwner } from '../account/owners';
 import { changePlan } from '../handover/activity';
 import { findSecondAddress } from '../handover/second-address';
@@ -14,11 +15,10 @@ import { type Db, transact } from '../platform/db/database';
 import type { App } from '../platform/http/app-type';
 import { ApiError, fieldError } from '../platform/http/errors';
 import { cancelMail, queueMail } from '../platform/mail/outbox';
-import { spend } from '../platform/throttle';
 import { viewContact } from './contact-view';
 import { type Contact, contactsOf, insertContact, storePerson, updateContact } from './contacts';
-import { invitationMail, invitations } from './mails';
-import { changeContact } from './own-contact';
+import { invitationMail, spendInvitation } from './mails';
+import { changeContact, ownContact } from './own-contact';
 
 export function contactRoutes(app: App, ctx: Context): void {
   const invite = (trx: Db, { id, ownerId }: Contact) =>
@@ -60,7 +60,7 @@ export function contactRoutes(app: App, ctx: Context): void {
   app.route({
     ...addContact,
     async handler({ ownerId, body: { name, email, relationship = '' } }) {
-      await spend(ctx, invitations, ownerId);
+      await spendInvitation(ctx, ownerId, email);
       const contact = await transact(ctx.db, async (trx) => {
         await changePlan(ctx, trx, ownerId);
         await checkAddressIsNew(trx, ownerId, email);
@@ -72,6 +72,7 @@ export function contactRoutes(app: App, ctx: Context): void {
           );
         const added = await insertContact(ctx, trx, ownerId, { name, email, relationship });
         await invite(trx, added);
+        await tellOwner(ctx, trx, ownerId, `${name} (${email}) was added as a trusted contact`);
         return added;
       });
       return viewContact(ctx, contact);
@@ -82,11 +83,17 @@ export function contactRoutes(app: App, ctx: Context): void {
     ...editContact,
     async handler(request) {
       const { name, email, relationship = '' } = request.body;
-      await spend(ctx, invitations, request.ownerId);
+      await spendInvitation(ctx, request.ownerId, email);
       return changeContact(ctx, request, async (trx, contact) => {
         if (email !== contact.email) {
           await checkAddressIsNew(trx, contact.ownerId, email);
           await forgetAddress(trx, contact);
+          await tellOwner(
+            ctx,
+            trx,
+            contact.ownerId,
+            `The address of ${contact.name} was changed to ${email}`,
+          );
           await invite(trx, contact);
         }
         await storePerson(ctx, trx, contact, { name, email, relationship });
@@ -97,7 +104,7 @@ export function contactRoutes(app: App, ctx: Context): void {
   app.route({
     ...inviteAgain,
     async handler(request) {
-      await spend(ctx, invitations, request.ownerId);
+      await spendInvitation(ctx, request.ownerId, (await ownContact(ctx, ctx.db, request)).email);
       return changeContact(ctx, request, invite);
     },
   });
@@ -105,8 +112,9 @@ export function contactRoutes(app: App, ctx: Context): void {
   app.route({
     ...removeContact,
     handler: (request) =>
-      changeContact(ctx, request, async (trx, { id, ownerId }) => {
+      changeContact(ctx, request, async (trx, { id, ownerId, name }) => {
         await cancelMail(ctx, trx, { ownerId, topic: id });
+        await tellOwner(ctx, trx, ownerId, `${name} was removed as a trusted contact`);
         await trx.deleteFrom('contacts').where('id', '=', id).execute();
       }),
   });

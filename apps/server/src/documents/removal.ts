@@ -1,8 +1,12 @@
+import { isBackupRunning } from '../platform/backup/lease';
 import type { Context } from '../platform/context';
 import { afterCommit, type Db } from '../platform/db/database';
 
 export async function removeDeletedFiles({ db, files }: Context): Promise<void> {
-  for (const { key } of await db.selectFrom('file_removals').select('key').execute()) {
+  const removals = await db.selectFrom('file_removals').select('key').execute();
+  // Asked second: a backup that starts after this cannot hold any of these.
+  if (removals.length === 0 || (await isBackupRunning(db))) return;
+  for (const { key } of removals) {
     await files.remove(key);
     await db.deleteFrom('file_removals').where('key', '=', key).execute();
   }

@@ -1,7 +1,8 @@
 import { announceDocument, getDocumentLink, uploadFile } from '@organizer/core/api/documents';
 import type { Context } from '../platform/context';
 import type { App } from '../platform/http/app-type';
-import { ApiError, notFound } from '../platform/http/errors';
+import { notFound } from '../platform/http/errors';
+import { leaveBodiesRaw, withRawBody } from '../platform/http/raw-body';
 import { idsInLink, signedLink } from '../platform/keys/links';
 import { linkedPage } from '../platform/pages/page';
 import { loadRecords } from '../sync/records';
@@ -27,28 +28,23 @@ export function documentRoutes(app: App, ctx: Context): void {
   });
 
   app.register(async (uploads: App) => {
-    // Whatever type is claimed, the body is left as a stream.
-    uploads.removeAllContentTypeParsers();
-    uploads.addContentTypeParser('*', (_request, _body, done) => done(null));
+    leaveBodiesRaw(uploads);
     uploads.route({
       ...uploadFile,
-      async onRequest({ headers }) {
-        headers['content-type'] = 'application/octet-stream';
-      },
-      async handler({ ownerId, params, headers, raw }) {
-        try {
-          if (headers['content-length']) checkSize(Number(headers['content-length']));
-          const file = await receiveFile(ctx, ownerId, params.id, raw.iterator({ destroyOnReturn: false }));
-          return { ...file, uploadState: 'uploaded' as const };
-        } catch (error) {
-          await giveRoomBack(ctx.db, ownerId, params.id).catch(() => {});
-          if (raw.errored)
-            throw new ApiError(400, 'upload_cut', 'The connection was lost during the upload.');
-          // The rest is read and dropped, or the sender would see a broken connection and not the reason.
-          raw.resume();
-          throw error;
-        }
-      },
+      handler: (request) =>
+        withRawBody(request, async (body) => {
+          const { ownerId, params, headers } = request;
+          try {
+            if (headers['content-length']) checkSize(Number(headers['content-length']));
+            return {
+              ...(await receiveFile(ctx, ownerId, params.id, body)),
+              uploadState: 'uploaded' as const,
+            };
+          } catch (error) {
+            await giveRoomBack(ctx.db, ownerId, params.id).catch(() => {});
+            throw error;
+          }
+        }),
     });
   });
 

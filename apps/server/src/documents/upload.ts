@@ -58,6 +58,7 @@ export async function receiveFile(
   ownerId: string,
   id: string,
   body: AsyncIterable<Buffer>,
+  expectedSha256?: string | null,
 ): Promise<StoredFile> {
   const [announced] = await loadRecords(ctx, ctx.db, ownerId, { type: 'document', ids: [id] });
   if (!announced || announced.deleted) throw notFound('document');
@@ -86,6 +87,8 @@ export async function receiveFile(
   const digest = ctx.keys.digest(`file/${ownerId}`, sha256);
 
   return writeRegister(ctx, ctx.db, ownerId, async ({ trx, find, put }) => {
+    if (sha256 !== (expectedSha256 ?? sha256))
+      throw new ApiError(400, 'file_damaged', 'This file was damaged on its way.');
     const record = await find('document', id);
     if (!record || record.deleted) throw notFound('document');
     if (record.file) {

@@ -12,7 +12,7 @@ import { lockPlan, savePlan } from './plans';
 type Choice = Partial<Pick<Plan, 'status' | 'periodMonths' | 'pausedUntil'>>;
 
 /** The furthest that things went while the owner was away. A contact who asked early is served while the plan is active. */
-async function whatWasUnderWay(trx: Db, ownerId: string, { status }: Plan) {
+export async function whatWasUnderWay(trx: Db, ownerId: string, { status }: Plan) {
   const contacts = await trx
     .selectFrom('contacts')
     .leftJoin('requests', 'requests.contact_id', 'contacts.id')

@@ -4,8 +4,7 @@ import { html } from '../platform/html';
 import type { App } from '../platform/http/app-type';
 import { readToken } from '../platform/keys/codes';
 import { linkedPage, plainPage, sendPage, servePages } from '../platform/pages/page';
-import { requestsOf } from '../requests/requests';
-import { recordActivity } from './activity';
+import { recordActivity, whatWasUnderWay } from './activity';
 import { readPlan } from './plans';
 
 /** The button in a warning. It needs no sign-in, shows no data, and works only for the warning that it came with. */
@@ -18,23 +17,30 @@ export async function checkInRoutes(app: App, ctx: Context): Promise<void> {
     url: '/check-in/:token',
     async handler({ method, params }, reply) {
       const [ownerId = '', silentSince] = readToken(ctx.keys, 'check-in', params.token);
-      const { status, lastActiveAt, periodMonths } = await readPlan(ctx, ctx.db, ownerId);
-      const isAsked = (await requestsOf(ctx.db, ownerId)).length > 0;
-      if ((status !== 'warning' && !isAsked) || lastActiveAt !== Number(silentSince)) {
+      const plan = await readPlan(ctx, ctx.db, ownerId);
+      const underWay = await whatWasUnderWay(ctx.db, ownerId, plan);
+      if (!underWay || plan.lastActiveAt !== Number(silentSince)) {
         const body = html`<p class="muted">Please <a href="/app/">sign in</a> to see how your handover stands. That also restarts its countdown.</p>`;
         return sendPage(reply, { heading: 'This link is no longer in use', body }, 410);
       }
       if (method !== 'POST') {
         return sendPage(reply, {
           heading: 'Are you still there?',
-          body: html`<p class="muted">Press the button to ${isAsked ? 'refuse the request and ' : ''}stop the handover.</p><form method="post"><button>I’m still here</button></form>`,
+          body: html`<p class="muted">Press the button to ${underWay === 'request' ? 'refuse the request and ' : ''}stop the handover.</p><form method="post"><button>I’m still here</button></form>`,
         });
       }
       await recordActivity(ctx, ctx.db, ownerId);
       await recordEvent(ctx, ctx.db, ownerId, { type: 'answered', title: 'You checked in from an e-mail' });
+      const whatIsLeft =
+        underWay === 'released'
+          ? ' Something was already sent to a contact. Sign in to see that, and to close their access.'
+          : '';
       return sendPage(
         reply,
-        plainPage('Thank you, the handover is stopped', `Your ${periodMonths} months start again today.`),
+        plainPage(
+          'Thank you, the handover is stopped',
+          `Your ${plan.periodMonths} months start again today.${whatIsLeft}`,
+        ),
       );
     },
   });

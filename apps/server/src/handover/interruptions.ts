@@ -2,7 +2,10 @@ import { HOUR } from '@organizer/core/dates/instant';
 import { afterInterruption, type Interruption } from '@organizer/core/handover/notice';
 import type { Context } from '../platform/context';
 import type { Db } from '../platform/db/database';
-import { readState, writeState } from '../platform/db/server-state';
+import { lockState, readState, writeState } from '../platform/db/server-state';
+import { cancelMail } from '../platform/mail/outbox';
+import { OperatorError } from '../platform/operator-error';
+import { releaseMail } from '../release/mails';
 import { holdRequests } from '../requests/steps';
 import { mailOwner } from './owner-mail';
 import { restoredMail } from './plan-mails';
@@ -11,26 +14,63 @@ import { warnOwner } from './steps';
 
 const OUTAGE = 48 * HOUR;
 
+/** All holds are one transaction. An owner whose key is damaged can be neither served nor mailed, and must not stop it. */
+async function forReadableOwners(
+  ctx: Context,
+  trx: Db,
+  owners: { owner_id: string }[],
+  work: (ownerId: string) => Promise<unknown>,
+): Promise<void> {
+  for (const { owner_id } of owners) {
+    try {
+      await ctx.keys.forOwner(trx, owner_id);
+    } catch (error) {
+      if (!(error instanceof OperatorError)) throw error;
+      ctx.report(error, 'holding a plan');
+      continue;
+    }
+    await work(owner_id);
+  }
+}
+
+/** With the local mailer neither the warning nor the release reached anyone, so the owner is asked first. */
+async function takeBackLocalReleases(ctx: Context, trx: Db): Promise<void> {
+  for (const { owner_id } of await trx
+    .selectFrom('contacts')
+    .select('owner_id')
+    .distinct()
+    .where('served_at', 'is not', null)
+    .execute()) {
+    const plan = await lockPlan(ctx, trx, owner_id);
+    await cancelMail(ctx, trx, { ownerId: owner_id, kinds: [releaseMail] });
+    await trx.deleteFrom('grants').where('owner_id', '=', owner_id).execute();
+    await trx.updateTable('contacts').set({ served_at: null }).where('owner_id', '=', owner_id).execute();
+    await savePlan(ctx, trx, owner_id, plan.status === 'released' ? { ...plan, status: 'warning' } : plan);
+  }
+}
+
 async function hold(ctx: Context, trx: Db, cause: Interruption): Promise<void> {
+  if (cause === 'new-mailer') await takeBackLocalReleases(ctx, trx);
   const underWay = await trx
     .selectFrom('plans')
     .select('owner_id')
     .where('status', 'in', ['warning', 'released'])
     .execute();
-  for (const { owner_id } of underWay) {
-    const held = afterInterruption(await lockPlan(ctx, trx, owner_id), cause, ctx.clock.now());
-    if (!held) continue;
+  await forReadableOwners(ctx, trx, underWay, async (ownerId) => {
+    const held = afterInterruption(await lockPlan(ctx, trx, ownerId), cause, ctx.clock.now());
+    if (!held) return;
     // After a release there is no warning to wait for, so the days run from now.
-    await savePlan(ctx, trx, owner_id, held.status === 'warning' ? held : { ...held, noticeOwedDays: 0 });
-    if (held.status === 'warning') await warnOwner(ctx, trx, owner_id);
-  }
-  await holdRequests(ctx, trx, cause);
+    await savePlan(ctx, trx, ownerId, held.status === 'warning' ? held : { ...held, noticeOwedDays: 0 });
+    if (held.status === 'warning') await warnOwner(ctx, trx, ownerId);
+  });
+  const asked = await trx.selectFrom('requests').select('owner_id').distinct().execute();
+  await forReadableOwners(ctx, trx, asked, (ownerId) => holdRequests(ctx, trx, ownerId, cause));
 }
 
 /** Owners may have tried to check in while the server was down, or never have seen a warning that stayed local. */
 export async function holdAfterInterruption(ctx: Context, trx: Db): Promise<void> {
   const now = ctx.clock.now();
-  const lastRun = Number((await readState(trx, 'job_ran_at')) ?? now);
+  const lastRun = Number(await lockState(trx, 'job_ran_at', String(now)));
   const isNewMailer = (await readState(trx, 'mail_transport')) === 'local' && ctx.mailer.transport === 'smtp';
   await writeState(trx, 'job_ran_at', String(now));
   await writeState(trx, 'mail_transport', ctx.mailer.transport);
@@ -41,6 +81,6 @@ export async function holdAfterInterruption(ctx: Context, trx: Db): Promise<void
 export async function holdAfterRestore(ctx: Context, trx: Db): Promise<void> {
   await hold(ctx, trx, 'restore');
   await writeState(trx, 'job_ran_at', String(ctx.clock.now()));
-  for (const { id } of await trx.selectFrom('owners').select('id').execute())
-    await mailOwner(ctx, trx, restoredMail, { ownerId: id });
+  const owners = await trx.selectFrom('owners').select('id as owner_id').execute();
+  await forReadableOwners(ctx, trx, owners, (ownerId) => mailOwner(ctx, trx, restoredMail, { ownerId }));
 }

@@ -3,7 +3,7 @@ import { afterNoticeAccepted, GRACE_DAYS } from '@organizer/core/handover/notice
 import { releaseDateOf } from '@organizer/core/handover/plan';
 import { type Contact, contactsOf, findContact, updateContact } from '../contacts/contacts';
 import type { MailKind } from '../platform/mail/outbox';
-import { dayOf, LOCALE } from '../platform/mail/wording';
+import { dayOf, deadlineDayOf, LOCALE } from '../platform/mail/wording';
 import { checkInButton, countsAsNotice, signInButton, type ToOwner, toOwner } from './owner-mail';
 import { lockPlan, savePlan } from './plans';
 
@@ -18,13 +18,13 @@ const warningUnder = (subjectStart: string) =>
     return {
       subject:
         releaseAt > ctx.clock.now() || confirmed.length > 0
-          ? `${subjectStart} before ${dayOf(releaseAt)}`
+          ? `${subjectStart} before ${deadlineDayOf(releaseAt)}`
           : `${subjectStart}: your handover has no confirmed contact`,
       heading: `${owner.name}, are you still there?`,
       blocks: [
         `We have not heard from you since ${dayOf(plan.lastActiveAt)}.`,
         confirmed.length > 0
-          ? `Unless you sign in before ${dayOf(releaseAt)}, ${namesOf(confirmed)} will receive what you chose.`
+          ? `Unless you sign in before ${deadlineDayOf(releaseAt)}, ${namesOf(confirmed)} will receive what you chose.`
           : 'No contact has confirmed their address, so nothing can be handed over until one does.',
         checkInButton(ctx, owner, plan),
         `Or sign in to the app. Either one restarts your ${plan.periodMonths} months.`,
@@ -65,7 +65,7 @@ export const lateContactMail: MailKind<ToOwner & { contactId: string }> = {
       subject: `${contact.name} is now part of your handover`,
       heading: `${contact.name} has confirmed`,
       blocks: [
-        `Unless you sign in, ${contact.name} will receive the items you chose. That will not happen before ${dayOf(ctx.clock.now() + GRACE_DAYS * DAY)}.`,
+        `Unless you sign in, ${contact.name} will receive the items you chose. That will not happen before ${deadlineDayOf(ctx.clock.now() + GRACE_DAYS * DAY)}.`,
         plan.status === 'warning'
           ? checkInButton(ctx, owner, plan)
           : signInButton(ctx, 'Sign in to stop the handover'),

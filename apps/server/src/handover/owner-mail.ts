@@ -20,8 +20,12 @@ export async function mailOwner<Params extends ToOwner>(
 ): Promise<void> {
   const about = { ownerId: params.ownerId, topic };
   await queueMail(ctx, trx, kind, params, about);
-  if ((await findSecondAddress(ctx, trx, params.ownerId))?.isVerified)
-    await queueMail(ctx, trx, kind, { ...params, toSecondAddress: true }, about);
+  const second = await trx
+    .selectFrom('second_addresses')
+    .select('verified_at')
+    .where('owner_id', '=', params.ownerId)
+    .executeTakeFirst();
+  if (second?.verified_at) await queueMail(ctx, trx, kind, { ...params, toSecondAddress: true }, about);
 }
 
 type Unaddressed = Omit<Letter, 'to'> | null;

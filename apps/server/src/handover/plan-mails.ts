@@ -4,7 +4,8 @@ import { getOwner } from '../account/owners';
 import { signToken } from '../platform/keys/codes';
 import type { MailKind } from '../platform/mail/outbox';
 import { dayOf } from '../platform/mail/wording';
-import { signInButton, type ToOwner, toOwner } from './owner-mail';
+import { endSuspension } from '../release/follow-up';
+import { countsAsNotice, signInButton, type ToOwner, toOwner } from './owner-mail';
 import { findSecondAddress } from './second-address';
 
 const CONFIRM_DAYS = 7;
@@ -46,11 +47,15 @@ export const restoredMail: MailKind<ToOwner> = {
     subject: 'Please check your trusted contacts',
     heading: 'The server was restored from a backup',
     blocks: [
-      'A contact that you removed lately, or an item that you withdrew, may have come back. The same goes for a password that you changed.',
-      `Please sign in and check your contacts and what each one receives. Nothing is handed over, or can be opened, for ${GRACE_DAYS} days after the restore.`,
+      'A contact that you removed lately, an item that you withdrew or access that you closed may have come back. So may an earlier password.',
+      `Please sign in, on each of your devices, and check your contacts and what each one receives. Nothing is handed over, or can be opened, for ${GRACE_DAYS} days.`,
       signInButton(ctx),
     ],
   })),
+  async onOutcome(ctx, trx, params, outcome) {
+    if (countsAsNotice(params, outcome))
+      await endSuspension(trx, params.ownerId, ctx.clock.now() + GRACE_DAYS * DAY);
+  },
 };
 
 export const secondAddressMail: MailKind<{ ownerId: string }> = {

@@ -1,8 +1,11 @@
 import { DAY } from '@organizer/core/dates/instant';
+import { newAsset } from '@organizer/core/testing/changes';
 import { expect, test } from 'vitest';
-import { NoSuchMailbox } from '../platform/mail/mailer';
+import { MailboxFull, NoSuchMailbox } from '../platform/mail/mailer';
 import { markRestored, settleRestore } from '../platform/restored';
 import { pathIn, startHousehold } from '../testing/household';
+import { createTestMailer } from '../testing/test-mailer';
+import { startTestServer } from '../testing/test-server';
 
 const SECOND_ADDRESS = 'margaret.work@example.com';
 
@@ -64,21 +67,90 @@ test('a pause reminds even an owner who visits, and ends on its date with a whol
   expect(await plan()).toMatchObject({ pausedUntil: null, deadline: '2028-01-01T09:00:00.000Z' });
 });
 
-test('a restore suspends open grants for 7 days, and asks the owner to check', async () => {
+test('a restore suspends open grants until 7 days after the owner is told', async () => {
   const { server, owner, anna, mails, open, contacts, passDays, passUntil } = await startHousehold();
   await passUntil('released');
-  await passDays(5);
-  const browser = await open((await anna.releases())[0]);
+  const [release] = await anna.releases();
+  const browser = await open(release);
+  server.mailer.refuse = () => new Error('Try later');
   await markRestored(server.ctx.db);
   await settleRestore(server.ctx);
-  await passDays(6);
+  await passDays(20);
+  server.mailer.refuse = undefined;
+  await passDays(7);
 
   expect((await browser.get()).statusCode).toBe(503);
-  expect((await server.submit(`${pathIn((await anna.releases())[0])}/new-code`)).statusCode).toBe(503);
+  expect((await server.submit(`${pathIn(release)}/new-code`)).statusCode).toBe(503);
   expect((await contacts())[0].grant.isOpen).toBe(true);
   expect(await mails(owner.email, /check your trusted contacts/)).toHaveLength(1);
   await passDays(1);
-  expect((await browser.get()).body).toContain('Savings');
+  expect((await (await open(release)).get()).body).toContain('Savings');
+});
+
+test('a release that only the local mailer saw is taken back when real mail begins', async () => {
+  const { server, owner, anna, passUntil } = await startHousehold();
+  await passUntil('released');
+  await server.close();
+  const real = await startTestServer({ ...server, mailer: createTestMailer('smtp') });
+  for (let day = 0; day < 7; day++) {
+    await real.runJob();
+    real.clock.advance(DAY);
+  }
+  expect([(await real.mailTo(owner.email))[0].subject, await real.mailTo(anna.email)]).toEqual([
+    expect.stringMatching(/^Please sign in/),
+    [],
+  ]);
+  await real.runJob();
+  expect(await real.mailTo(anna.email)).toHaveLength(1);
+});
+
+test('an owner with a damaged key stops no hold, and a damaged record no release', async () => {
+  const { server, owner, anna, open, passDays, passUntil } = await startHousehold();
+  const damaged = newAsset({ kind: 'property' });
+  await owner.call('PUT', '/assets', { changes: [damaged] });
+  const { db } = server.ctx;
+  await db
+    .updateTable('records')
+    .set({ sealed: Buffer.alloc(40, 1) })
+    .where('id', '=', damaged.id)
+    .execute();
+  await passUntil('warning');
+  await db
+    .insertInto('owners')
+    .values({ id: 'broken', email_digest: 'x', sealed: Buffer.of(1), created_at: 0 })
+    .execute();
+  await db
+    .insertInto('data_keys')
+    .values({ id: 'broken', owner_id: 'broken', master_version: 1, wrapped: Buffer.of(1) })
+    .execute();
+  await db
+    .insertInto('plans')
+    .values({ ...(await db.selectFrom('plans').selectAll().executeTakeFirst()), owner_id: 'broken' })
+    .execute();
+  server.clock.advance(3 * DAY);
+  await passDays(31);
+  expect((await (await open((await anna.releases())[0])).get()).body).toMatch(
+    /something may be missing.*Savings/s,
+  );
+  expect(server.reported.splice(0)).not.toEqual([]);
+});
+
+test('a mailbox that stays full for 30 days starts the notice', async () => {
+  const { server, owner, passUntil } = await startHousehold();
+  server.mailer.refuse = ({ to }) => (to === owner.email ? new MailboxFull() : undefined);
+  await passUntil('warning');
+  expect(await passUntil('released')).toBe(60);
+});
+
+test('the warning’s button still stops a release whose mail has not gone out', async () => {
+  const { server, anna, warnings, passDays, passUntil } = await startHousehold();
+  await passUntil('warning');
+  server.mailer.refuse = ({ to }) => (to === anna.email ? new Error('Try later') : undefined);
+  await passUntil('released');
+  await server.submit(pathIn((await warnings())[0]));
+  server.mailer.refuse = undefined;
+  await passDays(1);
+  expect(await anna.releases()).toEqual([]);
 });
 
 test('a rehearsal sends the owner the contact’s mails and opens the page, and changes nothing', async () => {

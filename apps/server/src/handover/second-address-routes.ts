@@ -1,7 +1,8 @@
 import { putSecondAddress, removeSecondAddress } from '@organizer/core/api/plan';
+import { tellOwner } from '../account/notices';
 import { getOwner } from '../account/owners';
 import { contactsOf } from '../contacts/contacts';
-import { invitations } from '../contacts/mails';
+import { spendInvitation } from '../contacts/mails';
 import type { Context } from '../platform/context';
 import { transact } from '../platform/db/database';
 import { html } from '../platform/html';
@@ -10,7 +11,6 @@ import { fieldError } from '../platform/http/errors';
 import { readToken } from '../platform/keys/codes';
 import { queueMail } from '../platform/mail/outbox';
 import { linkedPage, plainPage, sendPage, servePages } from '../platform/pages/page';
-import { spend } from '../platform/throttle';
 import { changePlan } from './activity';
 import { secondAddressMail } from './plan-mails';
 import { deleteSecondAddress, findSecondAddress, storeSecondAddress } from './second-address';
@@ -19,7 +19,7 @@ export function secondAddressRoutes(app: App, ctx: Context): void {
   app.route({
     ...putSecondAddress,
     async handler({ ownerId, body: { email } }) {
-      await spend(ctx, invitations, ownerId);
+      await spendInvitation(ctx, ownerId, email);
       return transact(ctx.db, async (trx) => {
         await changePlan(ctx, trx, ownerId);
         const taken = [await getOwner(ctx, trx, ownerId), ...(await contactsOf(ctx, trx, ownerId))];
@@ -33,6 +33,7 @@ export function secondAddressRoutes(app: App, ctx: Context): void {
         const known = await findSecondAddress(ctx, trx, ownerId);
         if (known?.email === email && known.isVerified) return {};
         await storeSecondAddress(ctx, trx, ownerId, email);
+        await tellOwner(ctx, trx, ownerId, `${email} was named as your second address`);
         await queueMail(ctx, trx, secondAddressMail, { ownerId }, { ownerId });
         return {};
       });
@@ -45,6 +46,7 @@ export function secondAddressRoutes(app: App, ctx: Context): void {
       transact(ctx.db, async (trx) => {
         await changePlan(ctx, trx, ownerId);
         await deleteSecondAddress(trx, ownerId);
+        await tellOwner(ctx, trx, ownerId, 'Your second address was removed');
         return {};
       }),
   });

@@ -52,6 +52,9 @@ export const steps: Record<Step, (ctx: Context, trx: Db, ownerId: string, plan: 
   async release(ctx, trx, ownerId, plan) {
     const now = ctx.clock.now();
     for (const contact of await contactsOf(ctx, trx, ownerId)) {
+      // Whoever asked early can have fresh codes for as long as the others.
+      if (contact.servedAt && plan.status === 'warning')
+        await updateContact(trx, contact.id, { served_at: now });
       if (contact.servedAt || contact.readyAt === null || contact.readyAt > now) continue;
       await serveContact(ctx, trx, contact);
     }

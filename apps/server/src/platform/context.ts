@@ -1,11 +1,10 @@
 import { crashOf } from '@organizer/core/text/crash';
 import type { Config } from '../config';
 import type { Clock } from './clock';
-import { type Db, migrate } from './db/database';
-import { openSqlite } from './db/sqlite';
+import type { Db } from './db/database';
+import { openDatabase } from './db/open';
 import type { Feature } from './feature';
-import { createDiskStore } from './files/disk-store';
-import type { FileStore } from './files/file-store';
+import { type FileStore, openFileStore } from './files/file-store';
 import { type Keys, openKeys } from './keys/keys';
 import { createLog, type Log } from './log';
 import { type Courier, createCourier } from './mail/courier';
@@ -33,9 +32,8 @@ export type ContextParts = Pick<Context, 'clock' | 'features'> &
 
 export async function openContext(config: Config, parts: ContextParts): Promise<Context> {
   const log = parts.log ?? createLog(config);
-  const db = openSqlite(config.DATA_DIR);
+  const db = await openDatabase(config);
   try {
-    await migrate(db);
     const ctx: Context = {
       config,
       clock: parts.clock,
@@ -43,7 +41,7 @@ export async function openContext(config: Config, parts: ContextParts): Promise<
       db,
       log,
       keys: await openKeys(db, config.MASTER_KEY_FILE),
-      files: createDiskStore(config.DATA_DIR),
+      files: await openFileStore(config),
       mailer: parts.mailer ?? (await createMailer(config)),
       courier: createCourier(() => ctx),
       report: parts.report ?? ((error, during) => recordCrash(ctx, crashOf(error), during)),

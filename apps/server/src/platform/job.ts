@@ -1,4 +1,5 @@
 import { type Context, perContext } from './context';
+import { noteJobFailure } from './db/each';
 import { forgetOldMail, retryMailNow } from './mail/outbox';
 import { forgetOldThrottles } from './throttle';
 
@@ -8,7 +9,7 @@ async function runOnce(ctx: Context): Promise<void> {
     ...chores,
     ...Object.entries({ forgetOldMail, forgetOldThrottles, retryMailNow }),
   ]) {
-    await chore(ctx).catch((error) => ctx.report(error, name));
+    await chore(ctx).catch((error) => noteJobFailure(ctx, error, name));
   }
   await ctx.courier.deliver();
 }

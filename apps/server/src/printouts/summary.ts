@@ -1,5 +1,10 @@
 import type { Package, SharedAsset } from '@organizer/core/handover/package';
-import { describeSharedAsset, firstStepsFor, NOT_PROOF } from '@organizer/core/handover/package-wording';
+import {
+  describeSharedAsset,
+  firstStepsFor,
+  INCOMPLETE,
+  NOT_PROOF,
+} from '@organizer/core/handover/package-wording';
 import { describeFile } from '@organizer/core/register/file-types';
 import { folded } from '@organizer/core/text/folded';
 import { type Passage, printoutOf } from '../platform/archive/printout';
@@ -32,13 +37,14 @@ function byInstitution(assets: readonly SharedAsset[]): Passage[] {
 }
 
 export const summaryOf = (
-  { message, assets, documents }: Package,
+  { message, assets, documents, isIncomplete }: Package,
   { ownerName, contactName }: { ownerName: string; contactName?: string },
   now: number,
 ): Promise<Buffer> =>
   printoutOf([
     ['title', contactName ? `From ${ownerName}, for ${contactName}` : `What ${ownerName} owns and owes`],
     ['paragraph', `Made on ${dayOf(now)}. ${NOT_PROOF}`],
+    ['paragraph', isIncomplete ? INCOMPLETE : ''],
     ['heading', message && `A message from ${ownerName}`],
     ['paragraph', message],
     ['heading', 'First steps'],

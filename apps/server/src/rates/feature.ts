@@ -1,5 +1,5 @@
 import type { Feature } from '../platform/feature';
-import { currentRates } from './current-rates';
 import { ratesRoutes } from './routes';
+import { noticePlacedFile, refreshRates } from './sources';
 
-export const rates: Feature = { routes: ratesRoutes, chores: { currentRates } };
+export const rates: Feature = { routes: ratesRoutes, chores: { noticePlacedFile, refreshRates } };

@@ -1,41 +1,48 @@
-import type { bundledRates } from '@organizer/core/money/bundled-rates';
-import { isCurrency } from '@organizer/core/money/currencies';
-import { z } from 'zod';
+import { utcDateOf } from '@organizer/core/dates/calendar-date';
+import { DAY, SECOND } from '@organizer/core/dates/instant';
+import type { Rates } from '@organizer/core/money/convert';
+import { decoded } from '@organizer/core/text/decoded';
+import { formatFileSize } from '@organizer/core/text/file-size';
+import { unzipSync } from 'fflate';
+import { readEcbCsv, readEcbXml } from './ecb';
+import { readJsonRates } from './spec-json';
 
-export type RateTable = typeof bundledRates;
+export const MAX_RATES_BYTES = 20 * 2 ** 20;
 
-const YEAR_2200 = 7_258_118_400;
+export interface RateDay {
+  /** Seconds since 1970. */
+  timestamp: number;
+  rates: Rates;
+}
 
-const fileSchema = z.object({
-  timestamp: z.int().min(0).max(YEAR_2200, 'must be in seconds since 1970'),
-  base: z.string('must be "USD"').trim().toUpperCase().pipe(z.literal('USD', 'must be "USD"')),
-  rates: z
-    .record(
-      z.string(),
-      z
-        .union(
-          [
-            z.number(),
-            z
-              .string()
-              .regex(/^\d+(\.\d+)?$/)
-              .transform(Number),
-          ],
-          'must be a number',
-        )
-        .pipe(z.number().positive('must be above zero')),
-    )
-    .transform((rates) => Object.fromEntries(Object.entries(rates).filter(([code]) => isCurrency(code))))
-    .refine((rates) => (rates.USD ?? 1) === 1, 'USD must be 1')
-    .refine((rates) => Object.keys(rates).length > 0, 'holds no ISO currency code, such as "EUR"'),
-});
+export function checkRatesSize(bytes: number): void {
+  if (bytes > MAX_RATES_BYTES) throw new Error(`it is over the limit of ${formatFileSize(MAX_RATES_BYTES)}`);
+}
 
-/** Throws with the cause. Codes that are not ISO currencies, such as crypto, are passed over. */
-export function readRatesFile(bytes: Uint8Array): RateTable {
-  const parsed = fileSchema.safeParse(JSON.parse(new TextDecoder().decode(bytes)));
-  if (!parsed.success)
-    throw new Error(
-      parsed.error.issues.map(({ path, message }) => `${path.join('.')} ${message}`).join('; '),
-    );
-  return { ...parsed.data, rates: { ...parsed.data.rates, USD: 1 } };
+function unpacked(bytes: Uint8Array): Uint8Array {
+  if (String.fromCharCode(...bytes.subarray(0, 2)) !== 'PK') return bytes;
+  let taken = 0;
+  const [file] = Object.values(
+    unzipSync(bytes, {
+      filter({ name, originalSize }) {
+        checkRatesSize(originalSize);
+        return /^[^/]+\.(csv|xml|json)$/i.test(name) && taken++ === 0;
+      },
+    }),
+  );
+  if (!file) throw new Error('the ZIP holds no CSV, XML or JSON file');
+  return file;
+}
+
+/** Oldest first. Throws with the cause. */
+export function readRatesFile(bytes: Uint8Array, now: number): RateDay[] {
+  const [text, today] = [decoded(unpacked(bytes)), utcDateOf(now)];
+  const start = text.trimStart()[0];
+  const days =
+    start === '{' ? [readJsonRates(text)] : start === '<' ? readEcbXml(text, today) : readEcbCsv(text, today);
+  if (days.length === 0) throw new Error('it holds no rates');
+  // Such a day would outrank every real one.
+  if (days.some(({ timestamp }) => timestamp * SECOND > now + DAY))
+    throw new Error('its date is in the future');
+  return days.sort((a, b) => a.timestamp - b.timestamp);
 }

@@ -57,8 +57,7 @@ export const closedPage = plainPage(
   'The link is no longer in use. If you have a newer e-mail from us, use the link in that one.',
 );
 
-export const suspendedPage = (until: number): Page =>
-  plainPage(
-    'This page is closed for a few days',
-    `Our server was repaired, and we are making sure that all is as it should be. Nothing is lost. Please come back after ${dayOf(until)}.`,
-  );
+export const suspendedPage: Page = plainPage(
+  'This page is closed for a few days',
+  'Our server was repaired, and we are making sure that all is as it should be. Nothing is lost. Please come back in a week.',
+);

@@ -1,11 +1,17 @@
 import type { HandoverEvent } from '@organizer/core/api/plan';
+import { DAY } from '@organizer/core/dates/instant';
 import type { Contact } from '../contacts/contacts';
 import { passesPassphrase } from '../contacts/passphrase';
 import { recordEvent } from '../history/events';
 import type { Context } from '../platform/context';
+import { readToken, signToken } from '../platform/keys/codes';
+import { forgive, spend, type Throttle } from '../platform/throttle';
 import type { Grant } from './grants';
+import { OPEN_FOR } from './mails';
 
 const MAX_TRIES = 10;
+// Whoever has the mailbox can get new codes, and with each of them new tries.
+const passphraseTries: Throttle = { name: 'passphrase tries', max: 20, window: DAY };
 
 export interface Access {
   grant: Grant;
@@ -14,9 +20,15 @@ export interface Access {
 
 export type Refusal = 'wrong-code' | 'wrong-passphrase' | 'spent';
 
-/** What the cookie is made from. A new code or a new passphrase ends it. */
-export const passOf = ({ grant, contact }: Access): string =>
-  `${grant.id} ${grant.code_digest}${contact.passphraseHash ?? ''}`;
+// A new passphrase ends a pass. A new code does not, as anyone who knows the address can have one sent.
+const purposeOf = ({ grant, contact }: Access) => `release-pass/${grant.id}/${contact.passphraseHash}`;
+
+/** What the code buys, for a cookie. */
+export const passFor = (ctx: Context, access: Access): string =>
+  signToken(ctx.keys, purposeOf(access), String(ctx.clock.now() + OPEN_FOR));
+
+export const isPass = (ctx: Context, access: Access, cookie: string): boolean =>
+  Number(readToken(ctx.keys, purposeOf(access), cookie)[0]) > ctx.clock.now();
 
 export const recordVisit = (
   ctx: Context,
@@ -44,7 +56,15 @@ export async function enter(
     .executeTakeFirst();
   if (!tried) return 'spent';
   if (!ctx.keys.matches(`release-code/${id}`, typed.code, tried.code_digest ?? '')) return 'wrong-code';
-  if (!(await passesPassphrase(access.contact, typed.passphrase))) return 'wrong-passphrase';
+  await spend(ctx, passphraseTries, id);
+  if (!(await passesPassphrase(access.contact, typed.passphrase))) {
+    await recordEvent(ctx, ctx.db, access.grant.owner_id, {
+      type: 'opened',
+      title: `Someone had the code of ${access.contact.name}, but not the passphrase`,
+    });
+    return 'wrong-passphrase';
+  }
+  await forgive(ctx, passphraseTries, id);
   await grant.set({ tries: 0, opened_at: tried.opened_at ?? ctx.clock.now() }).execute();
   await recordVisit(ctx, access, 'opened', 'the package');
   return null;

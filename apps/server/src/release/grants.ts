@@ -10,12 +10,13 @@ import type { HandoverTables } from '../platform/db/tables/handover';
 import { randomCode } from '../platform/keys/codes';
 import { cancelMail, queueMail } from '../platform/mail/outbox';
 import { deleteRequest } from '../requests/requests';
-import { loadRegister } from '../sync/records';
+import { salvageRegister } from '../sync/records';
 import { releaseMail } from './mails';
 
 export type Grant = HandoverTables['grants'];
 
 const RENEWABLE_MONTHS = 12;
+export const UNTIL_THE_OWNER_IS_TOLD = Date.UTC(9999, 0);
 
 export async function sendCode(
   ctx: Context,
@@ -46,7 +47,7 @@ export async function grantPackage(
   { rehearsal }: Pick<Grant, 'rehearsal'>,
 ): Promise<void> {
   const id = randomUUID();
-  const released = fixedAt(contact.disclosure, await loadRegister(ctx, trx, contact.ownerId));
+  const released = fixedAt(contact.disclosure, (await salvageRegister(ctx, trx, contact.ownerId)).register);
   const sealed = (await ctx.keys.forOwner(trx, contact.ownerId)).seal(`grant/${id}`, released);
   await trx
     .deleteFrom('grants')
@@ -107,7 +108,7 @@ export async function isRenewable(ctx: Context, db: Db, grant: Grant): Promise<b
     .select('served_at')
     .where('id', '=', grant.contact_id)
     .executeTakeFirst();
-  return Boolean(contact?.served_at) && ctx.clock.now() < addMonths(grant.released_at, RENEWABLE_MONTHS);
+  return ctx.clock.now() < addMonths(contact?.served_at ?? 0, RENEWABLE_MONTHS);
 }
 
 export const renewCode = (ctx: Context, { id, owner_id }: Grant): Promise<boolean> =>

@@ -4,6 +4,7 @@ import { newAsset } from '@organizer/core/testing/changes';
 import { expect, test } from 'vitest';
 import { filesIn, readPdf, readSheets, xmlIn } from '../../../../tests/support/archives';
 import { codeIn } from '../../../../tests/support/client';
+import { printoutOf } from '../platform/archive/printout';
 import { PDF, startHousehold, upload } from '../testing/household';
 
 test('a contact who does not open the package is reminded at growing intervals, until they do', async () => {
@@ -18,6 +19,9 @@ test('a contact who does not open the package is reminded at growing intervals, 
 
 test('with a passphrase the mailbox is not enough, and it may be typed loosely', async () => {
   const { server, owner, anna, open, passUntil } = await startHousehold();
+  expect(
+    (await owner.call('PUT', `/contacts/${anna.id}/access`, { passphrase: '?!?!-#@&*' })).statusCode,
+  ).toBe(400);
   await owner.call('PUT', `/contacts/${anna.id}/access`, { passphrase: 'Café on the Pier' });
   await passUntil('released');
   const [mail] = await anna.releases();
@@ -92,4 +96,14 @@ test('the owner can print the summary of everything, and a one-page letter that 
   const letter = await print(`/contacts/${anna.id}/letter`);
   expect(letter).toEqual({ pages: 1, text: expect.stringMatching(/6 months.*passphrase.*\/ask.*14 days/) });
   expect(letter.text).not.toMatch(/harbor|Savings/);
+});
+
+test('numbers beside right-to-left words are printed the right way round', async () => {
+  const { text } = await readPdf(
+    await printoutOf([
+      ['paragraph', 'חשבון ב-50,000'],
+      ['paragraph', 'حساب ١٢٣٤'],
+    ]),
+  );
+  expect(text).toMatch(/50,000.*1234/);
 });

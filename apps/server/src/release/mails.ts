@@ -29,13 +29,17 @@ export const releaseMail: MailKind<Params> = {
     ],
   })),
   async onOutcome({ keys, clock }, trx, { grantId, code }, outcome) {
-    const grant = await trx
-      .selectFrom('grants')
-      .select('released_at')
-      .where('id', '=', grantId)
-      .executeTakeFirst();
+    const grant = await trx.selectFrom('grants').selectAll().where('id', '=', grantId).executeTakeFirst();
     if (!grant || outcome !== 'accepted') return;
     const now = clock.now();
+    // The year of fresh codes, too, starts only once a mail has gone out.
+    if (!grant.code_digest && !grant.rehearsal)
+      await trx
+        .updateTable('contacts')
+        .set({ served_at: now })
+        .where('id', '=', grant.contact_id)
+        .where('served_at', 'is not', null)
+        .execute();
     // Each wait is as long as all before it: reminders come after 1, 2, 4, 8, 16 and 32 weeks.
     const remind_at = now + Math.max(OPEN_FOR, now - grant.released_at);
     await trx

@@ -1,5 +1,10 @@
 import type { Package, SharedAsset } from '@organizer/core/handover/package';
-import { describeSharedAsset, firstStepsFor, NOT_PROOF } from '@organizer/core/handover/package-wording';
+import {
+  describeSharedAsset,
+  firstStepsFor,
+  INCOMPLETE,
+  NOT_PROOF,
+} from '@organizer/core/handover/package-wording';
 import { describeFile } from '@organizer/core/register/file-types';
 import { countOf } from '@organizer/core/text/count';
 import { type Html, html } from '../platform/html';
@@ -17,7 +22,7 @@ const section = (noun: string, rows: Html[]) =>
   rows.length > 0 && html`<h2>${countOf(rows.length, noun)}</h2><ul class="card">${rows}</ul>`;
 
 export function packagePage(
-  { message, assets, documents }: Package,
+  { message, assets, documents, isIncomplete }: Package,
   {
     path,
     ownerName,
@@ -34,6 +39,7 @@ export function packagePage(
     body: html`<p class="muted">${whyWeWrite(ownerName)} Take all the time you need.</p>
 <p class="note">This page is open until <b>${dayOf(openUntil)}</b>. Please keep a copy.</p>
 <p><a class="button" href="${path}/everything">Download everything</a><small>One ZIP file with a summary to print, a spreadsheet and the documents.</small></p>
+${isIncomplete && html`<p class="note">${INCOMPLETE}</p>`}
 ${message && html`<div class="card message"><p>${message}</p><small>A message from ${ownerName}</small></div>`}
 ${section('asset', assets.filter(({ isLiability }) => !isLiability).map(assetRow))}
 ${section('loan', assets.filter(({ isLiability }) => isLiability).map(assetRow))}

@@ -13,7 +13,7 @@ import { withoutSpacing } from '../platform/pages/form-field';
 import { linkedPage, sendPage, servePages } from '../platform/pages/page';
 import { spend, type Throttle } from '../platform/throttle';
 import { closedPage, codePage, codeSentPage, expiredPage, suspendedPage } from './code-pages';
-import { type Access, enter, passOf, recordVisit } from './entry';
+import { type Access, enter, isPass, passFor, recordVisit } from './entry';
 import { findGrant, isOpen, isRenewable, isSuspended, releasedBy, renewCode } from './grants';
 import { packageFor } from './package';
 import { packagePage } from './package-page';
@@ -43,7 +43,7 @@ export async function releaseRoutes(app: App, ctx: Context): Promise<void> {
   ) {
     if (!access) return sendPage(reply, closedPage, 410);
     const { grant, contact } = access;
-    if (isSuspended(ctx, grant)) return sendPage(reply, suspendedPage(grant.suspended_until), 503);
+    if (isSuspended(ctx, grant)) return sendPage(reply, suspendedPage, 503);
     const [path, renewable] = [pathOf(visit), await isRenewable(ctx, ctx.db, grant)];
     if (!isOpen(ctx, grant)) return sendPage(reply, renewable ? expiredPage(path) : closedPage, 410);
     const needsPassphrase = contact.passphraseHash !== null;
@@ -57,11 +57,7 @@ export async function releaseRoutes(app: App, ctx: Context): Promise<void> {
   /** Checked on every page and download, so that revoking works at once. Null once it has answered with the code page. */
   async function opened(visit: Visit, reply: FastifyReply, statusIfClosed: number) {
     const access = await accessOf(visit);
-    if (
-      !access ||
-      !isOpen(ctx, access.grant) ||
-      !ctx.keys.matches('release-pass', passOf(access), visit.cookies[COOKIE] ?? '')
-    ) {
+    if (!access || !isOpen(ctx, access.grant) || !isPass(ctx, access, visit.cookies[COOKIE] ?? '')) {
       await askForCode(visit, reply, access, statusIfClosed);
       return null;
     }
@@ -99,7 +95,7 @@ export async function releaseRoutes(app: App, ctx: Context): Promise<void> {
       const refusal = await enter(ctx, access, { code: withoutSpacing(code), passphrase });
       if (refusal) return askForCode(visit, reply, access, 403, { typed: code, refusal });
       return reply
-        .setCookie(COOKIE, ctx.keys.digest('release-pass', passOf(access)), {
+        .setCookie(COOKIE, passFor(ctx, access), {
           path: pathOf(visit),
           httpOnly: true,
           sameSite: 'lax',

@@ -1,15 +1,21 @@
+import { DAY } from '@organizer/core/dates/instant';
 import { noticeOf } from '@organizer/core/handover/notice';
-import { isOn, type Plan } from '@organizer/core/handover/plan';
+import { isOn, isUnderWay, type Plan } from '@organizer/core/handover/plan';
 import { type Contact, contactsAt, findContact } from '../contacts/contacts';
-import { lockPlan } from '../handover/plans';
+import { invitationMail } from '../contacts/mails';
+import { lockPlan, readPlan } from '../handover/plans';
 import { recordEvent } from '../history/events';
 import type { Context } from '../platform/context';
 import { type Db, transact } from '../platform/db/database';
 import { queueMail } from '../platform/mail/outbox';
+import { isWithin, type Throttle } from '../platform/throttle';
 import { grantOf, renewCode } from '../release/grants';
 import { ASK_CODE_LIFETIME, askCodeMail } from './mails';
 import { findRequest } from './requests';
 import { announceRequest } from './steps';
+
+// Anyone can type a contact's address, and must not be able to keep replacing the code that they hold.
+const resends: Throttle = { name: 'mail sent again from the asking page', max: 1, window: DAY };
 
 /** The contact and their owner's locked plan, if they may ask now. */
 async function askerIn(ctx: Context, trx: Db, { id, ownerId }: Contact) {
@@ -27,11 +33,25 @@ function codeFor(ctx: Context, { contact, plan }: { contact: Contact; plan: Plan
   return String(Buffer.from(digest, 'base64url').readUIntBE(0, 6) % 1e8).padStart(8, '0');
 }
 
-/** For each owner who named this address: a fresh release code if they were served, or else a code to ask with. */
+/**
+ * For each owner who named this address: a fresh release code if they were served, or else a code to ask with.
+ * Someone who never confirmed gets their invitation again, but only once the owner is no longer there to send it.
+ */
 export async function mailCodesTo(ctx: Context, email: string): Promise<void> {
   for (const contact of await contactsAt(ctx, email)) {
     const grant = await grantOf(ctx.db, contact.id);
-    if (grant && (await renewCode(ctx, grant))) continue;
+    const isLate = !contact.verifiedAt && isUnderWay((await readPlan(ctx, ctx.db, contact.ownerId)).status);
+    if ((isLate || contact.servedAt) && (await isWithin(ctx, resends, contact.id))) {
+      if (isLate)
+        await queueMail(
+          ctx,
+          ctx.db,
+          invitationMail,
+          { contactId: contact.id },
+          { ownerId: contact.ownerId, topic: contact.id },
+        );
+      else if (grant) await renewCode(ctx, grant);
+    }
     await transact(ctx.db, async (trx) => {
       const asker = await askerIn(ctx, trx, contact);
       if (asker)

@@ -78,6 +78,23 @@ test('an outage tells the owner again and holds the request, and a paused plan t
 test('a served contact who lost the mail gets it again from the same page', async () => {
   const { server, anna, open, passUntil } = await startHousehold();
   await passUntil('released');
-  await server.submit('/ask', { email: ' Anna@Example.com ' });
+  const browser = await open((await anna.releases())[0]);
+  for (const _twice of [1, 2]) await server.submit('/ask', { email: ' Anna@Example.com ' });
   expect((await open((await anna.releases())[1])).entered.statusCode).toBe(303);
+  expect((await browser.get('/everything')).statusCode).toBe(200);
+});
+
+test('a contact who never confirmed can do so once the owner is gone, and is served 7 days after the owner is told', async () => {
+  const { server, addContact, mails, passDays, passUntil } = await startHousehold();
+  const ben = await addContact('Ben', { confirmed: false });
+  await server.submit('/ask', { email: ben.email });
+  await passUntil('released');
+  await server.submit('/ask', { email: ben.email });
+  const [, again, ...others] = await mails(ben.email, /has named you/);
+  await server.submit(pathIn(again));
+  await server.ctx.courier.idle();
+  await passDays(6);
+  expect([others, await ben.releases()]).toEqual([[], []]);
+  await passDays(1);
+  expect(await ben.releases()).toHaveLength(1);
 });

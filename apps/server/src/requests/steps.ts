@@ -36,14 +36,17 @@ export async function endRequests(ctx: Context, trx: Db, ownerId: string): Promi
 }
 
 /** A restore ends them all, since the backup cannot know which ones were refused. */
-export async function holdRequests(ctx: Context, trx: Db, cause: Interruption): Promise<void> {
-  for (const { owner_id } of await trx.selectFrom('requests').select('owner_id').distinct().execute()) {
-    await lockPlan(ctx, trx, owner_id);
-    if (cause === 'restore') await endRequests(ctx, trx, owner_id);
-    for (const request of await requestsOf(trx, owner_id)) {
-      const held = afterInterruption(request, cause, ctx.clock.now());
-      if (held) await announceRequest(ctx, trx, held);
-    }
+export async function holdRequests(
+  ctx: Context,
+  trx: Db,
+  ownerId: string,
+  cause: Interruption,
+): Promise<void> {
+  await lockPlan(ctx, trx, ownerId);
+  if (cause === 'restore') return endRequests(ctx, trx, ownerId);
+  for (const request of await requestsOf(trx, ownerId)) {
+    const held = afterInterruption(request, cause, ctx.clock.now());
+    if (held) await announceRequest(ctx, trx, held);
   }
 }
 

@@ -11,6 +11,7 @@ export async function loadRecords<Type extends RecordType>(
   db: Db,
   ownerId: string,
   only?: { type: Type; ids?: readonly string[] },
+  onDamaged?: (error: unknown) => void,
 ): Promise<RecordOf<Type>[]> {
   if (only?.ids?.length === 0) return [];
   let query = db.selectFrom('records').select(['type', 'id', 'sealed']).where('owner_id', '=', ownerId);
@@ -19,8 +20,30 @@ export async function loadRecords<Type extends RecordType>(
   const rows = await query.execute();
   if (rows.length === 0) return [];
   const sealer = await ctx.keys.forOwner(db, ownerId);
-  return rows.map((row) => sealer.open(bindingOf(row), row.sealed));
+  return rows.flatMap((row) => {
+    try {
+      return [sealer.open<RecordOf<Type>>(bindingOf(row), row.sealed)];
+    } catch (error) {
+      if (!onDamaged) throw error;
+      onDamaged(error);
+      return [];
+    }
+  });
 }
 
 export const loadRegister = async (ctx: Context, db: Db, ownerId: string): Promise<Register> =>
   readRegister((await loadRecords(ctx, db, ownerId)) satisfies SyncRecord[]);
+
+/** For a handover, where one damaged record must not cost the heir all the others. */
+export async function salvageRegister(
+  ctx: Context,
+  db: Db,
+  ownerId: string,
+): Promise<{ register: Register; isIncomplete: boolean }> {
+  const errors: unknown[] = [];
+  const register = readRegister(
+    await loadRecords(ctx, db, ownerId, undefined, (error) => errors.push(error)),
+  );
+  if (errors.length > 0) ctx.report(errors[0], 'reading a record');
+  return { register, isIncomplete: errors.length > 0 };
+}

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { join } from 'node:path';
 import type { InjectOptions, RouteOptions } from 'fastify';
 import { onTestFinished } from 'vitest';
+import { sharedStorageFor } from '../../../../tests/support/shared-storage';
 import { createOwner, type Profile } from '../account/owners';
 import { buildApp } from '../app';
 import { startSession } from '../auth/sessions';
@@ -38,6 +39,7 @@ export async function startTestServer(options: Options = {}) {
     LOG_LEVEL: 'silent',
     TEST_HOOKS: '1',
     ADMIN_TOKEN,
+    ...(await sharedStorageFor(folder)),
     ...options.env,
   });
   /** A test that provokes failures empties this. */
@@ -51,10 +53,11 @@ export async function startTestServer(options: Options = {}) {
   const routes: RouteOptions[] = [];
   const app = await buildApp(ctx, (route) => routes.push(route));
 
-  async function close() {
-    await app.close();
-    await ctx.close();
-  }
+  let closing: Promise<void> | undefined;
+  const close = () => {
+    closing ??= app.close().then(ctx.close);
+    return closing;
+  };
   onTestFinished(async () => {
     await close();
     if (reported.length > 0) throw reported[0];
@@ -73,14 +76,14 @@ export async function startTestServer(options: Options = {}) {
     const owner = await transact(ctx.db, (trx) =>
       createOwner(ctx, trx, { email: `${randomUUID()}@example.com`, name: 'Margaret Ellis', ...profile }),
     );
-    let session = { at: clock.now(), tokens: await startSession(ctx, ctx.db, owner.id) };
-    const { tokens } = session;
-    const call = callerWith(async () => {
-      if (session.at !== clock.now())
-        session = { at: clock.now(), tokens: await startSession(ctx, ctx.db, owner.id) };
-      return session.tokens.accessToken;
-    });
-    return { ...owner, tokens, call };
+    const signIn = () => startSession(ctx, ctx.db, owner.id, 'A test');
+    // A sign-in of its own each time, since a restore ends them all and some routes want a recent one.
+    return {
+      ...owner,
+      signIn,
+      tokens: await signIn(),
+      call: callerWith(async () => (await signIn()).accessToken),
+    };
   }
 
   return {

@@ -7,9 +7,12 @@ import { doneSchema } from './problem';
 import { tokensSchema } from './sessions';
 
 const config = { access: 'public' } as const;
-const password = z.string('Enter your password.').max(200, 'Use at most 200 characters.');
-const newPassword = password.min(10, 'Use at least 10 characters. A few unrelated words work well.');
-const code = z
+export const password = z.string('Enter your password.').max(200, 'Use at most 200 characters.');
+export const newPassword = password.min(10, 'Use at least 10 characters. A few unrelated words work well.');
+/** From the authenticator app, or a recovery code. Needed where the owner has turned that on. */
+export const secondFactor = z.string().max(50, 'Enter the code from your authenticator app.').optional();
+
+export const code = z
   .string('Enter the code from the e-mail.')
   .overwrite((text) => text.replace(/[\s-]/g, ''))
   .regex(/^\d{6}$/, 'Enter the 6 digits from the e-mail.');
@@ -19,8 +22,8 @@ export const getServerInfo = endpoint({
   url: '/server',
   config,
   schema: {
-    summary: 'Whether mail really leaves this server',
-    response: { 200: z.object({ mailIsLocal: z.boolean() }) },
+    summary: 'Whether mail really leaves this server, and the address that it goes by',
+    response: { 200: z.object({ mailIsLocal: z.boolean(), publicUrl: z.string() }) },
   },
 });
 
@@ -46,7 +49,7 @@ export const signIn = endpoint({
   config,
   schema: {
     summary: 'Sign in with a password',
-    body: z.object({ email: emailSchema, password: password.min(1, 'Enter your password.') }),
+    body: z.object({ email: emailSchema, password: password.min(1, 'Enter your password.'), secondFactor }),
     response: { 200: tokensSchema },
   },
 });
@@ -69,7 +72,7 @@ export const verifyCode = endpoint({
   schema: {
     summary:
       'Sign in, or finish signing up, with a code. With `codeId`, only the code of that sign-up is taken',
-    body: z.object({ email: emailSchema, code, codeId: z.string().max(50).optional() }),
+    body: z.object({ email: emailSchema, code, codeId: z.string().max(50).optional(), secondFactor }),
     response: { 200: tokensSchema },
   },
 });
@@ -91,7 +94,7 @@ export const confirmReset = endpoint({
   config,
   schema: {
     summary: 'Set a new password, sign in, and sign out every other device',
-    body: z.object({ email: emailSchema, code, password: newPassword }),
+    body: z.object({ email: emailSchema, code, password: newPassword, secondFactor }),
     response: { 200: tokensSchema },
   },
 });

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { disclosureSchema } from '../handover/disclosure';
 import { packageSchema } from '../handover/package';
+import { passphraseSchema } from '../handover/passphrase';
 import { requestWaits } from '../handover/request';
 import { limits } from '../limits';
 import { emailSchema, idSchema, lineSchema } from '../text/schemas';
@@ -51,6 +52,7 @@ export const listContacts = endpoint({
 export const addContact = endpoint({
   method: 'POST',
   url: '/contacts',
+  config: { needsRecentSignIn: true },
   schema: {
     summary: 'Name a contact and invite them to confirm. Nothing is shared until it is chosen',
     body: personSchema,
@@ -61,6 +63,7 @@ export const addContact = endpoint({
 export const editContact = endpoint({
   method: 'PUT',
   url: '/contacts/:id',
+  config: { needsRecentSignIn: true },
   schema: {
     summary: 'Change a contact’s details. A new address ends their access, and must be confirmed',
     params,
@@ -72,14 +75,13 @@ export const editContact = endpoint({
 export const putAccess = endpoint({
   method: 'PUT',
   url: '/contacts/:id/access',
+  config: { needsRecentSignIn: true },
   schema: {
     summary: 'Let a contact ask early, or set their passphrase. Null turns either off',
     params,
     body: z.object({
       requestWaitDays: requestWaitDays.optional(),
-      passphrase: lineSchema(limits.lineLength)
-        .min(8, 'Use at least 8 characters. Two or three words work well.')
-        .nullish(),
+      passphrase: passphraseSchema.nullish(),
     }),
     response: { 200: doneSchema },
   },

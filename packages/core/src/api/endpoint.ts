@@ -7,7 +7,7 @@ export type Access = 'owner' | 'public' | 'admin';
 export interface Endpoint {
   method: 'GET' | 'POST' | 'PUT' | 'DELETE';
   url: string;
-  config?: { access?: Access };
+  config?: { access?: Access; needsRecentSignIn?: boolean };
   schema: {
     summary: string;
     params?: z.ZodType;

@@ -57,6 +57,7 @@ export const postActivity = endpoint({
 export const putSecondAddress = endpoint({
   method: 'PUT',
   url: '/plan/second-address',
+  config: { needsRecentSignIn: true },
   schema: {
     summary: 'Name a second address for warnings, and mail it a link to confirm',
     body: z.object({ email: emailSchema }),

@@ -9,10 +9,12 @@ export const getRates = endpoint({
     summary: 'The latest exchange rates, in units per US dollar',
     response: {
       200: z.object({
-        /** Seconds since 1970. */
+        /** Of the newest rates, in seconds since 1970. */
         timestamp: z.int(),
         base: z.literal('USD'),
         rates: z.record(z.string(), z.number()),
+        /** The day of each currency's rate. */
+        dates: z.record(z.string(), z.string()),
       }),
     },
   },
@@ -22,8 +24,11 @@ export const getRateHistory = endpoint({
   method: 'GET',
   url: '/rates/history',
   schema: {
-    summary: 'All the rates that the server has known, by date, for some currencies',
-    querystring: z.object({ currencies: z.string('Give codes such as EUR,GBP.').max(1_000) }),
+    summary: 'Past rates of some currencies: all of them, or just those that `dates` need',
+    querystring: z.object({
+      currencies: z.string('Give codes such as EUR,GBP.').max(1_000),
+      dates: z.string().max(5_000).optional(),
+    }),
     response: {
       200: z.object({
         days: z.array(z.object({ date: z.string(), rates: z.record(z.string(), z.number()) })),

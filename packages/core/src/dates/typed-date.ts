@@ -9,7 +9,7 @@ const format = (locale: string, options: Intl.DateTimeFormatOptions, instant: nu
     ...options,
   }).format(instant);
 
-function orderOf(locale: string): 'ymd' | 'dmy' | 'mdy' {
+export function orderOf(locale: string): 'ymd' | 'dmy' | 'mdy' {
   const sample = format(
     locale,
     { year: 'numeric', month: 'numeric', day: 'numeric' },
@@ -18,11 +18,23 @@ function orderOf(locale: string): 'ymd' | 'dmy' | 'mdy' {
   return sample.startsWith('2033') ? 'ymd' : sample.indexOf('22') < sample.indexOf('11') ? 'dmy' : 'mdy';
 }
 
+const monthNames = new Map<string, string[]>();
+
+function monthNamesIn(language: string): string[] {
+  const names =
+    monthNames.get(language) ??
+    Array.from({ length: 12 }, (_, month) =>
+      folded(format(language, { month: 'long' }, Date.UTC(2033, month))),
+    );
+  monthNames.set(language, names);
+  return names;
+}
+
 /** The month, from 1, that a word begins the name of, in the local language or in English. */
-function monthNamed(word: string, locale: string): number | undefined {
+export function monthNamed(word: string, locale: string): number | undefined {
   for (const language of [locale, 'en']) {
-    const months = Array.from({ length: 12 }, (_, month) => month + 1).filter((month) =>
-      folded(format(language, { month: 'long' }, Date.UTC(2033, month - 1))).startsWith(word),
+    const months = monthNamesIn(language).flatMap((name, index) =>
+      name.startsWith(word) ? [index + 1] : [],
     );
     if (months.length === 1) return months[0];
   }

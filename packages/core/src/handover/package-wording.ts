@@ -40,6 +40,9 @@ export function describeSharedAsset(asset: SharedAsset, locale: string) {
 export const NOT_PROOF =
   'A long silence is not proof of death, and this is not a will. It gives no right to any money or property.';
 
+export const INCOMPLETE =
+  'A record is damaged on the server, so something may be missing here. Whoever runs the server can restore it.';
+
 export const firstStepsFor = (ownerName: string): string[] => [
   `Try to reach ${ownerName}, or someone close to them.`,
   'If they have died, get several official copies of the death certificate. Most institutions ask for one.',

@@ -40,6 +40,8 @@ export type SharedAsset = z.infer<typeof sharedAssetSchema>;
 
 export const packageSchema = z.object({
   message: z.string(),
+  /** A record is damaged on the server. Nobody can tell whether it belonged here. */
+  isIncomplete: z.boolean().optional(),
   assets: z.array(sharedAssetSchema),
   documents: z.array(storedFileSchema.extend({ id: z.string(), title: z.string() })),
 });

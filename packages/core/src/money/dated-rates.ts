@@ -15,22 +15,26 @@ export type RatesOn = (
 /** Markets close for weekends and holidays, so rates this much older still count as a day's own. */
 const STILL_CURRENT = 7 * DAY;
 
-/** Converts at a date's own rates where they are known, and else at those nearest in time. */
+/** Converts at a date's own rates where they are known, and else at each currency's nearest in time. */
 export function ratesOver(tables: readonly DatedRates[], baseCurrency: string): RatesOn {
-  const known = tables.map(({ date, rates }) => ({
-    at: startOf(date),
-    convert: converterTo(baseCurrency, rates),
-  }));
-  return (date) => (amount, currency) => {
-    if (currency === baseCurrency) return { amount, isOfThatDay: true };
-    const day = startOf(date);
-    let best = { amount: null as Decimal | null, isOfThatDay: false, distance: Infinity };
-    for (const { at, convert } of known) {
+  const known = tables.map(({ date, rates }) => ({ at: startOf(date), rates }));
+
+  function nearest(currency: string, day: number) {
+    let best = { rate: 0, isOfThatDay: currency === 'USD', distance: Infinity };
+    for (const { at, rates } of currency === 'USD' ? [] : known) {
       const isOfThatDay = at <= day && day - at <= STILL_CURRENT;
-      const distance = Math.abs(day - at) + (isOfThatDay ? 0 : STILL_CURRENT);
-      const converted = distance < best.distance ? convert(amount, currency) : null;
-      if (converted !== null) best = { amount: converted, isOfThatDay, distance };
+      const [rate, distance] = [rates[currency], Math.abs(day - at) + (isOfThatDay ? 0 : STILL_CURRENT)];
+      if (rate && distance < best.distance) best = { rate, isOfThatDay, distance };
     }
     return best;
+  }
+
+  return (date) => (amount, currency) => {
+    if (currency === baseCurrency) return { amount, isOfThatDay: true };
+    const [from, to] = [nearest(currency, startOf(date)), nearest(baseCurrency, startOf(date))];
+    return {
+      amount: converterTo(baseCurrency, { [currency]: from.rate, [baseCurrency]: to.rate })(amount, currency),
+      isOfThatDay: from.isOfThatDay && to.isOfThatDay,
+    };
   };
 }

@@ -9,7 +9,7 @@ const NOT_AN_AMOUNT = { problem: 'Enter an amount, such as 1250.50.' };
 const AMOUNT = /^([-−(]?)(?:([A-Z]{3})|[A-Z]{0,2}\p{Sc})?([-−]?)([\d.,]+)(?:([A-Z]{3})|\p{Sc})?\)?$/u;
 
 /** The digits, read with one of the two marks as the decimal mark and the other between thousands. */
-function readWith(digits: string, decimalMark: '.' | ','): string | null {
+export function readWith(digits: string, decimalMark: '.' | ','): string | null {
   const [whole = '', fraction = '', extra] = digits.split(decimalMark);
   const isGrouped = /^(\d*|[1-9]\d{0,2}([.,]\d{3})+|[1-9]\d?([.,]\d{2})+[.,]\d{3})$/.test(whole);
   if (!isGrouped || extra !== undefined || !/^\d*$/.test(fraction) || whole + fraction === '') return null;

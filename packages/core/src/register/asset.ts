@@ -65,6 +65,18 @@ export interface Asset extends AssetFields {
   current: ValuePoint | null;
 }
 
+/** A change to one asset, before it is stamped. */
+export interface AssetEdit {
+  id: string;
+  fields?: Partial<AssetFields>;
+  points?: ValuePoint[];
+  removedPointIds?: string[];
+  isDeleted?: true;
+}
+
+/** Cut on the device, so that the rest of a reference is never stored or sent. */
+export const lastFourOf = (reference: string): string => reference.replace(/[\s.\-/•]/g, '').slice(-4);
+
 export const isOwnedWhole = ({ sharePercent }: Pick<Asset, 'sharePercent'>): boolean =>
   sharePercent === '100';
 

@@ -3,7 +3,7 @@ import { asTypedDate, readTypedDate } from '@organizer/core/dates/typed-date';
 import { isCurrency } from '@organizer/core/money/currencies';
 import { readTypedCurrency } from '@organizer/core/money/currency-search';
 import { readTypedAmount } from '@organizer/core/money/typed-amount';
-import { type Asset, assetFieldsSchema, blankAsset } from '@organizer/core/register/asset';
+import { type Asset, assetFieldsSchema, blankAsset, lastFourOf } from '@organizer/core/register/asset';
 import { z } from 'zod';
 import { decimalMark, locale } from '../../platform/locale';
 
@@ -64,8 +64,7 @@ export const assetFormSchema = (today: CalendarDate) =>
     .omit({ closedOn: true })
     .extend({
       ...valueFields(today),
-      // Cut here, so that the rest of a reference is never stored or sent.
-      referenceLast4: z.string().overwrite((reference) => reference.replace(/[\s.\-/•]/g, '').slice(-4)),
+      referenceLast4: z.string().overwrite(lastFourOf),
       sharePercent: z
         .string()
         .overwrite((text) => text.replace(',', '.').replace(/[\s%]/g, ''))
@@ -73,6 +72,12 @@ export const assetFormSchema = (today: CalendarDate) =>
       insured: z.string().trim(),
       policyEndDate: optionalDateSchema(today),
     })
+    // Also while other fields are wrong, so that the owner sees every problem at once.
+    .superRefine(
+      ({ amount, currency, isLiability }, context) =>
+        void amountAt('amount', amount, currency, isLiability, context),
+      { when: () => true },
+    )
     .transform(({ amount, currency, date, insured, ...fields }, context) => ({
       valuation: {
         amount: amountAt('amount', amount, currency, fields.isLiability, context),

@@ -6,7 +6,7 @@ import { folded } from '@organizer/core/text/folded';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { useRates } from '../../data/server-data';
+import { useRates } from '../../data/rates';
 import { useSnapshot, useToday } from '../../data/use-vault';
 import { Button } from '../../ui/button';
 import { GroupedList } from '../../ui/grouped-list';
@@ -88,7 +88,7 @@ export function AssetListScreen() {
   );
   const footer =
     shown.length > 0 ? (
-      <RatesDate day={rates.ratesDate} />
+      <RatesDate day={rates.ratesDateFor(shown)} />
     ) : (
       <Text color="muted">
         {wanted ? `Nothing matches “${search.trim()}”.` : 'Nothing of this kind yet.'}

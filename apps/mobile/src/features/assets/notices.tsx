@@ -13,13 +13,17 @@ export const FirstAsset = () => (
     icon="assets"
     title="Add your first asset"
     text="Begin with something simple, such as your main account."
-    action={<Button icon="add" label="Add an asset" onPress={() => router.push('/asset/new')} />}
+    action={
+      <>
+        <Button icon="add" label="Add an asset" onPress={() => router.push('/asset/new')} />
+        <Button variant="text" label="Import a spreadsheet" onPress={() => router.push('/import')} />
+      </>
+    }
   />
 );
 
-export const RatesDate = ({ day }: { day: CalendarDate }) => (
-  <Text variant="caption" color="muted">{`Rates from ${date(day)}`}</Text>
-);
+export const RatesDate = ({ day }: { day?: CalendarDate }) =>
+  day && <Text variant="caption" color="muted">{`Rates from ${date(day)}`}</Text>;
 
 export function NoRateNotice({ assets }: { assets: Asset[] }) {
   if (assets.length === 0) return null;
@@ -30,6 +34,7 @@ export function NoRateNotice({ assets }: { assets: Asset[] }) {
       tone="warn"
       lead={`${countOf(assets.length, 'item')} left out of the totals.`}
       text={`There is no exchange rate between ${currencies} and your base currency.`}
+      action={<Button variant="text" label="Enter a rate" onPress={() => router.push('/rates')} />}
     />
   );
 }

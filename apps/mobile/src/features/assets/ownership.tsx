@@ -1,7 +1,7 @@
 import { type Asset, isOwnedWhole, signedAmount } from '@organizer/core/register/asset';
 import { equityOf } from '@organizer/core/register/position';
 import { router } from 'expo-router';
-import { useRates } from '../../data/server-data';
+import { useRates } from '../../data/rates';
 import { useSnapshot } from '../../data/use-vault';
 import { Rows } from '../../ui/card';
 import { Row } from '../../ui/row';

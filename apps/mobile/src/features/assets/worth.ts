@@ -1,5 +1,5 @@
 import { type Asset, countedAmount } from '@organizer/core/register/asset';
-import { useRates } from '../../data/server-data';
+import { useRates } from '../../data/rates';
 import { useMoney } from '../shell/use-money';
 
 /** The owner's share of an asset's current value, in its own currency and, if that differs, in the base currency. */

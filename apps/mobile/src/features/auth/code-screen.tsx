@@ -7,12 +7,13 @@ import { FormField } from '../../ui/form-field';
 import { submitting } from '../shell/submit';
 import { AuthScreen, codeInput, signInMessageOf } from './auth-screen';
 import { awaitedCode } from './awaited-code';
+import { SecondFactorField } from './second-factor-field';
 
 export function CodeScreen() {
   const awaited = awaitedCode.get();
   const form = useForm({
     resolver: zodResolver(verifyCode.schema.body),
-    defaultValues: { email: '', ...awaited, code: '' },
+    defaultValues: { email: '', ...awaited, code: '', secondFactor: '' },
   });
   const submit = submitting(
     form,
@@ -29,7 +30,8 @@ export function CodeScreen() {
       submitLabel="Continue"
       onSubmit={submit}
     >
-      <FormField control={form.control} name="code" {...codeInput} onSubmitEditing={submit} />
+      <FormField control={form.control} name="code" {...codeInput} onSubmitEditing={submit} />{' '}
+      <SecondFactorField control={form.control} onSubmit={submit} />
     </AuthScreen>
   );
 }

@@ -7,12 +7,13 @@ import { FormField } from '../../ui/form-field';
 import { submitting } from '../shell/submit';
 import { AuthScreen, codeInput, PasswordField, signInMessageOf } from './auth-screen';
 import { awaitedCode } from './awaited-code';
+import { SecondFactorField } from './second-factor-field';
 
 export function ResetScreen() {
   const email = awaitedCode.get()?.email ?? '';
   const form = useForm({
     resolver: zodResolver(confirmReset.schema.body),
-    defaultValues: { email, code: '', password: '' },
+    defaultValues: { email, code: '', password: '', secondFactor: '' },
   });
   const submit = submitting(
     form,
@@ -37,7 +38,8 @@ export function ResetScreen() {
         hint="At least 10 characters."
         autoComplete="new-password"
         onSubmitEditing={submit}
-      />
+      />{' '}
+      <SecondFactorField control={form.control} onSubmit={submit} />
     </AuthScreen>
   );
 }

@@ -3,7 +3,7 @@ import { requestCode, requestReset, signIn } from '@organizer/core/api/auth';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { Refused } from '../../data/http';
+import { refusedFor } from '../../data/http';
 import { useObservable } from '../../data/observable';
 import { serverUrl } from '../../data/server-address';
 import { api, beginSession, session } from '../../data/session';
@@ -16,13 +16,15 @@ import { Text } from '../../ui/text';
 import { submitting } from '../shell/submit';
 import { AuthScreen, PasswordField, signInMessageOf } from './auth-screen';
 import { awaitedCode } from './awaited-code';
+import { PasskeyButton } from './passkey-button';
+import { SecondFactorField } from './second-factor-field';
 
 export function SignInScreen() {
   const { status } = useObservable(session);
   const server = useObservable(serverUrl);
   const form = useForm({
     resolver: zodResolver(signIn.schema.body),
-    defaultValues: { email: '', password: '' },
+    defaultValues: { email: '', password: '', secondFactor: '' },
   });
   const [isUnverified, setUnverified] = useState(false);
   const submit = submitting(
@@ -31,7 +33,7 @@ export function SignInScreen() {
       try {
         await beginSession(await api(signIn, { body }));
       } catch (error) {
-        setUnverified(error instanceof Refused && error.problem.code === 'unverified');
+        setUnverified(refusedFor(error, 'unverified'));
         throw error;
       }
     },
@@ -62,6 +64,7 @@ export function SignInScreen() {
         label="E-mail me a code instead"
         onPress={() => mailCode(requestCode, '/code')}
       />
+      <PasskeyButton onFailure={(message) => form.setError('root', { message })} />{' '}
       <Button variant="text" label="Forgot your password?" onPress={() => mailCode(requestReset, '/reset')} />
       <Line gap="xs" style={{ justifyContent: 'center' }}>
         <Text color="muted">New here?</Text>
@@ -101,7 +104,8 @@ export function SignInScreen() {
         label="Password"
         autoComplete="current-password"
         onSubmitEditing={submit}
-      />
+      />{' '}
+      <SecondFactorField control={form.control} onSubmit={submit} />
     </AuthScreen>
   );
 }

@@ -53,7 +53,7 @@ export function ByCurrency({ shares, ratesDate }: { shares: Share<string>[]; rat
       <ShareBars
         bars={shares.map(({ key, permille }) => ({ name: key, permille, share: percent(permille) }))}
       />
-      {ratesDate && <RatesDate day={ratesDate} />}
+      <RatesDate day={ratesDate} />
     </Card>
   );
 }

@@ -4,7 +4,7 @@ import type { Asset } from '@organizer/core/register/asset';
 import { historyDates, netWorthOverTime } from '@organizer/core/register/history';
 import type { Position } from '@organizer/core/register/position';
 import { useDeferredValue, useMemo, useState } from 'react';
-import { useRates, useRatesOn } from '../../data/server-data';
+import { useRates, useRatesOn } from '../../data/rates';
 import { useToday } from '../../data/use-vault';
 import { Card } from '../../ui/card';
 import { LineChart } from '../../ui/charts/line-chart';
@@ -19,15 +19,20 @@ type Range = keyof typeof ranges;
 const NONE: Asset[] = [];
 
 function OverTime({ assets, net }: { assets: Asset[]; net: bigint }) {
-  const [{ baseCurrency }, ratesOn, money, today] = [useRates(), useRatesOn(assets), useMoney(), useToday()];
+  const [{ baseCurrency }, money, today] = [useRates(), useMoney(), useToday()];
   const { hasRail } = useLayout();
   const [range, setRange] = useState<Range>('1 year');
 
+  const dates = useMemo(
+    () => historyDates(assets, today, ranges[range]).slice(0, -1),
+    [assets, today, range],
+  );
+  const ratesOn = useRatesOn(assets, dates);
   const history = useMemo(() => {
-    const past = netWorthOverTime(assets, historyDates(assets, today, ranges[range]).slice(0, -1), ratesOn);
+    const past = netWorthOverTime(assets, dates, ratesOn);
     // The line ends on the very figure above it.
     return [...past, { date: today, net, isEstimate: false }];
-  }, [assets, today, range, ratesOn, net]);
+  }, [assets, dates, today, ratesOn, net]);
   const points = useMemo(
     () =>
       history.map((point) => ({

@@ -1,11 +1,11 @@
 import { positionOf } from '@organizer/core/register/position';
 import { router } from 'expo-router';
 import { useMemo } from 'react';
-import { useRates } from '../../data/server-data';
+import { useRates } from '../../data/rates';
 import { useSnapshot } from '../../data/use-vault';
 import { Button } from '../../ui/button';
 import { Screen } from '../../ui/screen';
-import { Column } from '../../ui/stack';
+import { Column, Line } from '../../ui/stack';
 import { useLayout } from '../../ui/theme';
 import { size } from '../../ui/tokens';
 import { FirstAsset, NoRateNotice } from '../assets/notices';
@@ -21,7 +21,7 @@ import { NetWorth } from './net-worth';
 
 export function OverviewScreen() {
   const byId = useSnapshot().register.assets;
-  const { baseCurrency, convert, ratesDate } = useRates();
+  const { baseCurrency, convert, ratesDateFor } = useRates();
   const { hasTwoPanes } = useLayout();
   const money = useMoney();
   const assets = useMemo(() => [...byId.values()], [byId]);
@@ -51,7 +51,18 @@ export function OverviewScreen() {
       width={size.page}
       action={
         assets.length > 0 && (
-          <Button compact icon="add" label="Add" onPress={() => router.push('/asset/new')} />
+          <Line>
+            {hasTwoPanes && (
+              <Button
+                compact
+                variant="outline"
+                icon="refresh"
+                label="Update values"
+                onPress={() => router.push('/update-values')}
+              />
+            )}
+            <Button compact icon="add" label="Add" onPress={() => router.push('/asset/new')} />
+          </Line>
         )
       }
     >
@@ -66,12 +77,7 @@ export function OverviewScreen() {
           <Column style={hasTwoPanes && { flex: 3 }}>
             {hasTwoPanes ? toDo : byKind}
             <Guide />
-            <ByCurrency
-              shares={position.byCurrency}
-              ratesDate={
-                open.some(({ current }) => current?.currency !== baseCurrency) ? ratesDate : undefined
-              }
-            />
+            <ByCurrency shares={position.byCurrency} ratesDate={ratesDateFor(open)} />
             <Loans />
           </Column>
         </Column>

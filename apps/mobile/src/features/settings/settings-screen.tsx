@@ -8,6 +8,7 @@ import { useServerData } from '../../data/server-data';
 import { api } from '../../data/session';
 import { useSnapshot, useVault } from '../../data/use-vault';
 import { toasts } from '../../platform/toasts';
+import { Avatar } from '../../ui/avatar';
 import { Button } from '../../ui/button';
 import { Card, Rows, Section } from '../../ui/card';
 import { Field } from '../../ui/field';
@@ -19,15 +20,17 @@ import { Text } from '../../ui/text';
 import { typedCurrencySchema } from '../assets/asset-form';
 import { CurrencyField } from '../assets/currency-field';
 import { DangerButton } from '../shell/danger-button';
+import { LinkRow } from '../shell/link-row';
 import { submitting } from '../shell/submit';
 import { Synced } from '../shell/synced';
+import { TransferRows } from '../transfer/transfer-rows';
 import { DeviceSwitches } from './device-switches';
 
 function BaseCurrency() {
   const { edits } = useVault();
   const form = useForm({
     resolver: zodResolver(z.object({ baseCurrency: typedCurrencySchema })),
-    values: useSnapshot().register.preferences,
+    values: { baseCurrency: useSnapshot().register.preferences.baseCurrency },
   });
   const { isDirty, errors } = form.formState;
   const submit = submitting(form, async (preferences) => {
@@ -62,11 +65,21 @@ export function SettingsScreen() {
 
   return (
     <Screen title="Settings">
-      <Rows>{account && <Row title={account.name} detail={account.email} />}</Rows>
+      <Rows>
+        {account && (
+          <Row leading={<Avatar name={account.name} />} title={account.name} detail={account.email} />
+        )}
+        <LinkRow
+          icon="shield"
+          to="/security"
+          title="Sign-in and security"
+          detail="Password, second factor and devices"
+        />
+      </Rows>
       <Synced>
         <BaseCurrency />
       </Synced>
-      <DeviceSwitches />
+      <DeviceSwitches /> <TransferRows />
       <Section title="How your data is kept">
         <Card>
           <Text variant="secondary">

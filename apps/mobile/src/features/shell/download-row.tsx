@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
-import { messageOf } from '../../data/http';
+import { messageOf, onOwnServer } from '../../data/http';
 import { downloads } from '../../platform/downloads';
 import { type IconName, IconTile } from '../../ui/icon';
 import { Row } from '../../ui/row';
@@ -18,7 +18,7 @@ export function DownloadRow({ icon, title, detail, fileName, getLink }: Props) {
   const [fraction, setFraction] = useState(0);
   const { mutate, isPending, error } = useMutation({
     onMutate: () => setFraction(0),
-    mutationFn: async () => downloads.save((await getLink()).url, fileName, setFraction),
+    mutationFn: async () => downloads.save(onOwnServer((await getLink()).url), fileName, setFraction),
   });
   return (
     <Row

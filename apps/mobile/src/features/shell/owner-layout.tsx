@@ -7,6 +7,7 @@ import { session } from '../../data/session';
 import { VaultContext } from '../../data/use-vault';
 import { openVault, type Vault } from '../../data/vault';
 import { ScheduledWarnings } from '../handover/notifications';
+import { IdentityDialog } from '../security/identity-dialog';
 import { AppLock } from './app-lock';
 import { Opening } from './opening';
 import { Presence } from './presence';
@@ -24,6 +25,7 @@ function OwnerScreens({ ownerId }: { ownerId: string }) {
       <AppLock>
         <Presence>
           <Stack screenOptions={{ headerShown: false }} />
+          <IdentityDialog />{' '}
         </Presence>
       </AppLock>
     </VaultContext>

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { usePresence } from '../../data/use-presence';
+import { PressListener } from '../../ui/touchable';
 
 /** Any touch inside shows that the owner is here. The lock screen lies outside, as anyone can touch that. */
 export function Presence({ children }: { children: ReactNode }) {
@@ -13,7 +14,7 @@ export function Presence({ children }: { children: ReactNode }) {
         return false;
       }}
     >
-      {children}
+      <PressListener value={report}>{children}</PressListener>
     </View>
   );
 }

@@ -20,9 +20,23 @@ const MISSING_NOTE = `Some characters cannot be printed here, and show as ${MISS
 const PAGE_MARGIN = 56;
 const ROOM_FOR_AN_ENTRY = 60;
 
-// PDFKit lays words out from left to right, one at a time. Joined, a right-to-left phrase keeps its order.
-const joinedRightToLeft = (text: string) =>
-  text.replace(/(?<=[\p{sc=Hebrew}\p{sc=Arabic}]) (?=[\p{sc=Hebrew}\p{sc=Arabic}])/gu, '\u00a0');
+const RIGHT_TO_LEFT = '[\\p{sc=Hebrew}\\p{sc=Arabic}]';
+const OTHER = '[^\\s\\p{M}\\p{sc=Hebrew}\\p{sc=Arabic}]';
+
+/**
+ * PDFKit sets words from left to right, and turns round each whole word that has right-to-left letters. So a phrase
+ * is joined into one word, and whatever must not be turned, above all a number, is set apart from it.
+ */
+const forWordByWord = (text: string) =>
+  text
+    .replace(/[٠-٩۰-۹]/g, (digit) => String(digit.charCodeAt(0) % 16))
+    .replaceAll('٬', ',')
+    .replaceAll('٫', '.')
+    .replace(
+      new RegExp(`(?<=${RIGHT_TO_LEFT}\\p{M}*)(?=${OTHER})|(?<=${OTHER})(?=${RIGHT_TO_LEFT})`, 'gu'),
+      ' ',
+    )
+    .replace(new RegExp(`(?<=${RIGHT_TO_LEFT}) (?=${RIGHT_TO_LEFT})`, 'gu'), '\u00a0');
 
 type WithFont = { _font: { font: { hasGlyphForCodePoint(codePoint: number): boolean } } };
 
@@ -41,7 +55,7 @@ export async function printoutOf(passages: readonly Passage[]): Promise<Buffer> 
       .replace(/[^\n -~]/gu, (character) =>
         font.hasGlyphForCodePoint(character.codePointAt(0) ?? 0) ? character : MISSING,
       );
-    return [style, joinedRightToLeft(marked)];
+    return [style, forWordByWord(marked)];
   }
   const printed = passages.filter(([, text]) => text).map(printable);
   if (printed.some(([, text]) => text.includes(MISSING))) printed.splice(1, 0, ['paragraph', MISSING_NOTE]);

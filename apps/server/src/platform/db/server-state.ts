@@ -13,3 +13,18 @@ export async function writeState(db: Db, name: string, value: string): Promise<v
     .onConflict((conflict) => conflict.column('name').doUpdateSet({ value }))
     .execute();
 }
+
+/** Reads a value and holds it until `trx` ends, so that two processes never both act on the old one. */
+export async function lockState(trx: Db, name: string, initial: string): Promise<string> {
+  const row = await trx
+    .insertInto('server_state')
+    .values({ name, value: initial })
+    .onConflict((conflict) => conflict.column('name').doUpdateSet({ name }))
+    .returning('value')
+    .executeTakeFirstOrThrow();
+  return row.value;
+}
+
+/** Zero if it was never written. */
+export const readInstant = async (db: Db, name: string): Promise<number> =>
+  Number((await readState(db, name)) ?? 0);

@@ -1,4 +1,6 @@
 import type { Readable } from 'node:stream';
+import type { Config } from '../../config';
+import { createDiskStore } from './disk-store';
 
 /** Bytes that are stored safely but cannot be read until they are published. */
 export interface Draft {
@@ -13,6 +15,7 @@ export interface FileStore {
   read(key: string): Readable;
   /** Removes one file, or all of an owner's. */
   remove(keyOrOwnerId: string): Promise<void>;
-  /** Clears away the drafts that a crash left behind. */
-  sweep(): Promise<void>;
 }
+
+export const openFileStore = async ({ S3_URL, DATA_DIR }: Config): Promise<FileStore> =>
+  S3_URL ? (await import('./s3-store')).createS3Store(S3_URL, DATA_DIR) : createDiskStore(DATA_DIR);

@@ -19,6 +19,7 @@ export type App = FastifyInstance<
 declare module 'fastify' {
   interface FastifyContextConfig {
     access?: Access;
+    needsRecentSignIn?: boolean;
   }
   interface FastifyRequest {
     /** Set on owners' routes only. */

@@ -1,6 +1,7 @@
 import { MINUTE } from '@organizer/core/dates/instant';
 import type { Config } from '../../config';
 import type { App } from './app-type';
+import { clientOf } from './client';
 import { ApiError } from './errors';
 
 /** A local server hears only from its own computer, so it has nobody to hold back. */
@@ -8,6 +9,7 @@ export async function limitRequestRate(app: App, config: Config): Promise<void> 
   if (config.isLocal) return;
   await app.register(import('@fastify/rate-limit'), {
     max: 3_000,
+    keyGenerator: clientOf,
     timeWindow: MINUTE,
     errorResponseBuilder: () =>
       new ApiError(429, 'too_many_requests', 'Too many requests. Please wait a minute.'),

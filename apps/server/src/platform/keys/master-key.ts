@@ -1,7 +1,9 @@
 import { randomBytes } from 'node:crypto';
 import { closeSync, existsSync, fsyncSync, mkdirSync, openSync, readFileSync, writeFileSync } from 'node:fs';
+import { writeFile } from 'node:fs/promises';
 import { dirname } from 'node:path';
 import { z } from 'zod';
+import { flushFile, moveDurably } from '../files/durable';
 import { OperatorError } from '../operator-error';
 import { KEY_BYTES, Sealer } from './sealer';
 
@@ -46,23 +48,39 @@ function readKeyFile(file: string): KeyFile {
   }
 }
 
-export function readMasterKeys(file: string): MasterKeys {
-  const { current, keys } = readKeyFile(file);
-  const wrongKey = () =>
-    new OperatorError(`The master key at ${file} is not the one that this data was sealed with.`);
-  const sealerFor = (version: number) => {
-    const key = keys[version];
-    if (!key) throw wrongKey();
-    return new Sealer(Buffer.from(key, 'base64'));
-  };
+export const currentKeyVersion = (file: string): number => readKeyFile(file).current;
 
+/** Earlier keys stay, for the rows that are not rewrapped yet and for old backups. */
+export async function addMasterKey(file: string): Promise<number> {
+  const { keys } = readKeyFile(file);
+  const current = Math.max(...Object.keys(keys).map(Number)) + 1;
+  const content: KeyFile = {
+    current,
+    keys: { ...keys, [current]: randomBytes(KEY_BYTES).toString('base64') },
+  };
+  await writeFile(`${file}.new`, `${JSON.stringify(content, null, 2)}\n`, { mode: 0o600 });
+  await flushFile(`${file}.new`);
+  await moveDurably(`${file}.new`, file);
+  return current;
+}
+
+/** The file is read again when a key is missing or one is needed for wrapping, so that a running server follows a rotation. */
+export function readMasterKeys(file: string): MasterKeys {
+  let { keys } = readKeyFile(file);
+  const sealerFor = (version: number) => {
+    if (!keys[version]) keys = readKeyFile(file).keys;
+    return new Sealer(Buffer.from(keys[version] ?? '', 'base64'));
+  };
   return {
-    wrap: (id, key) => ({ master_version: current, wrapped: sealerFor(current).sealBytes(`key/${id}`, key) }),
+    wrap(id, key) {
+      const version = currentKeyVersion(file);
+      return { master_version: version, wrapped: sealerFor(version).sealBytes(`key/${id}`, key) };
+    },
     unwrap(id, { master_version, wrapped }) {
       try {
         return sealerFor(master_version).openBytes(`key/${id}`, wrapped);
       } catch {
-        throw wrongKey();
+        throw new OperatorError(`The master key at ${file} is not the one that this data was sealed with.`);
       }
     },
   };

@@ -1,11 +1,11 @@
-import { HOUR, MINUTE } from '@organizer/core/dates/instant';
+import { DAY, HOUR, MINUTE } from '@organizer/core/dates/instant';
 import { crashOf } from '@organizer/core/text/crash';
 import type { Updateable } from 'kysely';
 import type { Context } from '../context';
 import { type Db, transact } from '../db/database';
 import type { MailTables } from '../db/tables/mail';
 import { renderLetter } from './letter';
-import { NoSuchMailbox } from './mailer';
+import { MailboxFull, NoSuchMailbox } from './mailer';
 import { type MailCopy, type MailKind, type MailOutcome, mailSealer } from './outbox';
 
 type MailRow = MailTables['outbox'];
@@ -13,6 +13,8 @@ type MailRow = MailTables['outbox'];
 /** Longer than the mailer's timeouts. After it, mail that a dead process had claimed is taken over. */
 const CLAIM = 5 * MINUTE;
 
+/** A mailbox that has been full for this long is one that nobody reads. */
+const FULL_FOR_GOOD = 30 * DAY;
 const retryDelay = (attempts: number) => Math.min(HOUR, MINUTE * 2 ** (attempts - 1));
 
 const whileQueued = (db: Db, id: string) =>
@@ -49,7 +51,8 @@ async function send(ctx: Context, row: MailRow): Promise<void> {
   const [outcome, update] = await ctx.mailer.send(message).then(
     (): [MailOutcome, Updateable<MailRow>] => ['accepted', settled('sent')],
     (error): [MailOutcome | null, Updateable<MailRow>] =>
-      error instanceof NoSuchMailbox
+      error instanceof NoSuchMailbox ||
+      (error instanceof MailboxFull && ctx.clock.now() - row.created_at >= FULL_FOR_GOOD)
         ? [
             'no-such-mailbox',
             { ...failureOf(error, ctx, row), ...(kind.insistent ? {} : settled('bounced')) },

@@ -1,24 +1,28 @@
 import { SECOND } from '@organizer/core/dates/instant';
 import { createTransport } from 'nodemailer';
 import { isLoopback } from '../../config';
-import { type Mailer, NoSuchMailbox } from './mailer';
+import { MailboxFull, type Mailer, NoSuchMailbox } from './mailer';
 
 // Enhanced status codes of RFC 3463 and RFC 7505, and the usual words of servers that send none.
 const MAILBOX_GONE =
-  /\b5\.(1\.(1|6|10)|2\.1)\b|no such (user|mailbox|recipient)|(user|mailbox|recipient) (unknown|not found|does not exist|disabled)|unknown (user|recipient)/i;
+  /\b5\.(1\.(1|2|6|10)|2\.1)\b|no such (user|mailbox|recipient)|(user|mailbox|recipient) (unknown|not found|does not exist|disabled|unavailable)|unknown (user|recipient)|unrouteable address/i;
+const MAILBOX_FULL = /\b[45]\.2\.2\b|mailbox (is )?full/i;
 // Some servers save their complaints about the sender until the recipient is named.
 const OUR_OWN_FAULT = /\b5\.7\.\d|sender|relay(ing| access| not)|authenticat/i;
 
-function isClosedMailbox(error: unknown): boolean {
+/** What a refusal says about the recipient's mailbox, or else the error as it was. */
+function explained(error: unknown): unknown {
   const {
     command,
     responseCode = 0,
     response = '',
   } = error as { command?: string; responseCode?: number; response?: string };
   const words = response.replace(/\S+@\S+/g, '');
-  return (
-    command === 'RCPT TO' && responseCode >= 500 && MAILBOX_GONE.test(words) && !OUR_OWN_FAULT.test(words)
-  );
+  if (OUR_OWN_FAULT.test(words) || (command !== 'RCPT TO' && command !== 'DATA')) return error;
+  if (MAILBOX_FULL.test(words)) return new MailboxFull('The mailbox is full', { cause: error });
+  return responseCode >= 500 && MAILBOX_GONE.test(words)
+    ? new NoSuchMailbox('The mailbox does not exist', { cause: error })
+    : error;
 }
 
 export function createSmtpMailer(smtpUrl: string): Mailer {
@@ -42,9 +46,7 @@ export function createSmtpMailer(smtpUrl: string): Mailer {
       try {
         await transport.sendMail({ ...message, headers: { 'Auto-Submitted': 'auto-generated' } });
       } catch (error) {
-        throw isClosedMailbox(error)
-          ? new NoSuchMailbox('The mailbox does not exist', { cause: error })
-          : error;
+        throw explained(error);
       }
     },
   };

@@ -8,6 +8,8 @@ import { handover } from './060-handover';
 import { rates } from './070-rates';
 import { handoverTrust } from './080-handover-trust';
 import { readings } from './090-readings';
+import { ratesByCurrency } from './100-rates-by-currency';
+import { security } from './110-security';
 
 /** Run in order of name. A released migration never changes. */
 export const migrations: Record<string, Migration> = {
@@ -20,4 +22,6 @@ export const migrations: Record<string, Migration> = {
   '070-rates': rates,
   '080-handover-trust': handoverTrust,
   '090-readings': readings,
+  '100-rates-by-currency': ratesByCurrency,
+  '110-security': security,
 };

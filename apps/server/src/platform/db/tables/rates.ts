@@ -1,4 +1,4 @@
 export interface RateTables {
-  /** Each set of rates that the operator has supplied, as JSON, under its date. */
-  rate_days: { date: string; rates: string };
+  /** Every rate that the operator has supplied. */
+  rates: { currency: string; date: string; per_dollar: number };
 }

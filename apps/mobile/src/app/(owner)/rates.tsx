@@ -1,0 +1,1 @@
+export { OwnRatesScreen as default } from '../../features/settings/own-rates-screen';

@@ -1,0 +1,94 @@
+import {
+  changePassword,
+  confirmIdentity,
+  confirmNewAddress,
+  requestNewAddress,
+} from '@organizer/core/api/account';
+import { tellOwner } from '../account/notices';
+import { findOwnerId, getOwner, storeProfile } from '../account/owners';
+import { contactsOf } from '../contacts/contacts';
+import { spendInvitation } from '../contacts/mails';
+import { changePlan } from '../handover/activity';
+import { deleteSecondAddress, findSecondAddress } from '../handover/second-address';
+import type { Context } from '../platform/context';
+import { transact } from '../platform/db/database';
+import type { App } from '../platform/http/app-type';
+import { fieldError } from '../platform/http/errors';
+import { checkSecondFactor } from '../security/authenticator';
+import { forgetCodesFor, mailCode, redeemCode } from './email-codes';
+import { checkStrength, hashPassword, storePasswordHash } from './passwords';
+import { checkPassword } from './sign-in';
+
+export function credentialRoutes(app: App, ctx: Context): void {
+  app.route({
+    ...confirmIdentity,
+    async handler({ ownerId, sessionId, body: { password = '', code, secondFactor } }) {
+      const { email } = await getOwner(ctx, ctx.db, ownerId);
+      const secondStep = () => checkSecondFactor(ctx, ownerId, secondFactor);
+      if (code) await redeemCode(ctx, 'sign-in', { email, code }, secondStep);
+      else await checkPassword(ctx, email, password, sessionId).then(secondStep);
+      await ctx.db
+        .updateTable('sessions')
+        .set({ signed_in_at: ctx.clock.now() })
+        .where('id', '=', sessionId)
+        .execute();
+      return {};
+    },
+  });
+
+  app.route({
+    ...changePassword,
+    async handler({ ownerId, sessionId, body: { password } }) {
+      await checkStrength(password, await getOwner(ctx, ctx.db, ownerId));
+      const hash = await hashPassword(password);
+      return transact(ctx.db, async (trx) => {
+        await storePasswordHash(ctx, trx, ownerId, hash);
+        await trx
+          .deleteFrom('sessions')
+          .where('owner_id', '=', ownerId)
+          .where('id', '!=', sessionId)
+          .execute();
+        await tellOwner(ctx, trx, ownerId, 'Your password was changed');
+        return {};
+      });
+    },
+  });
+
+  app.route({
+    ...requestNewAddress,
+    async handler({ ownerId, body: { email } }) {
+      await spendInvitation(ctx, ownerId, email);
+      // An address that has an account gets no code, and the answer does not say so.
+      if (!(await findOwnerId(ctx, ctx.db, email)))
+        await mailCode(ctx, email, `address/${ownerId}`, { ownerId });
+      return {};
+    },
+  });
+
+  app.route({
+    ...confirmNewAddress,
+    async handler({ ownerId, body }) {
+      await redeemCode(ctx, `address/${ownerId}`, body);
+      return transact(ctx.db, async (trx) => {
+        await changePlan(ctx, trx, ownerId);
+        if (
+          (await findOwnerId(ctx, trx, body.email)) ||
+          (await contactsOf(ctx, trx, ownerId)).some(({ email }) => email === body.email)
+        )
+          throw fieldError(
+            409,
+            'address_in_use',
+            'email',
+            'This address belongs to one of your contacts, or to another account.',
+          );
+        const owner = await getOwner(ctx, trx, ownerId);
+        await tellOwner(ctx, trx, ownerId, `Your account’s address was changed to ${body.email}`);
+        await forgetCodesFor(ctx, trx, owner.email);
+        await storeProfile(ctx, trx, { ...owner, email: body.email });
+        if ((await findSecondAddress(ctx, trx, ownerId))?.email === body.email)
+          await deleteSecondAddress(trx, ownerId);
+        return {};
+      });
+    },
+  });
+}

@@ -1,0 +1,66 @@
+import { createReadStream } from 'node:fs';
+import { stat } from 'node:fs/promises';
+import { Readable } from 'node:stream';
+import {
+  DeleteObjectCommand,
+  GetObjectCommand,
+  PutObjectCommand,
+  paginateListObjectsV2,
+  S3Client,
+} from '@aws-sdk/client-s3';
+import { SECOND } from '@organizer/core/dates/instant';
+import { writeDraft } from './drafts';
+import type { FileStore } from './file-store';
+
+/** `url` is s3://bucket/prefix for AWS, or https://host/bucket/prefix for any other. Credentials are found as AWS's tools find them. */
+export function createS3Store(url: string, dataDir: string): FileStore {
+  const { protocol, hostname, origin, pathname } = new URL(url);
+  const [Bucket, ...prefix] = [
+    ...(protocol === 's3:' ? [hostname] : []),
+    ...pathname.split('/').filter(Boolean),
+  ];
+  const objectAt = (key: string) => ({ Bucket, Key: [...prefix, key].join('/') });
+  const client = new S3Client({
+    ...(protocol !== 's3:' && {
+      endpoint: origin,
+      forcePathStyle: true,
+      region: process.env.AWS_REGION ?? 'us-east-1',
+    }),
+    // Not every store knows the newer checksums, and the files carry their own.
+    requestChecksumCalculation: 'WHEN_REQUIRED',
+    responseChecksumValidation: 'WHEN_REQUIRED',
+    requestHandler: { connectionTimeout: 10 * SECOND, socketTimeout: 120 * SECOND },
+  });
+
+  async function* chunksOf(key: string): AsyncGenerator<Buffer> {
+    yield* (await client.send(new GetObjectCommand(objectAt(key)))).Body as Readable;
+  }
+
+  return {
+    // Spooled first, as S3 wants the length before the bytes.
+    async draft(content) {
+      const { path, discard } = await writeDraft(dataDir, content, { flush: false });
+      return {
+        discard,
+        async publish(key) {
+          await client.send(
+            new PutObjectCommand({
+              ...objectAt(key),
+              ContentLength: (await stat(path)).size,
+              Body: createReadStream(path),
+            }),
+          );
+        },
+      };
+    },
+    read: (key) => Readable.from(chunksOf(key), { objectMode: false }),
+    async remove(key) {
+      if (key.includes('/')) return void (await client.send(new DeleteObjectCommand(objectAt(key))));
+      for await (const { Contents = [] } of paginateListObjectsV2(
+        { client },
+        { Bucket, Prefix: `${objectAt(key).Key}/` },
+      ))
+        for (const { Key } of Contents) await client.send(new DeleteObjectCommand({ Bucket, Key }));
+    },
+  };
+}

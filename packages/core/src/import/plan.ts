@@ -1,0 +1,121 @@
+import { toDecimal } from '../money/decimal';
+import type { Money } from '../money/money';
+import { type Asset, type AssetEdit, type AssetFields, blankAsset, type ValuePoint } from '../register/asset';
+import { folded } from '../text/folded';
+import type { ImportedAsset } from './outcome';
+
+export interface PlannedAsset {
+  source: ImportedAsset;
+  /** As it will be stored. */
+  asset: Asset;
+  status: 'new' | 'updated' | 'unchanged';
+  edit: AssetEdit;
+  undo: AssetEdit;
+}
+
+const isSameMoney = (a: Money, b: Money) =>
+  a.currency === b.currency && toDecimal(a.amount) === toDecimal(b.amount);
+
+/** How alike two of one name are, or -1 if a detail that both have differs. */
+function likeness({ stated, guessed, history }: ImportedAsset, known: Asset): number {
+  const details = (['institution', 'referenceLast4'] as const).filter(
+    (field) => stated[field] && known[field],
+  );
+  if (details.some((field) => folded(stated[field] ?? '') !== folded(known[field]))) return -1;
+  const shared = history.at(-1) ?? history[0];
+  const agreements = [
+    known.current?.currency === shared.currency,
+    known.isLiability === (stated.isLiability ?? guessed.isLiability),
+    !known.closedOn,
+  ];
+  return (
+    4 * details.length +
+    agreements.filter(Boolean).length +
+    (known.current && isSameMoney(known.current, shared) ? 0.5 : 0)
+  );
+}
+
+/** The most alike are paired first, so that namesakes keep their own histories whatever the order of the rows. */
+function counterparts(imported: ImportedAsset[], assets: Iterable<Asset>): Map<ImportedAsset, Asset> {
+  const byName = new Map<string, Asset[]>();
+  for (const asset of assets)
+    byName.set(folded(asset.name), [...(byName.get(folded(asset.name)) ?? []), asset]);
+  const pairs = imported.flatMap((source) =>
+    (byName.get(folded(source.stated.name)) ?? []).map((known) => ({
+      source,
+      known,
+      score: likeness(source, known),
+    })),
+  );
+  const [matches, taken] = [new Map<ImportedAsset, Asset>(), new Set<Asset>()];
+  for (const { source, known, score } of pairs.sort((a, b) => b.score - a.score)) {
+    if (score < 0 || matches.has(source) || taken.has(known)) continue;
+    matches.set(source, known);
+    taken.add(known);
+  }
+  return matches;
+}
+
+function withPoints(asset: Asset, points: ValuePoint[]): Asset {
+  const history = [...new Map([...asset.history, ...points].map((point) => [point.id, point])).values()].sort(
+    (a, b) => (a.date < b.date ? -1 : Number(a.date > b.date)),
+  );
+  return { ...asset, history, current: history.at(-1) ?? null };
+}
+
+function planNew(source: ImportedAsset, newId: () => string): PlannedAsset {
+  const [id, fields] = [newId(), { ...source.guessed, ...source.stated }];
+  const points = source.history.map((value) => ({ id: newId(), ...value }));
+  const asset = { ...blankAsset, ...fields, id, history: points, current: points.at(-1) ?? null };
+  return { source, asset, status: 'new', edit: { id, fields, points }, undo: { id, isDeleted: true } };
+}
+
+function planUpdate(source: ImportedAsset, known: Asset, newId: () => string): PlannedAsset {
+  const { id, current } = known;
+  const stated: Partial<AssetFields> = { ...(source.isNegative && { isLiability: true }), ...source.stated };
+  const changed = (Object.keys(stated) as (keyof AssetFields)[]).filter(
+    (field) => field !== 'name' && stated[field] !== known[field],
+  );
+  const pick = (from: Partial<AssetFields>) =>
+    Object.fromEntries(changed.map((field) => [field, from[field]]));
+
+  const byDate = new Map(known.history.map((point) => [point.date, point]));
+  const [points, corrected, added] = [[] as ValuePoint[], [] as ValuePoint[], [] as string[]];
+  for (const value of source.history) {
+    const same = byDate.get(value.date);
+    // A file with no dates adds nothing by repeating the current value.
+    const rival = source.isDated ? same : current;
+    if (rival && isSameMoney(rival, value)) continue;
+    const point = { id: same?.id ?? newId(), rank: same?.rank, ...value };
+    points.push(point);
+    if (same)
+      corrected.push({
+        id: same.id,
+        rank: same.rank,
+        amount: same.amount,
+        currency: same.currency,
+        date: same.date,
+      });
+    else added.push(point.id);
+  }
+  return {
+    source,
+    asset: withPoints({ ...known, ...pick(stated) }, points),
+    status: changed.length + points.length > 0 ? 'updated' : 'unchanged',
+    edit: { id, fields: pick(stated), points },
+    undo: { id, fields: pick(known), points: corrected, removedPointIds: added },
+  };
+}
+
+/** What importing would do to each asset, and what would take it back. */
+export function planImport(
+  imported: ImportedAsset[],
+  assets: Iterable<Asset>,
+  newId: () => string,
+): PlannedAsset[] {
+  const known = counterparts(imported, assets);
+  return imported.map((source) => {
+    const counterpart = known.get(source);
+    return counterpart ? planUpdate(source, counterpart, newId) : planNew(source, newId);
+  });
+}

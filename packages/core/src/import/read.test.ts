@@ -1,0 +1,217 @@
+import { describe, expect, test } from 'vitest';
+import writeExcelFile from 'write-excel-file/node';
+import { limits } from '../limits';
+import { readRegister } from '../register/register';
+import { newAsset } from '../testing/changes';
+import { planImport } from './plan';
+import { openImport, readImport } from './read';
+
+const today = '2027-01-06';
+const read = async (file, choices = {}) =>
+  readImport(await openImport(Buffer.from(file), today), { currency: 'USD', today, ...choices });
+
+/** Each asset as "name kind values", with debts in brackets. */
+const brief = ({ assets }) =>
+  assets.map(({ stated, guessed, history }) => {
+    const { name, kind, isLiability } = { ...guessed, ...stated };
+    const values = history
+      .map(({ date, amount, currency }) => `${currency} ${amount}${date === today ? '' : ` @${date}`}`)
+      .join(', ');
+    return isLiability ? `${name} (${values})` : `${name} ${kind} ${values}`;
+  });
+
+const CLEAN =
+  'Name,Type,Value,Currency,Date\nMüller savings,Bank,1250.50,EUR,2026-03-14\nCard,Credit card,300,USD,2026-04-02\n';
+const EXPECTED = ['Müller savings bank EUR 1250.50 @2026-03-14', 'Card (USD 300.00 @2026-04-02)'];
+
+test.each([
+  ['as it is', CLEAN],
+  ['with a byte-order mark and Windows line ends', `\uFEFF${CLEAN.replaceAll('\n', '\r\n')}`],
+  ['as Excel’s Unicode text', Buffer.from(`\uFEFF${CLEAN.replaceAll(',', '\t')}`, 'utf16le')],
+  [
+    'with title, blank and total rows',
+    `My money, 2026\n\n${CLEAN.replace('\nCard', '\n,,,,\nCard')}Total,,950.50,,\n`,
+  ],
+  [
+    'as a German sheet',
+    'sep=;\nDATUM;WERT;Bezeichnung;Typ\n14.03.2026;1.250,50 €;Müller savings;Girokonto\n2.4.26;-300,00 $;Card;Kreditkarte',
+  ],
+  [
+    'as an American sheet',
+    'account_name, as of, balance, accountType\n"Müller savings", 3/14/2026, "€1,250.50", savings\nCard, 4/2/2026, ($300), CreditCard',
+  ],
+  [
+    'with named months',
+    "Name|Type|Value|Date\nMüller savings|bank|EUR 1'250.5|14 März 2026\nCard|loan|0.3k|Thursday, April 2nd, 2026",
+  ],
+])('a sheet %s reads the same', async (_form, file) => {
+  const outcome = await read(file);
+  expect([brief(outcome), outcome.problems]).toEqual([EXPECTED, []]);
+});
+
+test('a workbook’s first usable sheet is read, with its own numbers and dates', async () => {
+  const day = (date) => ({ value: new Date(date), format: 'dd/mm/yyyy' });
+  const data = [
+    ['Name', 'Type', 'Value', 'Currency', 'Date', 'Share'],
+    ['Müller savings', 'Bank', 1250.499999999, 'EUR', day('2026-03-14'), 0.5],
+    ['Card', 'Loan', 300, 'usd', day('2026-04-02'), null],
+  ];
+  const outcome = await read(
+    await writeExcelFile([
+      { sheet: 'Cover', data: [['Hello']] },
+      { sheet: 'Money', data },
+    ]).toBuffer(),
+  );
+  expect([brief(outcome), outcome.assets[0].stated.sharePercent, outcome.problems[0].message]).toEqual([
+    EXPECTED,
+    '50',
+    expect.stringContaining('“Money”'),
+  ]);
+});
+
+describe('layouts', () => {
+  const history = [
+    'Savings bank USD 10.00 @2026-11-30, USD 12.00 @2026-12-31',
+    'Mortgage (USD 90.00 @2026-11-30, USD 0.00 @2026-12-31)',
+  ];
+  test.each([
+    [
+      'a row for each account and date',
+      'Date,Balance,Account\n2026-12-31,12,Savings\n2026-11-30,10,Savings\n2026-11-30,-90,Mortgage\n2026-12-31,0,Mortgage',
+    ],
+    [
+      'a column for each month',
+      ',Nov 2026,Dec-26,Feb 2027\nSavings,10,12,\nMortgage,90,-,\nNet worth,-80,12,',
+    ],
+    [
+      'a column for each asset',
+      'Month,Savings,Mortgage,Total,Change %\n2026-11,10,(90),-80,\n12/2026,12,0,12,115',
+    ],
+  ])('%s', async (_layout, file) => expect(brief(await read(file))).toEqual(history));
+
+  test('headings above rows say what is owed, and only real totals are dropped', async () => {
+    const outcome = await read(
+      'Item,Amount (£)\nInvestments,\nTotal Bond Market,700\nTotalEnergies,50\nTotal Larch,750\nDebts,\nVisa,20\nAunt May,5\n,25',
+    );
+    expect(brief(outcome)).toEqual([
+      'Total Bond Market investment GBP 700.00',
+      'TotalEnergies investment GBP 50.00',
+      'Visa (GBP 20.00)',
+      'Aunt May (GBP 5.00)',
+    ]);
+    expect(outcome.skipped.map(({ row }) => row)).toEqual([2, 5, 6, 9]);
+  });
+
+  test('Sure’s type says what is a debt, and an overdrawn account is one too', async () => {
+    const file =
+      'id,name,type,subtype,balance,currency,created_at\n1,Van,Vehicle,,9000,USD,2020-01-01\n2,Tab,OtherLiability,,40,USD,2020-01-01\n3,Main,Depository,checking,-5,USD,2020-01-01';
+    expect(brief(await read(file))).toEqual(['Van other USD 9000.00', 'Tab (USD 40.00)', 'Main (USD 5.00)']);
+  });
+
+  test('Kubera’s value in the asset’s own currency is the one that is read', async () => {
+    const outcome = await read(
+      'Portfolio,Mine\nBase,USD\n\nName,Value,Value (Asset Currency),Asset Currency,Provider Name\nKonto,108,100,EUR,Sparkasse',
+    );
+    expect([brief(outcome), outcome.assets[0].stated.institution]).toEqual([
+      ['Konto other EUR 100.00'],
+      'Sparkasse',
+    ]);
+  });
+
+  test('Ghostfolio’s balances are sorted, and it says that securities are not read', async () => {
+    const balances = [
+      { date: '2026-12-31T00:00:00.000Z', value: 2.5 },
+      { date: '2025-12-31T00:00:00.000Z', value: 1 },
+    ];
+    const outcome = await read(
+      JSON.stringify({ accounts: [{ name: 'Broker', currency: 'CHF', balances }], activities: [{}] }),
+    );
+    expect([brief(outcome), outcome.problems.length]).toEqual([
+      ['Broker investment CHF 1.00 @2025-12-31, CHF 2.50 @2026-12-31'],
+      1,
+    ]);
+  });
+});
+
+test('minor units are kept, and pence are not pounds', async () => {
+  const outcome = await read(
+    'Name,Value,Currency\nA,500000,KRW\nB,463.872,LYD\nC,1200.50,HUF\nD,250,GBp\nE,250,gbp',
+  );
+  expect(outcome.assets.map(({ history }) => history[0].amount)).toEqual([
+    '500000',
+    '463.872',
+    '1200.50',
+    '2.50',
+    '250.00',
+  ]);
+});
+
+test('what the column does not settle is asked, and what it settles is not', async () => {
+  const file = 'Name;Value;Date\nA;1.234;03/04/2026';
+  expect((await read(file)).question.text).toMatch(/Row 2 has “1.234”/);
+  expect(await read(file, { decimalMark: ',' })).toMatchObject({
+    assets: [],
+    question: { text: expect.stringContaining('03/04/2026') },
+  });
+  expect(brief(await read(file, { decimalMark: ',', dateOrder: 'mdy' }))).toEqual([
+    'A other USD 1234.00 @2026-03-04',
+  ]);
+  expect(brief(await read(`${file}\nB;7,5;13/04/2026`, { decimalMark: '.', dateOrder: 'mdy' }))[0]).toBe(
+    'A other USD 1234.00 @2026-04-03',
+  );
+});
+
+test('each faulty row is named with its cause, and the rest is read', async () => {
+  const outcome = await read(
+    `Name,Value,Currency,Date\nA,lots,USD,\nB,1,XYZ,\nC,1,USD,2026-02-30\nD,1,USD,2031-01-01\n,7,USD,\nE,€1,USD,\nF,1,250,USD,x\n${'G'.repeat(81)},1,USD,\nH,1,USD,`,
+  );
+  expect(brief(outcome)).toEqual(['H other USD 1.00']);
+  const causes = [
+    'not an amount',
+    'not a currency',
+    'not a date',
+    'future',
+    'no name',
+    'is in EUR',
+    'more cells',
+    '80 characters',
+  ];
+  expect(outcome.problems).toEqual(
+    causes.map((cause, index) => ({ row: index + 2, message: expect.stringContaining(cause) })),
+  );
+});
+
+test.each([
+  ['', 'empty'],
+  [Buffer.from('Name,Value\nMüller,1', 'latin1'), 'CSV UTF-8'],
+  ['Name,Value\n"A,1\nB,2', 'Row 2 opens a quotation mark'],
+  ['{"accounts": 1}', 'not a Ghostfolio export'],
+  ['PK\x03\x04 nothing', 'damaged'],
+  [Buffer.alloc(limits.importBytes + 1), '20 MB'],
+  [`Name,Value\n${'A,1\n'.repeat(limits.importRows + 1)}`, '200,000 rows'],
+])('file %# is refused with its cause', (file, cause) => expect(read(file)).rejects.toThrow(cause));
+
+test('columns and kinds can be corrected', async () => {
+  const file = 'Thing,Bucks\nPiano,40';
+  expect((await read(file)).problems[0].message).toContain('No column of names');
+  expect(
+    brief(await read(file, { roles: { 0: 'name', 1: 'value' }, groups: { '2 Piano': 'liability' } })),
+  ).toEqual(['Piano (USD 40.00)']);
+});
+
+test('importing again updates the right namesake, adds no value twice, and knows its way back', async () => {
+  const known = [
+    newAsset({ institution: 'North', amount: '1', currency: 'USD' }),
+    newAsset({ institution: 'South', amount: '2', currency: 'USD', notes: 'Mine' }),
+  ];
+  const { assets } = await read(
+    'Name,Bank,Value,Notes\nsavings,South,5,\nSavings,North,1.00,\nSavings,East,9,',
+  );
+  const plan = planImport(assets, readRegister(known).assets.values(), () => 'new');
+  expect(plan.map(({ status, asset }) => [status, asset.id, asset.notes, asset.history.length])).toEqual([
+    ['updated', known[1].id, 'Mine', 2],
+    ['unchanged', known[0].id, '', 1],
+    ['new', 'new', '', 1],
+  ]);
+  expect([plan[0].undo.removedPointIds, plan[2].undo.isDeleted]).toEqual([['new'], true]);
+});

@@ -1,0 +1,127 @@
+import { limits } from '../limits';
+import { formatCount } from '../text/count';
+import { decoded } from '../text/decoded';
+import { formatFileSize } from '../text/file-size';
+import { assetsOf } from './assets';
+import { type Cell, type Sheet, textOf } from './cells';
+import { findHeader, hasAmounts, isUsable, type Role } from './columns';
+import { conventionsOf } from './conventions';
+import { readDelimited } from './delimited';
+import { entryReader } from './entries';
+import { readGhostfolio } from './ghostfolio';
+import { type Choices, type Outcome, type Problem, Unreadable } from './outcome';
+import { readWorkbook } from './workbook';
+
+const ROWS_AT_A_TIME = 250;
+
+export interface OpenedFile {
+  sheets: Sheet[];
+  problems: Problem[];
+}
+
+export function checkImportSize(bytes: number): void {
+  if (bytes > limits.importBytes)
+    throw new Unreadable(
+      `This file is ${formatFileSize(bytes)}, and an import can be ${formatFileSize(limits.importBytes)}.`,
+    );
+}
+
+/** Goes by what is in the file, never by its name. */
+export async function openImport(bytes: Uint8Array, today: string): Promise<OpenedFile> {
+  checkImportSize(bytes.length);
+  const start = String.fromCharCode(...bytes.subarray(0, 4));
+  if (start === 'PK\x03\x04') return { sheets: await readWorkbook(bytes), problems: [] };
+  if (start === '\xd0\xcf\x11\xe0')
+    throw new Unreadable(
+      'This is an old or password-protected Excel file. Save it as XLSX without a password.',
+    );
+  const text = decoded(bytes);
+  if (text.trim() === '') throw new Unreadable('This file is empty.');
+  if (/[\0\uFFFD]/.test(text))
+    throw new Unreadable(
+      'This is not UTF-8 text, so some letters would come out wrong. Save it as “CSV UTF-8” or as XLSX.',
+    );
+  const { rows, problems } = /^\s*(\{|\[\s*\{)/.test(text)
+    ? readGhostfolio(text)
+    : { rows: readDelimited(text, today), problems: [] };
+  return { sheets: [{ name: '', rows }], problems };
+}
+
+function chosenSheet(sheets: Sheet[], { sheet, today }: Choices): Sheet {
+  const chosen =
+    sheets.find(({ name }) => name === sheet) ??
+    sheets.find(({ rows }) => isUsable(findHeader(rows, today).roles)) ??
+    sheets[0];
+  if (!chosen?.rows.length) throw new Unreadable('This sheet is empty.');
+  if (chosen.rows.length > limits.importRows + 1)
+    throw new Unreadable(`An import can have ${formatCount(limits.importRows)} rows. Split this file.`);
+  if (chosen.rows.some((row) => row.length > limits.importColumns))
+    throw new Unreadable(`An import can have ${formatCount(limits.importColumns)} columns.`);
+  return chosen;
+}
+
+/** Stores nothing. `onProgress` is awaited now and then, so that a screen can stay responsive. */
+export async function readImport(
+  file: OpenedFile,
+  choices: Choices,
+  onProgress?: (fraction: number) => Promise<unknown>,
+): Promise<Outcome> {
+  const { name, rows } = chosenSheet(file.sheets, choices);
+  const found = findHeader(rows, choices.today);
+  const header = rows[found.index] ?? [];
+  const chosenRoles: Role[] = Object.values(choices.roles ?? {}).filter(
+    (role) => role !== 'period' && role !== 'asset',
+  );
+  const roles = found.roles.map(
+    (role, place) => choices.roles?.[place] ?? (chosenRoles.includes(role) ? 'ignored' : role),
+  );
+  const sheets = file.sheets.map((sheet) => sheet.name);
+  const outcome: Outcome = {
+    sheets,
+    sheet: name,
+    columns: roles.map((role, place) => ({ heading: textOf(header[place]), role })),
+    assets: [],
+    skipped: [],
+    problems: [...file.problems],
+  };
+  if (sheets.length > 1)
+    outcome.problems.push({ message: `Only the sheet “${name}” is read. Import the others one at a time.` });
+  if (!isUsable(roles))
+    return {
+      ...outcome,
+      problems: [
+        {
+          message: `No column of ${roles.includes('name') ? 'values' : 'names'} was recognized. Name its heading “${roles.includes('name') ? 'Value' : 'Name'}”, or choose it under Columns.`,
+        },
+      ],
+    };
+
+  const body = rows.map((cells, index) => ({ cells, row: index + 1 })).slice(found.index + 1);
+  const cellsOf = (wanted: (role: Role) => boolean, of = body) =>
+    of.flatMap(({ cells, row }) =>
+      cells.flatMap((cell, place): [number, Cell][] =>
+        cell && wanted(roles[place] ?? 'ignored') ? [[row, cell]] : [],
+      ),
+    );
+  const dates = [
+    ...cellsOf((role) => role === 'period', [{ cells: header, row: found.index + 1 }]),
+    ...cellsOf((role) => role === 'date' || role === 'closedOn'),
+  ];
+  const conventions = conventionsOf(cellsOf(hasAmounts), dates, choices);
+  if ('answers' in conventions) return { ...outcome, question: conventions };
+
+  const reader = entryReader(header, roles, { ...choices, ...conventions });
+  for (const [index, { cells, row }] of body.entries()) {
+    reader.read(cells, row);
+    if (index % ROWS_AT_A_TIME === 0) await onProgress?.(index / body.length);
+  }
+  const { assets, problems } = assetsOf(reader.entries, choices);
+  return {
+    ...outcome,
+    assets,
+    skipped: reader.skipped,
+    problems: [...outcome.problems, ...reader.problems, ...problems].sort(
+      (a, b) => (a.row ?? 0) - (b.row ?? 0),
+    ),
+  };
+}

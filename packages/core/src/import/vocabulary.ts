@@ -1,0 +1,80 @@
+import type { AssetGroup } from '../register/kinds';
+import { folded } from '../text/folded';
+
+/** Lower-case words with single spaces, however a heading was cased or joined. */
+export const wordsOf = (text: string): string =>
+  folded(text.replace(/(?<=\p{Ll}{2})(?=\p{Lu}\p{Ll})/gu, ' '))
+    .replace(/[^\p{L}\p{N}]+/gu, ' ')
+    .trim();
+
+const anyOf = (words: string) =>
+  new RegExp(
+    `(^| )(${words
+      .trim()
+      .replace(/\s*[,\n]\s*/g, '|')
+      .replaceAll(' ', ' ?')})s?( |$)`,
+  );
+
+// The first that fits decides, so that "home loan" is a debt and "home insurance" a policy.
+const groupWords: [AssetGroup, RegExp][] = [
+  ['other', anyOf('loan to, lent, receivable')],
+  ['investment', anyOf('fund of funds, debt fund, mortgage reit')],
+  [
+    'liability',
+    anyOf(`loan, mortgage, debt, other liability, liability, liabilities, credit card, line of credit, overdraft, heloc, owed
+    kredit, kreditkarte, darlehen, hypothek, schulden, verbindlichkeiten, pret, emprunt, dette, hipoteca, prestamo, deuda`),
+  ],
+  [
+    'insurance',
+    anyOf(
+      'insurance, assurance, policy, policies, annuity, whole life, versicherung, lebensversicherung, seguro',
+    ),
+  ],
+  [
+    'investment',
+    anyOf(`investment, brokerage, stock, share, bond, etf, index fund, mutual fund, pension, retirement, portfolio, securities
+    crypto, cryptocurrency, bitcoin, 401 k, 403 b, ira, roth, isa, sipp, rrsp, tfsa, superannuation, depot, aktien, fonds`),
+  ],
+  [
+    'bank',
+    anyOf(
+      'bank, checking, chequing, saving, current account, deposit, depository, money market, girokonto, tagesgeld, festgeld, sparkonto, livret',
+    ),
+  ],
+  [
+    'property',
+    anyOf(
+      'property, properties, real estate, house, home, apartment, flat, condo, land, cottage, immobilie, immobilien, haus, wohnung, maison',
+    ),
+  ],
+  ['cash', anyOf('cash, wallet, bargeld, especes, efectivo')],
+  [
+    'other',
+    anyOf(
+      'other asset, other, vehicle, car, boat, jewelry, jewellery, art, gold, collectible, auto, sonstige, sonstiges',
+    ),
+  ],
+];
+
+export function groupNamedBy(text: string): AssetGroup | undefined {
+  const words = wordsOf(text);
+  return groupWords.find(([, pattern]) => pattern.test(words))?.[0];
+}
+
+const TOTAL =
+  /(^| )(sub ?|grand )?(totals?|sum|summe|zwischensumme|gesamt|gesamtsumme|totale|totaal|net worth|net assets|nettovermogen)( |$)/;
+const AFTER_TOTAL =
+  /^((net|all|assets?|liabilities|debts?|loans?|value|worth|balance|accounts?|bank|cash|investments?|property|insurance|other|of|in|general|eur|usd|gbp|chf) ?)*$/;
+
+/** "Total assets" surely is one. "Total Bond Market" may be, if its amount agrees. */
+export function totalIn(text: string): 'surely' | 'perhaps' | undefined {
+  const words = wordsOf(text);
+  if (!TOTAL.test(words)) return undefined;
+  return AFTER_TOTAL.test(words.replace(TOTAL, ' ').trim()) ? 'surely' : 'perhaps';
+}
+
+export function yesOrNo(text: string): boolean | undefined {
+  const words = wordsOf(text);
+  if (/^(yes|y|true|1|x|ja|wahr|oui|vrai|si)$/.test(words) || groupNamedBy(text) === 'liability') return true;
+  return /^(no|n|false|0|nein|falsch|non|faux|assets?)$/.test(words) ? false : undefined;
+}

@@ -1,0 +1,149 @@
+import { existsSync, readdirSync, readFileSync, rmSync, statSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { deletionOf } from '@organizer/core/testing/changes';
+import Sqlite from 'better-sqlite3';
+import { expect, onTestFinished, test } from 'vitest';
+import { scratchFolder } from '../../apps/server/src/testing/scratch-folder';
+import { clientOf } from '../support/client';
+import { runCommand, startLiveServer } from '../support/live-server';
+import { expectAllThere, startLoad } from './load';
+
+const PDF = Buffer.from('%PDF-1.4 Zqmarker');
+
+async function start(settings = {}) {
+  const server = await startLiveServer({ LOG_LEVEL: 'debug', ...settings });
+  onTestFinished(() => server.stop());
+  return { server, client: clientOf(server.url), run: (...words) => runCommand(server.env, ...words) };
+}
+
+const filesUnder = (folder) =>
+  readdirSync(folder, { recursive: true })
+    .map((name) => join(folder, name))
+    .filter((path) => statSync(path).isFile());
+
+test('a backup taken under load holds no secret, adds only what is new, and restores with its safeguards', async () => {
+  const { server, client, run } = await start();
+  const owner = await client.signUp('zqmarker@example.com', 'Zqmarker');
+  await owner.addContact(
+    { name: 'Zqmarker', email: 'zqmarker.heir@example.com' },
+    { disclosure: { message: 'Zqmarker' } },
+  );
+  const [deleted, epoch] = [
+    await owner.upload({ title: 'Zqmarker' }, PDF),
+    (await owner.call('GET', '/assets')).epoch,
+  ];
+  const load = startLoad(owner, 'Zqmarker');
+  await expect.poll(() => load.acknowledged.files.size).toBeGreaterThan(2);
+  const before = load.soFar();
+  const first = await run('backup');
+  await load.stop();
+  await owner.push(deletionOf({ type: 'document', id: deleted }));
+  await run('backup');
+  expect([first.status, (await run('backup')).output]).toEqual([0, expect.stringContaining('(0 new)')]);
+
+  const { DATA_DIR, MASTER_KEY_FILE } = server.env;
+  const stored = filesUnder(DATA_DIR).filter((path) => !path.endsWith('mail.log'));
+  expect([
+    ...stored.filter((path) => /zqmarker/i.test(readFileSync(path, 'latin1'))),
+    ...(server.log().match(/zqmarker/gi) ?? []),
+  ]).toEqual([]);
+
+  const backup = first.output.trim().split(' to ').at(-1);
+  const elsewhere = { DATA_DIR: join(scratchFolder(), 'data'), MASTER_KEY_FILE };
+  expect((await run('restore', backup)).output).toContain('already holds data');
+  expect(
+    (await runCommand({ ...elsewhere, MASTER_KEY_FILE: join(scratchFolder(), 'key') }, 'restore', backup))
+      .output,
+  ).toContain('no master key');
+  expect((await runCommand(elsewhere, 'restore', backup)).status).toBe(0);
+
+  const restored = await start(elsewhere);
+  await expect(restored.client.ownerWith(owner.email, owner).pull()).rejects.toThrow('signed_out');
+  const again = await restored.client.signIn(owner.email);
+  await expectAllThere(again, { ...before, files: new Map([...before.files, [deleted, PDF]]) });
+  expect((await again.call('GET', '/assets')).epoch).not.toBe(epoch);
+  expect(await restored.client.mailTo(owner.email, 'restored')).toHaveLength(1);
+  expect((await restored.run('doctor')).output).toMatch(/ok +Files/);
+});
+
+test('the doctor names what is missing, and a damaged file fails both it and the backup', async () => {
+  const { server, client, run } = await start();
+  await (await client.signUp('ruth@example.com')).upload({ title: 'Deed' }, PDF);
+  expect(await run('doctor')).toMatchObject({
+    status: 1,
+    output: expect.stringMatching(/FAIL +Key saved.*FAIL +Backup.*ok +Job/s),
+  });
+  const rates = join(server.folder, 'rates.csv');
+  writeFileSync(rates, `Date,USD\n${new Date().toISOString().slice(0, 10)},1.25`);
+  for (const words of [
+    ['key', 'export', join(server.folder, 'saved')],
+    ['backup'],
+    ['rates', 'load', rates],
+    ['job'],
+  ])
+    expect((await run(...words)).status, words[0]).toBe(0);
+  expect((await run('doctor')).output).toMatch(/ok +Key saved.*ok +Backup.*ok +Rates.*ok +Files/s);
+
+  const [file] = filesUnder(join(server.env.DATA_DIR, 'storage'));
+  writeFileSync(file, readFileSync(file).subarray(0, -1));
+  expect((await run('doctor')).output).toMatch(/FAIL +Files +1 file is/);
+  expect(await run('backup', join(server.folder, 'second'))).toMatchObject({
+    status: 1,
+    output: expect.stringContaining('1 file is damaged'),
+  });
+  expect(
+    (await runCommand({ ...server.env, DATA_DIR: join(server.folder, 'typo') }, 'doctor')).output,
+  ).toContain('There is no data');
+  expect(existsSync(join(server.folder, 'typo'))).toBe(false);
+});
+
+test('the key rotates beside a running server, a cut rotation is finished, and the old key then opens nothing', async () => {
+  const { server, client, run } = await start();
+  const { DATA_DIR, MASTER_KEY_FILE } = server.env;
+  const id = await (await client.signUp('ruth@example.com')).upload({ title: 'Deed' }, PDF);
+  const oldKey = readFileSync(MASTER_KEY_FILE);
+  const db = new Sqlite(join(DATA_DIR, 'organizer.db'));
+  onTestFinished(() => void db.close());
+  const notYetRewrapped = db.prepare('select * from data_keys where owner_id is not null').get();
+
+  await run('key', 'rotate');
+  db.prepare('update data_keys set master_version = :master_version, wrapped = :wrapped where id = :id').run(
+    notYetRewrapped,
+  );
+  await client.signUp('new@example.com');
+  expect((await run('key', 'rotate')).output).toContain(
+    'Master key 2 now wraps everything (1 key rewrapped)',
+  );
+
+  await server.halt();
+  await server.resume();
+  expect(await (await client.signIn('ruth@example.com')).download(id)).toEqual(PDF);
+  rmSync(MASTER_KEY_FILE);
+  writeFileSync(MASTER_KEY_FILE, oldKey);
+  expect((await run('job')).output).toContain('not the one that this data was sealed with');
+  db.prepare("insert into kysely_migration values ('999-future', '')").run();
+  expect((await run('job')).output).toContain('written by a newer version');
+});
+
+test('preview-import prints the assets, or fails with the question', async () => {
+  const file = join(scratchFolder(), 'assets.csv');
+  writeFileSync(file, 'Name;Value\nMortgage;1.234');
+  expect(await runCommand({}, 'preview-import', file)).toMatchObject({
+    status: 1,
+    output: expect.stringMatching(/1\.234.*--locale/),
+  });
+  const { output } = await runCommand(
+    {},
+    'preview-import',
+    file,
+    '--json',
+    '--locale',
+    'de-DE',
+    '--currency',
+    'eur',
+  );
+  expect(JSON.parse(output)).toMatchObject({
+    assets: [{ name: 'Mortgage', isLiability: true, value: '1234.00', currency: 'EUR' }],
+    problems: [],
+  });
+});
