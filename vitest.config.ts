@@ -9,6 +9,7 @@ export default defineConfig({
     hookTimeout: 60_000,
     // No test changes a module, and loading the server once for each file would take longer than the tests.
     isolate: false,
+    restoreMocks: true,
     maxWorkers: '100%',
     include: [
       '{packages/core,apps/server}/src/**/*.test.ts',

@@ -62,7 +62,12 @@ for (const picture of [
 }
 
 const app = 'ios/PersonalAssetOrganizer';
-assert.deepEqual(read(app, 'Info.plist').match(/\w+UsageDescription/g), ['NSFaceIDUsageDescription']);
+assert.deepEqual(
+  read(app, 'Info.plist')
+    .match(/\w+UsageDescription/g)
+    ?.sort(),
+  ['NSCameraUsageDescription', 'NSFaceIDUsageDescription', 'NSPhotoLibraryUsageDescription'],
+);
 assert.equal(JSON.parse(read('ios/Podfile.properties.json'))['expo.sqlite.useSQLCipher'], 'true');
 assert.match(read(`${app}.xcodeproj/project.pbxproj`), /TARGETED_DEVICE_FAMILY = "1,2"/);
 for (const pictures of ['AppIcon.appiconset', 'SplashScreenLogo.imageset']) {

@@ -3,8 +3,8 @@ import { addMonths } from '@organizer/core/dates/instant';
 import { minorUnits } from '@organizer/core/money/currencies';
 import type { AssetFields } from '@organizer/core/register/asset';
 import { newAsset, pointChange } from '@organizer/core/testing/changes';
+import { printoutOf } from '../../apps/server/src/platform/archive/printout';
 import type { Client } from '../../tests/support/client';
-import { makePdf } from '../../tests/support/pdf';
 
 export const OWNER = 'ruth@example.com';
 
@@ -117,7 +117,16 @@ export async function moveIn(client: Client) {
   );
 
   const file = async (title: string, folder: string, assetId?: string) =>
-    ruth.upload({ title, folder, assetId }, await makePdf(title, 400_000));
+    ruth.upload(
+      { title, folder, assetId },
+      await printoutOf([
+        ['title', title],
+        [
+          'paragraph',
+          `This invented paper stands in for a real one. It names Ruth Calder as the holder, and her daughter Nora as the beneficiary.`,
+        ],
+      ]),
+    );
   const will = await file('Will', 'contracts');
   const papers = [
     await file('Mill Road deed', 'property', home.id),

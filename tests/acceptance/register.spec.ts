@@ -123,5 +123,6 @@ test('12. Delete asset', async ({ page, owner }) => {
   await expect.poll(sharedAssets).toEqual([]);
   await openTab(page, 'Documents');
   await button(page, /^Terms/).click();
+  await button(page, 'Edit').click();
   await expect(screen(page)).toContainText(/Linked asset\s*None/);
 });

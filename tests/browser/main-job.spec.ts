@@ -91,7 +91,7 @@ test('a newcomer sets up a handover, and the contact opens it without JavaScript
     /Take your time.*<b>Savings<\/b>.*ending 5518.*\$14\.99.*Police/s,
   );
   const downloading = contact.waitForEvent('download');
-  await contact.getByRole('link', { name: 'Download' }).click();
+  await contact.getByRole('link', { name: 'Download Police' }).click();
   const download = await downloading;
   expect(download.suggestedFilename()).toBe('Police – Müller 保险.pdf');
   expect(readFileSync(await download.path()).equals(pdf)).toBe(true);

@@ -1,28 +1,23 @@
 import { DAY, SECOND } from '@organizer/core/dates/instant';
+import { newAsset } from '@organizer/core/testing/changes';
 import Sqlite from 'better-sqlite3';
 import fc from 'fast-check';
 import { expect, test, vi } from 'vitest';
-import { openDatabase } from '../../apps/mobile/src/data/database';
+import { databaseOn } from '../../apps/mobile/src/data/database';
 import { editsOn } from '../../apps/mobile/src/data/edits';
 import { pull } from '../../apps/mobile/src/data/pull';
 import { pushBatch } from '../../apps/mobile/src/data/push';
 import { openStore } from '../../apps/mobile/src/data/store';
 import { asExpoDatabase } from '../../apps/mobile/src/testing/sqlite';
+import { startSession } from '../../apps/server/src/auth/sessions';
+import { markRestored } from '../../apps/server/src/platform/restored';
 import { startTestServer } from '../../apps/server/src/testing/test-server';
 
 // The devices' real store, queue and sync run against the real server. Only the wire between them is ours.
-const world = vi.hoisted(() => ({ api: null, disks: new Map() }));
+const world = vi.hoisted(() => ({ api: null }));
 vi.mock('../../apps/mobile/src/data/session', () => ({ api: (...call) => world.api(...call) }));
-vi.mock('../../apps/mobile/src/platform/database-access', () => ({
-  databaseAccess: { key: async () => null, exclusively: async () => {} },
-}));
+
 vi.mock('expo-crypto', () => ({ randomUUID: () => crypto.randomUUID() }));
-vi.mock('expo-sqlite', () => ({
-  async openDatabaseAsync(name) {
-    if (!world.disks.has(name)) world.disks.set(name, new Sqlite(':memory:'));
-    return asExpoDatabase(world.disks.get(name));
-  },
-}));
 
 const FIELDS = ['name', 'notes', 'institution'];
 const actions = [
@@ -47,9 +42,9 @@ const steps = fc.array(
 
 async function live(server, life) {
   const owner = await server.addOwner();
-  const devices = [0, 365 * DAY, -40 * DAY].map((skew, index) => ({
+  const devices = [0, 365 * DAY, -40 * DAY].map((skew) => ({
     skew,
-    name: `${owner.id}-${index}`,
+    disk: asExpoDatabase(new Sqlite(':memory:')),
     store: null,
   }));
   const expected = new Map();
@@ -71,7 +66,7 @@ async function live(server, life) {
     }
   }
   const restart = async (device) => {
-    device.store = await openStore(await openDatabase(device.name));
+    device.store = await openStore(await databaseOn(device.disk));
   };
   for (const device of devices) await restart(device).then(() => sync(device));
 
@@ -123,4 +118,36 @@ test('three devices with wrong clocks, lost replies and restarts end alike, each
     fc.asyncProperty(steps, (life) => live(server, life)),
     { seed: 1, numRuns: 25, endOnFailure: true },
   );
+});
+
+test('after a restore, a device pushes back what the backup lacks, and takes what it never saw', async () => {
+  const before = await startTestServer();
+  const owner = await before.addOwner();
+  const store = await openStore(await databaseOn(asExpoDatabase(new Sqlite(':memory:'))));
+  const syncWith = async ({ call, ctx }) => {
+    const authorization = `Bearer ${(await startSession(ctx, ctx.db, owner.id, 'A test')).accessToken}`;
+    world.api = async ({ method, url }, { querystring, body }) =>
+      (await call(method, `${url}?${new URLSearchParams(querystring)}`, body, { authorization })).json();
+    do await pull(store);
+    while (await pushBatch(store));
+  };
+  const later = await editsOn(store, () => {}).saveAsset(
+    { kind: 'cash', name: 'After the backup' },
+    { amount: '1', currency: 'USD', date: '2027-01-01' },
+  );
+  await syncWith(before);
+
+  // The backup has another record under the sequence number that this device has already passed.
+  await before.ctx.db.deleteFrom('registers').execute();
+  await before.ctx.db.deleteFrom('records').execute();
+  await owner.call('PUT', '/assets', { changes: [newAsset({ name: 'In the backup' })] });
+  await markRestored(before.ctx.db);
+  await before.close();
+  const after = await startTestServer(before);
+  await syncWith(after);
+  expect([...store.snapshot.get().register.assets.values()].map(({ name }) => name).sort()).toEqual([
+    'After the backup',
+    'In the backup',
+  ]);
+  expect(await after.ctx.db.selectFrom('records').select('id').execute()).toContainEqual({ id: later });
 });

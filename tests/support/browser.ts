@@ -1,4 +1,4 @@
-import { writeFileSync } from 'node:fs';
+import { readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import AxeBuilder from '@axe-core/playwright';
 import { test as base, expect, type Page } from '@playwright/test';
@@ -59,10 +59,24 @@ export async function submitAsset(page: Page, kind: string, values: Record<strin
   await button(page, 'Save').click();
 }
 
-export async function chooseFile(page: Page, name: string, buffer: Buffer) {
+export async function chooseFiles(
+  page: Page,
+  files: Record<string, Buffer>,
+  opener: string | RegExp = /^Choose (files|a file)$/,
+) {
   const chooser = page.waitForEvent('filechooser');
-  await button(page, /^Choose (a|another) file$/).click();
-  await (await chooser).setFiles({ name, buffer, mimeType: 'application/pdf' });
+  await button(page, opener).click();
+  await (await chooser).setFiles(
+    Object.entries(files).map(([name, buffer]) => ({ name, buffer, mimeType: 'application/octet-stream' })),
+  );
+}
+
+export const chooseFile = (page: Page, name: string, buffer: Buffer) => chooseFiles(page, { [name]: buffer });
+
+export async function downloadBy(page: Page, press: () => Promise<unknown>): Promise<Buffer> {
+  const downloading = page.waitForEvent('download');
+  await press();
+  return readFileSync(await (await downloading).path());
 }
 
 export async function expectAccessible(page: Page) {
@@ -71,7 +85,12 @@ export async function expectAccessible(page: Page) {
     await page.evaluate(
       () => new Promise((drawn) => requestAnimationFrame(() => requestAnimationFrame(drawn))),
     );
-    const { violations } = await new AxeBuilder({ page }).withTags(['wcag2a', 'wcag2aa']).analyze();
+    // Only the colors differ in the dark. Legacy mode saves opening a page, and there are no frames.
+    const axe = new AxeBuilder({ page }).setLegacyMode();
+    const { violations } = await (colorScheme === 'dark'
+      ? axe.withRules('color-contrast')
+      : axe.withTags(['wcag2a', 'wcag2aa'])
+    ).analyze();
     expect(violations.map(({ id, nodes }) => `${id}: ${nodes[0]?.html}`)).toEqual([]);
   }
 }

@@ -1,10 +1,11 @@
-import { readdirSync, readFileSync, rmSync, statSync } from 'node:fs';
-import { join } from 'node:path';
+import { rmSync, statSync } from 'node:fs';
 import { expect, test } from 'vitest';
 import { readConfig } from './config';
 import { createKeyFileIfMissing } from './platform/keys/master-key';
 import { PDF, startHousehold } from './testing/household';
 import { scratchFolder } from './testing/scratch-folder';
+import { storedFilesOf } from './testing/stored-files';
+import { everythingStored } from './testing/stored-rows';
 import { createTestMailer } from './testing/test-mailer';
 import { startTestServer } from './testing/test-server';
 
@@ -26,11 +27,6 @@ const routesOf = (server) =>
       .filter((verb) => verb !== 'HEAD')
       .map((verb) => ({ verb, url, name: `${verb} ${url}` })),
   );
-
-const filesUnder = (folder) =>
-  readdirSync(folder, { recursive: true })
-    .map((name) => join(folder, name))
-    .filter((path) => statSync(path).isFile());
 
 test('every route needs a token unless listed as public, and gives nothing for another owner’s ids', async () => {
   const { server, owner, anna, savings, documentId } = await startHousehold({
@@ -122,10 +118,8 @@ test('a server that others can reach needs real mail and a sign-up rule, and lim
 test('nothing private is stored in clear, and a missing or wrong key stops the start', async () => {
   const { server, owner, passUntil } = await startHousehold({ mailer: createTestMailer('smtp') });
   await passUntil('released');
-  const { DATA_DIR, MASTER_KEY_FILE } = server.ctx.config;
-  const stored = filesUnder(DATA_DIR)
-    .map((path) => readFileSync(path, 'latin1'))
-    .join();
+  const { MASTER_KEY_FILE } = server.ctx.config;
+  const stored = await everythingStored(server.ctx);
   expect(
     ['Savings', 'Terms', 'Anna', 'anna@', 'Margaret', owner.email].filter((text) => stored.includes(text)),
   ).toEqual([]);
@@ -139,18 +133,18 @@ test('nothing private is stored in clear, and a missing or wrong key stops the s
 });
 
 test('deleting the account leaves no row, no file and no open link', async () => {
-  const { server, owner, anna, open, passUntil } = await startHousehold();
+  const { server, owner, anna, documentId, open, passUntil } = await startHousehold();
   await passUntil('released');
   const browser = await open((await anna.releases())[0]);
   const token = (await owner.signIn()).accessToken;
   expect((await owner.call('DELETE', '/account', { email: 'other@example.com' })).statusCode).toBe(400);
   await owner.call('DELETE', '/account', { email: owner.email });
 
-  const { db, config } = server.ctx;
+  const { db } = server.ctx;
   for (const { name } of await db.introspection.getTables()) {
     expect(JSON.stringify(await db.selectFrom(name).selectAll().execute()), name).not.toContain(owner.id);
   }
-  expect(readdirSync(join(config.DATA_DIR, 'storage'))).toEqual([]);
+  expect(await storedFilesOf(server.ctx, owner.id).read(documentId)).toBeNull();
   expect([
     (await browser.get()).statusCode,
     (await server.call('GET', '/plan', undefined, { authorization: `Bearer ${token}` })).statusCode,

@@ -1,5 +1,4 @@
-import { openDatabaseAsync } from 'expo-sqlite';
-import { databaseAccess } from '../platform/database-access';
+import type { SQLiteDatabase } from 'expo-sqlite';
 
 /** Run in order. A released step never changes. */
 const migrations = [
@@ -24,11 +23,8 @@ export interface Database {
   wipe(): Promise<void>;
 }
 
-export async function openDatabase(ownerId: string): Promise<Database> {
-  await databaseAccess.exclusively();
-  const db = await openDatabaseAsync(`owner-${ownerId}.db`);
-  const key = await databaseAccess.key();
-  if (key) await db.execAsync(`pragma key = "x'${key}'"`);
+/** Brings an opened SQLite file up to date. */
+export async function databaseOn(db: SQLiteDatabase): Promise<Database> {
   await db.execAsync('pragma secure_delete = on');
 
   const version =

@@ -1,9 +1,11 @@
 import { addNetworkStateListener } from 'expo-network';
+import { openDatabaseAsync } from 'expo-sqlite';
 import { AppState } from 'react-native';
+import { databaseAccess } from '../platform/database-access';
 import { deviceFiles } from '../platform/device-files';
 import { downloads } from '../platform/downloads';
 import { notifications } from '../platform/notifications';
-import { openDatabase } from './database';
+import { databaseOn } from './database';
 import { editsOn } from './edits';
 import { keepTrying } from './keep-trying';
 import { observable } from './observable';
@@ -13,6 +15,14 @@ import { pushBatch } from './push';
 import { endSession } from './session';
 import { openStore } from './store';
 import { sendUploads } from './uploads';
+
+async function openDatabase(ownerId: string) {
+  await databaseAccess.exclusively();
+  const db = await openDatabaseAsync(`owner-${ownerId}.db`);
+  const key = await databaseAccess.key();
+  if (key) await db.execAsync(`pragma key = "x'${key}'"`);
+  return databaseOn(db);
+}
 
 /** One owner's copy on this device, and the work that keeps it in step with the server. */
 export async function openVault(ownerId: string) {

@@ -11,6 +11,7 @@ global.phone = {
   keychain: new Map(),
   databases: new Map(),
   files: new Map(),
+  scheduled: [],
   nodeFetch: mockNode.fetch,
 };
 global.fetch = (...request) =>
@@ -27,9 +28,58 @@ jest.mock('react-native-reanimated/mock', () => ({
   ...jest.requireActual('react-native-reanimated/mock'),
   useReducedMotion: () => false,
 }));
-jest.mock('expo-crypto', () => ({
-  randomUUID: () => mockNode.crypto.randomUUID(),
-  getRandomBytes: (count) => mockRequire('node:crypto').randomBytes(count),
+jest.mock('expo-crypto', () => {
+  const { subtle } = mockNode.crypto;
+  const gcm = (iv, { additionalData }) => ({
+    name: 'AES-GCM',
+    iv,
+    additionalData: Buffer.from(additionalData),
+  });
+  const keyOf = async (hex) => ({
+    encoded: async () => hex,
+    inner: await subtle.importKey('raw', Buffer.from(hex, 'hex'), 'AES-GCM', false, ['encrypt', 'decrypt']),
+  });
+  const getRandomBytes = (count) => mockRequire('node:crypto').randomBytes(count);
+  return {
+    randomUUID: () => mockNode.crypto.randomUUID(),
+    getRandomBytes,
+    CryptoDigestAlgorithm: { SHA256: 'SHA-256' },
+    digest: (algorithm, bytes) => subtle.digest(algorithm, Buffer.from(bytes)),
+    AESEncryptionKey: { import: keyOf, generate: () => keyOf(getRandomBytes(32).toString('hex')) },
+    AESSealedData: { fromCombined: (bytes) => Buffer.from(bytes) },
+    async aesEncryptAsync(bytes, key, options) {
+      const iv = getRandomBytes(12);
+      const sealed = Buffer.from(await subtle.encrypt(gcm(iv, options), key.inner, Buffer.from(bytes)));
+      return { combined: async () => Buffer.concat([iv, sealed]) };
+    },
+    aesDecryptAsync: async (sealed, key, options) =>
+      new Uint8Array(
+        await subtle.decrypt(gcm(sealed.subarray(0, 12), options), key.inner, sealed.subarray(12)),
+      ),
+  };
+});
+
+jest.mock('expo-notifications', () => ({
+  AndroidImportance: { HIGH: 6 },
+  SchedulableTriggerInputTypes: { DATE: 'date' },
+  setNotificationChannelAsync: async () => {},
+  requestPermissionsAsync: async () => ({ granted: global.phone.allows }),
+  cancelAllScheduledNotificationsAsync: async () => void global.phone.scheduled.splice(0),
+  scheduleNotificationAsync: async ({ trigger }) => String(global.phone.scheduled.push(trigger.date)),
+}));
+
+jest.mock('expo-sharing', () => ({
+  async shareAsync(uri) {
+    global.phone.shared = { name: uri.split('/').at(-1), bytes: Buffer.from(global.phone.files.get(uri)) };
+  },
+}));
+
+jest.mock('expo-image-picker', () => ({
+  requestCameraPermissionsAsync: async () => ({ granted: global.phone.allows }),
+  async launchCameraAsync() {
+    global.phone.files.set('cache/photo', global.phone.picked.bytes);
+    return { canceled: false, assets: [{ uri: 'cache/photo', fileName: null }] };
+  },
 }));
 
 jest.mock('@react-native-community/datetimepicker', () => ({
@@ -73,33 +123,7 @@ jest.mock('@react-native-documents/picker', () => ({
   },
 }));
 
-jest.mock('expo-file-system', () => ({
-  Paths: { document: 'documents' },
-  File: class {
-    constructor(...parts) {
-      this.uri = parts.join('/');
-    }
-    get exists() {
-      return global.phone.files.has(this.uri);
-    }
-    delete() {
-      global.phone.files.delete(this.uri);
-    }
-    async move({ uri }) {
-      global.phone.files.set(uri, global.phone.files.get(this.uri));
-      this.delete();
-      this.uri = uri;
-    }
-    async upload(url, { httpMethod, headers }) {
-      const response = await global.fetch(url, {
-        method: httpMethod,
-        headers,
-        body: global.phone.files.get(this.uri),
-      });
-      return { status: response.status, body: await response.text() };
-    }
-  },
-}));
+jest.mock('expo-file-system', () => require('./file-system'));
 
 jest.mock('expo-local-authentication', () => ({
   SecurityLevel: { NONE: 0, SECRET: 1 },

@@ -2,7 +2,7 @@ import { join } from 'node:path';
 import { act, configure, fireEvent, render, screen } from '@testing-library/react-native';
 import { getMockContext } from 'expo-router/testing-library';
 import { createElement } from 'react';
-import { AppState } from 'react-native';
+import { AppState, Platform } from 'react-native';
 import { type Client, clientOf, PASSWORD } from '../../../../tests/support/client';
 import { type LiveServer, startLiveServer } from '../../../../tests/support/live-server';
 
@@ -23,7 +23,7 @@ beforeAll(async () => {
 afterAll(() => server.stop());
 beforeEach(() => {
   for (const store of [phone.keychain, phone.databases, phone.files]) store.clear();
-  phone.isOnline = true;
+  Object.assign(phone, { isOnline: true, allows: false, picked: undefined, shared: undefined });
   AppState.currentState = 'active';
   AppState.addEventListener = (_event, listener) => {
     appStateListeners.add(listener);
@@ -44,13 +44,13 @@ export function touch(element) {
 }
 
 /** Starts the real app, with whatever the phone has stored. */
-export function launch() {
+export function launch(location = '/') {
   // Not renderRouter(), which stops the clock while the server's is real.
   process.env.EXPO_ROUTER_IMPORT_MODE = 'sync';
   render(
     createElement(require('expo-router').ExpoRoot, {
       context: getMockContext(join(__dirname, '../app')),
-      location: '/',
+      location,
     }),
   );
   // Answers from the server arrive when they will, as on a phone, so React must not wait for act().
@@ -62,6 +62,14 @@ export const press = async (name: string | RegExp, role = 'button') =>
 export const type = async (label: string, text: string) =>
   fireEvent.changeText(await screen.findByLabelText(label), text);
 export const see = (text: string | RegExp) => screen.findAllByText(text);
+
+/** iOS has its picker in the form, and Android opens one. */
+export async function pickDate(label: string, date: Date) {
+  const picker = await screen.findByLabelText(label);
+  if (Platform.OS === 'android') fireEvent.press(picker);
+  const { open } = require('@react-native-community/datetimepicker').DateTimePickerAndroid;
+  act(() => (Platform.OS === 'android' ? open.mock.lastCall[0] : picker.props).onValueChange({}, date));
+}
 
 export function setOnline(isOnline: boolean) {
   phone.isOnline = isOnline;

@@ -67,7 +67,7 @@ export function ConfirmDialog({
             <Text color="muted">{text}</Text>
             {children}
             <ErrorNote message={error} />
-            <Button variant="soft" label={cancelLabel} onPress={onCancel} />{' '}
+            <Button variant="soft" label={cancelLabel} onPress={onCancel} />
             <Button
               variant={isHarmless ? 'filled' : 'danger'}
               label={confirmLabel}

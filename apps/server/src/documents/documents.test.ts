@@ -1,12 +1,14 @@
 import { randomBytes } from 'node:crypto';
-import { copyFileSync, existsSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { readdirSync } from 'node:fs';
+import { request } from 'node:http';
 import { join } from 'node:path';
 import { Readable } from 'node:stream';
 import { MINUTE } from '@organizer/core/dates/instant';
 import { limits } from '@organizer/core/limits';
 import { deletionOf } from '@organizer/core/testing/changes';
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { PDF, upload } from '../testing/household';
+import { storedFilesOf } from '../testing/stored-files';
 import { startTestServer } from '../testing/test-server';
 
 const CHUNK = 2 ** 18;
@@ -27,18 +29,18 @@ async function setUp() {
     announce,
     download,
     drafts: () => readdirSync(join(DATA_DIR, 'uploading')),
-    pathOf: (id) => join(DATA_DIR, 'storage', owner.id, id),
+    stored: storedFilesOf(server.ctx, owner.id),
   };
 }
 
 test.each([100, CHUNK - 1, CHUNK, CHUNK + 1, 2 * CHUNK, limits.fileBytes])(
   'a file of %i bytes comes back whole, and is unreadable on disk',
   async (size) => {
-    const { owner, download, pathOf } = await setUp();
+    const { owner, download, stored } = await setUp();
     const bytes = pdfOf(size);
     const { id } = await upload(owner, bytes);
     expect((await download(id)).rawPayload.equals(bytes)).toBe(true);
-    expect(readFileSync(pathOf(id)).includes('The terms')).toBe(false);
+    expect((await stored.read(id)).includes('The terms')).toBe(false);
   },
 );
 
@@ -88,12 +90,12 @@ test('parallel reservations cannot pass 2 GB, and deleting gives room back', asy
 });
 
 test('an upload may be repeated but not replaced, and goes with its document', async () => {
-  const { owner, pathOf, drafts } = await setUp();
+  const { owner, stored, drafts } = await setUp();
   const { id } = await upload(owner);
   expect((await owner.call('PUT', `/documents/${id}/file`, PDF)).statusCode).toBe(200);
   expect((await owner.call('PUT', `/documents/${id}/file`, pdfOf(99))).statusCode).toBe(409);
   await owner.call('PUT', '/assets', { changes: [deletionOf({ type: 'document', id })] });
-  expect([existsSync(pathOf(id)), drafts()]).toEqual([false, []]);
+  expect([await stored.read(id), drafts()]).toEqual([null, []]);
 });
 
 test('a link lasts 15 minutes and cannot be altered', async () => {
@@ -106,19 +108,59 @@ test('a link lasts 15 minutes and cannot be altered', async () => {
 });
 
 test('no part of a flipped, cut or swapped file is served', async () => {
-  const { server, owner, download, pathOf } = await setUp();
+  const { server, owner, download, stored } = await setUp();
   const [{ id }, other] = [await upload(owner, pdfOf(3 * CHUNK)), await upload(owner)];
-  const sealed = readFileSync(pathOf(id));
+  const sealed = await stored.read(id);
   const flipped = Buffer.from(sealed);
   flipped[flipped.length - 99] ^= 1;
-  for (const damage of [
-    () => writeFileSync(pathOf(id), flipped),
-    () => writeFileSync(pathOf(id), sealed.subarray(0, 16 + CHUNK + 29)),
-    () => writeFileSync(pathOf(id), ''),
-    () => copyFileSync(pathOf(other.id), pathOf(id)),
+  for (const damaged of [
+    flipped,
+    sealed.subarray(0, 16 + CHUNK + 29),
+    Buffer.of(0),
+    await stored.read(other.id),
   ]) {
-    damage();
+    await stored.replace(id, damaged);
     expect((await download(id)).json()).toMatchObject({ code: 'server_error' });
   }
   expect(server.reported.splice(0)).toHaveLength(4);
+});
+
+test('a cut connection leaves no half file and no reserved room', async () => {
+  const { server, owner, announce, drafts } = await setUp();
+  const { id } = (await announce(limits.fileBytes)).json();
+  const url = await server.app.listen({ host: '127.0.0.1', port: 0 });
+  const sending = request(`${url}/documents/${id}/file`, {
+    method: 'PUT',
+    headers: { authorization: `Bearer ${owner.tokens.accessToken}` },
+  }).on('error', () => {});
+  sending.write(pdfOf(3 * CHUNK));
+  await vi.waitFor(() => expect(drafts()).toHaveLength(1), 20_000);
+  sending.destroy();
+  await vi.waitFor(
+    async () =>
+      expect([drafts(), await server.ctx.db.selectFrom('files').selectAll().execute()]).toEqual([[], []]),
+    20_000,
+  );
+});
+
+test('a full disk says so, and leaves no half file and no reserved room', async () => {
+  const { server, owner, announce, drafts, stored } = await setUp();
+  const { id } = (await announce(limits.fileBytes)).json();
+  const { draft } = server.ctx.files;
+  server.ctx.files.draft = (content) =>
+    draft(
+      (async function* () {
+        for await (const chunk of content) {
+          yield chunk;
+          if (chunk.length > CHUNK) throw Object.assign(new Error('No space left'), { code: 'ENOSPC' });
+        }
+      })(),
+    );
+  const response = await owner.call('PUT', `/documents/${id}/file`, pdfOf(3 * CHUNK));
+  expect([response.statusCode, server.reported.splice(0).length]).toEqual([507, 1]);
+  expect([
+    drafts(),
+    await stored.read(id),
+    await server.ctx.db.selectFrom('files').selectAll().execute(),
+  ]).toEqual([[], null, []]);
 });

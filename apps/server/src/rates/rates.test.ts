@@ -1,5 +1,5 @@
 import { once } from 'node:events';
-import { writeFileSync } from 'node:fs';
+import { mkdirSync, writeFileSync } from 'node:fs';
 import { createServer } from 'node:http';
 import { join } from 'node:path';
 import { DAY, HOUR } from '@organizer/core/dates/instant';
@@ -23,6 +23,7 @@ const xml = (quote) =>
 
 async function start(options?) {
   const server = await startTestServer(options);
+  mkdirSync(server.ctx.config.DATA_DIR, { recursive: true });
   const place = (content, name = 'rates.json') => {
     writeFileSync(join(server.ctx.config.DATA_DIR, name), content);
     return join(server.ctx.config.DATA_DIR, name);

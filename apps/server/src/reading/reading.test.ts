@@ -1,5 +1,3 @@
-import { readdirSync, readFileSync } from 'node:fs';
-import { join } from 'node:path';
 import { createCanvas } from '@napi-rs/canvas';
 import { HOUR } from '@organizer/core/dates/instant';
 import { deletionOf } from '@organizer/core/testing/changes';
@@ -9,6 +7,7 @@ import { expect, onTestFinished, test } from 'vitest';
 import { makeLockedPdf, makeScan } from '../../../../tests/support/pdf';
 import { printoutOf } from '../platform/archive/printout';
 import { PDF, upload } from '../testing/household';
+import { everythingStored } from '../testing/stored-rows';
 import { startTestServer } from '../testing/test-server';
 import { CannotRead, createReader } from './reader-process';
 import { readWaitingDocuments, startReading, stopReading } from './readings';
@@ -65,9 +64,7 @@ test('words are found in titles, text layers, scans and photos, sealed, and go w
   expect(await readingOf(scan)).toEqual({ pages: 2 });
   expect((await owner.call('GET', `/documents/${scan}/thumbnail`)).json()).toMatchObject({ height: 160 });
 
-  const { DATA_DIR } = server.ctx.config;
-  for (const name of readdirSync(DATA_DIR).filter((name) => name.includes('.db')))
-    expect(readFileSync(join(DATA_DIR, name), 'latin1')).not.toMatch(/cottage|image\/jpeg/i);
+  expect(await everythingStored(server.ctx)).not.toMatch(/cottage|image\/jpeg/i);
   await owner.call('PUT', '/assets', {
     changes: [policy, photo, scan].map((id) => deletionOf({ type: 'document', id })),
   });

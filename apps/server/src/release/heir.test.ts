@@ -1,11 +1,10 @@
-import { writeFileSync } from 'node:fs';
-import { join } from 'node:path';
 import { newAsset } from '@organizer/core/testing/changes';
 import { expect, test } from 'vitest';
 import { filesIn, readPdf, readSheets, xmlIn } from '../../../../tests/support/archives';
 import { codeIn } from '../../../../tests/support/client';
 import { printoutOf } from '../platform/archive/printout';
 import { PDF, startHousehold, upload } from '../testing/household';
+import { storedFilesOf } from '../testing/stored-files';
 
 test('a contact who does not open the package is reminded at growing intervals, until they do', async () => {
   const { anna, open, passDays, passUntil } = await startHousehold();
@@ -52,7 +51,7 @@ test('the ZIP holds a summary, a spreadsheet and the originals, with every name 
     message: 'Take your time.',
   });
   await passUntil('released');
-  writeFileSync(join(server.ctx.config.DATA_DIR, 'storage', owner.id, documentIds[4]), 'ruined');
+  await storedFilesOf(server.ctx, owner.id).replace(documentIds[4], Buffer.from('ruined'));
 
   const { rawPayload, headers } = await (await open((await anna.releases())[0])).get('/everything');
   expect(server.reported.splice(0)).toHaveLength(1);

@@ -112,7 +112,7 @@ test('exporting, deleting and adding a contact need a recent sign-in, and checki
 
 test.each([
   ['password123', 'many people use'],
-  ['margaretellis', 'your name'],
+  ['margaret@example.com1', 'your name'],
   ['abcdefghijkl', 'runs'],
   ['blublublublu', 'repeats'],
 ])('the password %s is refused with advice', async (password, advice) => {

@@ -30,7 +30,7 @@ export function CodeScreen() {
       submitLabel="Continue"
       onSubmit={submit}
     >
-      <FormField control={form.control} name="code" {...codeInput} onSubmitEditing={submit} />{' '}
+      <FormField control={form.control} name="code" {...codeInput} onSubmitEditing={submit} />
       <SecondFactorField control={form.control} onSubmit={submit} />
     </AuthScreen>
   );

@@ -38,7 +38,7 @@ export function ResetScreen() {
         hint="At least 10 characters."
         autoComplete="new-password"
         onSubmitEditing={submit}
-      />{' '}
+      />
       <SecondFactorField control={form.control} onSubmit={submit} />
     </AuthScreen>
   );

@@ -64,7 +64,7 @@ export function SignInScreen() {
         label="E-mail me a code instead"
         onPress={() => mailCode(requestCode, '/code')}
       />
-      <PasskeyButton onFailure={(message) => form.setError('root', { message })} />{' '}
+      <PasskeyButton onFailure={(message) => form.setError('root', { message })} />
       <Button variant="text" label="Forgot your password?" onPress={() => mailCode(requestReset, '/reset')} />
       <Line gap="xs" style={{ justifyContent: 'center' }}>
         <Text color="muted">New here?</Text>
@@ -104,7 +104,7 @@ export function SignInScreen() {
         label="Password"
         autoComplete="current-password"
         onSubmitEditing={submit}
-      />{' '}
+      />
       <SecondFactorField control={form.control} onSubmit={submit} />
     </AuthScreen>
   );

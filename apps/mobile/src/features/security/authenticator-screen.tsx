@@ -18,7 +18,7 @@ import { DangerButton } from '../shell/danger-button';
 import { submitting } from '../shell/submit';
 import { useSecurity, useSecurityChange } from './use-security';
 
-const centered = { textAlign: 'center', fontVariant: ['tabular-nums' as const] } as const;
+const centered = { textAlign: 'center' } as const;
 
 function RecoveryCodes({ codes }: { codes: string[] }) {
   const save = () =>

@@ -21,11 +21,11 @@ function OwnerScreens({ ownerId }: { ownerId: string }) {
   if (typeof vault !== 'object') return <Opening hasFailed={vault === 'failed'} />;
   return (
     <VaultContext value={vault}>
-      <ScheduledWarnings />{' '}
+      <ScheduledWarnings />
       <AppLock>
         <Presence>
           <Stack screenOptions={{ headerShown: false }} />
-          <IdentityDialog />{' '}
+          <IdentityDialog />
         </Presence>
       </AppLock>
     </VaultContext>

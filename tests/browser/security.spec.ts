@@ -1,0 +1,90 @@
+import { join } from 'node:path';
+import { expect } from '@playwright/test';
+import Sqlite from 'better-sqlite3';
+import { TOTP } from 'otpauth';
+import { button, expectAccessible, field, fill, heading, screen, test } from '../support/browser';
+import { clientOf, codeIn, PASSWORD } from '../support/client';
+import { freePort, startLiveServer } from '../support/live-server';
+
+test('an owner adds a second factor and a passkey, signs in with each, and changes address', async ({
+  page,
+  context,
+}) => {
+  // A passkey needs a host name.
+  const PORT = String(await freePort());
+  const server = await startLiveServer({ PORT, PUBLIC_URL: `http://localhost:${PORT}` });
+  try {
+    const client = clientOf(server.url);
+    const { email } = await client.signUp('ruth@example.com');
+    const browser = await context.newCDPSession(page);
+    await browser.send('WebAuthn.enable');
+    await browser.send('WebAuthn.addVirtualAuthenticator', {
+      options: {
+        protocol: 'ctap2',
+        transport: 'internal',
+        hasResidentKey: true,
+        hasUserVerification: true,
+        isUserVerified: true,
+      },
+    });
+    const open = (path) => page.goto(`http://localhost:${PORT}/app/${path}`);
+    async function submitPassword() {
+      await fill(page, { 'E-mail': email, Password: PASSWORD });
+      await button(page, 'Sign in').click();
+    }
+    async function signOut() {
+      await open('settings');
+      await button(page, 'Sign out').click();
+      await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
+    }
+
+    await open('');
+    await submitPassword();
+    await expect(heading(page, 'Overview')).toBeVisible();
+    const db = new Sqlite(join(server.env.DATA_DIR, 'organizer.db'));
+    db.exec('update sessions set signed_in_at = signed_in_at - 3600000').close();
+    await open('security');
+    await button(page, 'Add a passkey').click();
+    await fill(page, { Password: PASSWORD });
+    await expectAccessible(page);
+    await button(page, 'Continue').click();
+    await expect(button(page, 'Remove')).toBeVisible();
+    await button(page, 'Sign it out').click();
+    await expect(button(page, 'Sign it out')).toBeHidden();
+    await expectAccessible(page);
+
+    await button(page, /^Authenticator app/).click();
+    await button(page, 'Set it up').click();
+    const secret = (await page.getByTestId('secret').innerText()).replaceAll(' ', '');
+    await expectAccessible(page);
+    await fill(page, { Code: new TOTP({ secret }).generate() });
+    await button(page, 'Turn it on').click();
+    const [recoveryCode] = (await page.getByTestId('recovery-codes').innerText()).split('\n');
+
+    await signOut();
+    await submitPassword();
+    await field(page, 'Authenticator or recovery code').fill(recoveryCode);
+    await button(page, 'Sign in').click();
+    await expect(heading(page, 'Overview')).toBeVisible();
+    await signOut();
+    await button(page, 'Use a passkey').click();
+    await expect(heading(page, 'Overview')).toBeVisible();
+
+    await open('security/password');
+    await fill(page, { 'New password': 'password123' });
+    await button(page, 'Save').click();
+    await expect(screen(page).getByRole('alert')).toContainText('too easy to guess');
+    await expectAccessible(page);
+    await open('security/address');
+    await fill(page, { 'New address': 'new@example.com' });
+    await button(page, 'Send a code').click();
+    await expect(heading(page, 'Check your new mailbox')).toBeVisible();
+    await fill(page, { Code: codeIn((await client.mailTo('new@example.com', 'code'))[0]) });
+    await expectAccessible(page);
+    await button(page, 'Use this address').click();
+    await expect(heading(page, 'Sign-in and security')).toBeVisible();
+    expect((await client.mailTo(email, 'notice')).at(-1).subject).toContain('changed to new@example.com');
+  } finally {
+    await server.stop();
+  }
+});
