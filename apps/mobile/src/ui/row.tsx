@@ -42,7 +42,8 @@ export function Row({
         <View style={{ flexGrow: 1, flexBasis: 110 * fontScale }}>
           <Text variant="row">{title}</Text>
           {detail ? <Text variant="secondary">{detail}</Text> : null}
-          {note && <Note {...note} />} {children}
+          {note && <Note {...note} />}
+          {children}
         </View>
         {trailing}
       </Line>

@@ -1,6 +1,7 @@
 import { DAY } from '@organizer/core/dates/instant';
 import { newAsset } from '@organizer/core/testing/changes';
 import { codeIn, linkIn } from '../../../../tests/support/client';
+import { writeState } from '../platform/db/server-state';
 import { startTestServer, type TestOwner } from './test-server';
 
 export const PDF = Buffer.from('%PDF-1.4\nThe terms of the account\n%%EOF');
@@ -65,9 +66,22 @@ export async function startHousehold(options?: Parameters<typeof startTestServer
     }
   }
 
+  /** An active plan has nothing to do before its warning, so those runs of the job are only noted. Gives the days. */
+  async function skipQuietMonths(wanted: string): Promise<number> {
+    const { status, warningAt } = await plan();
+    const days =
+      status === 'active' && wanted !== status
+        ? Math.floor((Date.parse(warningAt) - server.clock.now()) / DAY) - 2
+        : 0;
+    if (days <= 0) return 0;
+    server.clock.advance(days * DAY);
+    await writeState(server.ctx.db, 'job_ran_at', String(server.clock.now()));
+    return days;
+  }
+
   /** Gives the number of days that it took. */
   async function passUntil(status: string): Promise<number> {
-    for (let days = 0; days < 500; days++) {
+    for (let days = await skipQuietMonths(status); days < 500; days++) {
       if ((await plan()).status === status) return days;
       await passDays(1);
     }

@@ -2,6 +2,7 @@ import { toDecimal } from '@organizer/core/money/decimal';
 import { type Asset, isOwnedWhole } from '@organizer/core/register/asset';
 import { groupNames, groupOf } from '@organizer/core/register/kinds';
 import { router } from 'expo-router';
+import { useRates } from '../../data/rates';
 import { useSnapshot, useVault } from '../../data/use-vault';
 import { Button } from '../../ui/button';
 import { Card, Rows } from '../../ui/card';
@@ -13,6 +14,7 @@ import { Banner, Note } from '../../ui/status';
 import { Figure, Text } from '../../ui/text';
 import { AssetDocuments } from '../documents/document-row';
 import { Recipients } from '../handover/recipients';
+import { usePosition } from '../overview/use-position';
 import { DangerButton } from '../shell/danger-button';
 import { date } from '../shell/formats';
 import { Missing } from '../shell/missing';
@@ -40,6 +42,14 @@ function Facts({ asset }: { asset: Asset }) {
       {Object.entries(facts).map(([name, text]) => text && <Row key={name} title={name} detail={text} />)}
     </Rows>
   );
+}
+
+/** So that a new value shows at once what it did to the whole. */
+function InNetWorth() {
+  const [{ net, withoutRate }, { baseCurrency }, money] = [usePosition(), useRates(), useMoney()];
+  // The Overview explains a total that leaves something out.
+  if (withoutRate.length > 0) return null;
+  return <Text variant="secondary">{`Your net worth: ${money(net, baseCurrency, 0)}`}</Text>;
 }
 
 export function AssetDetail({ asset, isPane }: { asset: Asset; isPane?: boolean }) {
@@ -89,6 +99,7 @@ export function AssetDetail({ asset, isPane }: { asset: Asset; isPane?: boolean 
           )}
           <Figure>{value}</Figure>
           {converted && <Text variant="secondary">{converted}</Text>}
+          <InNetWorth />
           {pending && <Note {...pending} />}
           <ValueChart asset={asset} />
         </Card>

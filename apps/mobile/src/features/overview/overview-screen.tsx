@@ -1,4 +1,3 @@
-import { positionOf } from '@organizer/core/register/position';
 import { router } from 'expo-router';
 import { useMemo } from 'react';
 import { useRates } from '../../data/rates';
@@ -18,14 +17,15 @@ import { Attention } from './attention';
 import { Guide } from './guide';
 import { Loans } from './loans';
 import { NetWorth } from './net-worth';
+import { usePosition } from './use-position';
 
 export function OverviewScreen() {
   const byId = useSnapshot().register.assets;
-  const { baseCurrency, convert, ratesDateFor } = useRates();
+  const { baseCurrency, ratesDateFor } = useRates();
   const { hasTwoPanes } = useLayout();
   const money = useMoney();
   const assets = useMemo(() => [...byId.values()], [byId]);
-  const position = useMemo(() => positionOf(assets, convert), [assets, convert]);
+  const position = usePosition();
   const open = assets.filter(({ closedOn }) => !closedOn);
 
   const byKind =

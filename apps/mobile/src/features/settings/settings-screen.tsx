@@ -79,7 +79,8 @@ export function SettingsScreen() {
       <Synced>
         <BaseCurrency />
       </Synced>
-      <DeviceSwitches /> <TransferRows />
+      <DeviceSwitches />
+      <TransferRows />
       <Section title="How your data is kept">
         <Card>
           <Text variant="secondary">
