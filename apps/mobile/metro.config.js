@@ -4,6 +4,11 @@ const config = getDefaultConfig(__dirname);
 // SQLite on the web is WebAssembly.
 config.resolver.assetExts.push('wasm');
 
+// As in plain React Native, a module runs when it is first used. Most of them are not needed for the first screen.
+config.transformer.getTransformOptions = async () => ({
+  transform: { experimentalImportSupport: true, inlineRequires: true },
+});
+
 const isInside = (context, packages) =>
   new RegExp(`node_modules[\\\\/](${packages})[\\\\/]`).test(context.originModulePath);
 

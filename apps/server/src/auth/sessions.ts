@@ -3,6 +3,7 @@ import type { Tokens } from '@organizer/core/api/sessions';
 import { DAY, MINUTE, toIso } from '@organizer/core/dates/instant';
 import type { Context } from '../platform/context';
 import type { Db } from '../platform/db/database';
+import { prepared } from '../platform/db/prepared';
 import { readToken, signToken } from '../platform/keys/codes';
 import { type Bearer, signAccessToken } from './access-token';
 
@@ -111,16 +112,16 @@ export const forgetIdleSessions = ({ db, clock }: Context): Promise<unknown> =>
     .where('refreshed_at', '<=', clock.now() - SESSION_IDLE_LIMIT)
     .execute();
 
+const findSession = prepared((db, { id }: { id: string }) =>
+  db.selectFrom('sessions').select(['generation', 'received_at', 'signed_in_at']).where('id', '=', id),
+);
+
 /** Asked on every request, so that signing a device out works at once. Undefined if it was. */
 export async function signInTimeOf(
   ctx: Context,
   { sessionId, generation }: Bearer,
 ): Promise<number | undefined> {
-  const session = await ctx.db
-    .selectFrom('sessions')
-    .select(['generation', 'received_at', 'signed_in_at'])
-    .where('id', '=', sessionId)
-    .executeTakeFirst();
+  const [session] = await findSession(ctx, ctx.db, { id: sessionId });
   if (session?.generation === generation && session.received_at === null) {
     await ctx.db
       .updateTable('sessions')

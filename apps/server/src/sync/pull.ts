@@ -1,18 +1,24 @@
 import type { Context } from '../platform/context';
+import type { Db } from '../platform/db/database';
+import { prepared } from '../platform/db/prepared';
 import { currentEpoch } from './epoch';
 import { bindingOf } from './records';
 
 const PAGE_RECORDS = 1_000;
 const PAGE_BYTES = 4 * 2 ** 20;
 
+type Since = { ownerId: string; after: number };
+
+const changed = (db: Db, { ownerId, after }: Since) =>
+  db.selectFrom('records').where('owner_id', '=', ownerId).where('seq', '>', after).orderBy('seq');
+
+const sizesOfChanged = prepared((db, since: Since) =>
+  changed(db, since).select(['seq', 'bytes']).limit(PAGE_RECORDS),
+);
+
 /** One page of the answer to a pull, as JSON. Records are sealed as JSON, so they are joined and never parsed. */
 export async function pullPage(ctx: Context, ownerId: string, after: number): Promise<string> {
-  const changed = ctx.db
-    .selectFrom('records')
-    .where('owner_id', '=', ownerId)
-    .where('seq', '>', after)
-    .orderBy('seq');
-  const sizes = await changed.select(['seq', 'bytes']).limit(PAGE_RECORDS).execute();
+  const sizes = await sizesOfChanged(ctx, ctx.db, { ownerId, after });
 
   let cursor = after;
   let pageBytes = 0;
@@ -25,7 +31,10 @@ export async function pullPage(ctx: Context, ownerId: string, after: number): Pr
   let records: Buffer[] = [];
   if (cursor > after) {
     const sealer = await ctx.keys.forOwner(ctx.db, ownerId);
-    const rows = await changed.select(['type', 'id', 'sealed']).where('seq', '<=', cursor).execute();
+    const rows = await changed(ctx.db, { ownerId, after })
+      .select(['type', 'id', 'sealed'])
+      .where('seq', '<=', cursor)
+      .execute();
     records = rows.map((row) => sealer.openBytes(bindingOf(row), row.sealed));
   }
   // A record edited between the two queries has moved past the cursor, and must still be asked for.

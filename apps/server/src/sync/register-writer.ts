@@ -8,6 +8,7 @@ import { formatFileSize } from '@organizer/core/text/file-size';
 import type { Context } from '../platform/context';
 import { type Db, transact } from '../platform/db/database';
 import { bindingOf } from './records';
+import { findRecordRow, lockRegister, storeRecordRow, type Usage, updateRegister } from './register-rows';
 
 export interface RegisterWriter {
   trx: Db;
@@ -24,8 +25,6 @@ interface Entry {
   /** Set once the record has changed. */
   json?: Buffer;
 }
-
-type Usage = { bytes: number; assets: number; documents: number };
 
 const isLive = (record: SyncRecord | undefined, type: RecordType) =>
   Number(record?.type === type && !record.deleted);
@@ -54,24 +53,15 @@ export function writeRegister<T>(
 ): Promise<T> {
   return transact(db, async (trx) => {
     const sealer = await ctx.keys.forOwner(trx, ownerId);
-    let { seq, ...usage } = await trx
-      .insertInto('registers')
-      .values({ owner_id: ownerId, seq: 0, bytes: 0, assets: 0, documents: 0 })
-      .onConflict((conflict) => conflict.column('owner_id').doUpdateSet({ owner_id: ownerId }))
-      .returning(['seq', 'bytes', 'assets', 'documents'])
-      .executeTakeFirstOrThrow();
+    const [locked] = await lockRegister(ctx, trx, { ownerId });
+    if (!locked) throw new Error('The register was not locked');
+    let { seq, ...usage } = locked;
     const entries = new Map<string, Entry>();
 
     async function entryOf(key: { type: RecordType; id: string }): Promise<Entry> {
       const known = entries.get(keyOf(key));
       if (known) return known;
-      const row = await trx
-        .selectFrom('records')
-        .select(['bytes', 'sealed'])
-        .where('owner_id', '=', ownerId)
-        .where('type', '=', key.type)
-        .where('id', '=', key.id)
-        .executeTakeFirst();
+      const [row] = await findRecordRow(ctx, trx, { ownerId, type: key.type, id: key.id });
       const entry = {
         record: row && sealer.open<SyncRecord>(bindingOf(key), row.sealed),
         bytes: row?.bytes ?? 0,
@@ -111,18 +101,10 @@ export function writeRegister<T>(
     for (const { record, json } of entries.values()) {
       if (!record || !json) continue;
       const content = { seq: ++seq, bytes: json.length, sealed: sealer.sealBytes(bindingOf(record), json) };
-      await trx
-        .insertInto('records')
-        .values({ owner_id: ownerId, type: record.type, id: record.id, ...content })
-        .onConflict((conflict) => conflict.columns(['owner_id', 'type', 'id']).doUpdateSet(content))
-        .execute();
+      await storeRecordRow(ctx, trx, { ownerId, type: record.type, id: record.id, ...content });
       if (record.type === 'document' && record.deleted) deletedDocuments.push(record.id);
     }
-    await trx
-      .updateTable('registers')
-      .set({ seq, ...usage, review_at: 0 })
-      .where('owner_id', '=', ownerId)
-      .execute();
+    await updateRegister(ctx, trx, { ownerId, seq, ...usage });
     if (deletedDocuments.length > 0) {
       for (const feature of ctx.features)
         await feature.onDocumentsDeleted?.(ctx, trx, ownerId, deletedDocuments);

@@ -1,6 +1,7 @@
 import { pullRecords, pushChanges } from '@organizer/core/api/sync';
 import { limits } from '@organizer/core/limits';
 import type { Context } from '../platform/context';
+import { inSharedCommit } from '../platform/db/shared-commit';
 import type { App } from '../platform/http/app-type';
 import { invalidInput } from '../platform/http/errors';
 import { sendJsonText } from '../platform/http/json-text';
@@ -18,13 +19,15 @@ export function syncRoutes(app: App, ctx: Context): void {
     ...pushChanges,
     bodyLimit: limits.pushBytes,
     handler: ({ ownerId, body }) =>
-      writeRegister(ctx, ctx.db, ownerId, async (register) => {
-        const refused = [];
-        for (const [index, change] of body.changes.entries()) {
-          const refusal = 'issues' in change ? invalidInput(change.issues) : await register.apply(change);
-          if (refusal) refused.push({ index, ...refusal });
-        }
-        return { refused };
-      }),
+      inSharedCommit(ctx, (trx) =>
+        writeRegister(ctx, trx, ownerId, async (register) => {
+          const refused = [];
+          for (const [index, change] of body.changes.entries()) {
+            const refusal = 'issues' in change ? invalidInput(change.issues) : await register.apply(change);
+            if (refusal) refused.push({ index, ...refusal });
+          }
+          return { refused };
+        }),
+      ),
   });
 }

@@ -1,1 +1,3 @@
-export { OwnerLayout as default } from '../../features/shell/owner-layout';
+import { ownerScreen } from '../../features/shell/owner-screen';
+
+export default ownerScreen('OwnerLayout');

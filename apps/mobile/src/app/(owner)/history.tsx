@@ -1,1 +1,3 @@
-export { HistoryScreen as default } from '../../features/handover/history-screen';
+import { ownerScreen } from '../../features/shell/owner-screen';
+
+export default ownerScreen('HistoryScreen');

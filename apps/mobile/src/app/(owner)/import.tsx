@@ -1,1 +1,3 @@
-export { ImportScreen as default } from '../../features/transfer/import-screen';
+import { ownerScreen } from '../../features/shell/owner-screen';
+
+export default ownerScreen('ImportScreen');

@@ -1,1 +1,3 @@
-export { PauseScreen as default } from '../../features/handover/pause-screen';
+import { ownerScreen } from '../../features/shell/owner-screen';
+
+export default ownerScreen('PauseScreen');

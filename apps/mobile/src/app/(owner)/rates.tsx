@@ -1,1 +1,3 @@
-export { OwnRatesScreen as default } from '../../features/settings/own-rates-screen';
+import { ownerScreen } from '../../features/shell/owner-screen';
+
+export default ownerScreen('OwnRatesScreen');

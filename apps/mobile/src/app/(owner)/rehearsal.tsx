@@ -1,1 +1,3 @@
-export { RehearsalScreen as default } from '../../features/handover/rehearsal-screen';
+import { ownerScreen } from '../../features/shell/owner-screen';
+
+export default ownerScreen('RehearsalScreen');

@@ -1,1 +1,3 @@
-export { UpdateRoundScreen as default } from '../../features/assets/update-round-screen';
+import { ownerScreen } from '../../features/shell/owner-screen';
+
+export default ownerScreen('UpdateRoundScreen');

@@ -1,1 +1,3 @@
-export { WarningsScreen as default } from '../../features/handover/warnings-screen';
+import { ownerScreen } from '../../features/shell/owner-screen';
+
+export default ownerScreen('WarningsScreen');

@@ -4,7 +4,8 @@ import { Rows } from '../../ui/card';
 import { Row } from '../../ui/row';
 import { CheckRow } from '../../ui/toggles';
 
-export const byName = (a: Asset, b: Asset): number => a.name.localeCompare(b.name);
+const collator = new Intl.Collator();
+export const byName = (a: Asset, b: Asset): number => collator.compare(a.name, b.name);
 
 interface Props {
   label: string;

@@ -6,6 +6,7 @@ import { createQueryClient } from '../../data/server-data';
 import { session } from '../../data/session';
 import { VaultContext } from '../../data/use-vault';
 import { openVault, type Vault } from '../../data/vault';
+import { toasts } from '../../platform/toasts';
 import { ScheduledWarnings } from '../handover/notifications';
 import { IdentityDialog } from '../security/identity-dialog';
 import { AppLock } from './app-lock';
@@ -26,6 +27,7 @@ function OwnerScreens({ ownerId }: { ownerId: string }) {
         <Presence>
           <Stack screenOptions={{ headerShown: false }} />
           <IdentityDialog />
+          <toasts.Toaster />
         </Presence>
       </AppLock>
     </VaultContext>

@@ -1,3 +1,4 @@
+import { SECOND } from '@organizer/core/dates/instant';
 import { Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
@@ -5,13 +6,18 @@ import { sendCrash } from '../../data/crashes';
 import { useObservable } from '../../data/observable';
 import { restoreSession, session } from '../../data/session';
 import { connection } from '../../platform/connection';
-import { toasts } from '../../platform/toasts';
 import { onUncaughtError } from '../../platform/uncaught-errors';
+import { ownerScreens } from './owner-screen';
 
 export function RootLayout() {
   const { status } = useObservable(session);
   useEffect(() => void restoreSession(), []);
   useEffect(() => onUncaughtError(sendCrash), []);
+  // While the owner types their password.
+  useEffect(() => {
+    const timer = setTimeout(ownerScreens.fetchAhead, SECOND);
+    return () => clearTimeout(timer);
+  }, []);
   if (status === 'loading') return null;
 
   return (
@@ -30,7 +36,6 @@ export function RootLayout() {
           <Stack.Screen name="server" />
         </Stack.Protected>
       </Stack>
-      <toasts.Toaster />
     </>
   );
 }

@@ -15,7 +15,7 @@ export interface ChartProps {
   onPress?(index: number): void;
 }
 
-export default function ChartCanvas({ option, width, height, onPress }: ChartProps) {
+export function ChartCanvas({ option, width, height, onPress }: ChartProps) {
   const surface = useRef<HTMLElement>(null);
 
   useEffect(() => {

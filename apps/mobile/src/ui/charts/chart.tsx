@@ -1,14 +1,15 @@
-import { lazy, Suspense } from 'react';
 import { View } from 'react-native';
+import { onDemand } from '../on-demand';
 import type { ChartProps } from './chart-canvas';
 
-// Each chart has its figures in text beside it, so a screen does not wait for the drawing, or fail without it.
-const ChartCanvas = lazy(() => import('./chart-canvas').catch(() => ({ default: () => <View /> })));
+export const charts = onDemand(() => import('./chart-canvas'));
 
-export const Chart = (props: ChartProps) => (
-  <View aria-hidden style={{ position: 'absolute' }}>
-    <Suspense>
-      <ChartCanvas {...props} />
-    </Suspense>
-  </View>
-);
+/** Each chart has its figures in text beside it, so a screen does not wait for the drawing, or fail without it. */
+export function Chart(props: ChartProps) {
+  const ChartCanvas = charts.useLoaded().module?.ChartCanvas;
+  return (
+    <View aria-hidden style={{ position: 'absolute' }}>
+      {ChartCanvas && <ChartCanvas {...props} />}
+    </View>
+  );
+}

@@ -12,6 +12,6 @@ export const createDiskStore = (dataDir: string): FileStore => ({
     const { path, discard } = await writeDraft(dataDir, content, { flush: true });
     return { discard, publish: (key) => moveDurably(path, storedPath(dataDir, key)) };
   },
-  read: (key) => createReadStream(storedPath(dataDir, key), { highWaterMark: 2 ** 18 }),
+  read: (key) => createReadStream(storedPath(dataDir, key), { highWaterMark: 2 ** 20 }),
   remove: (key) => rm(storedPath(dataDir, key), { recursive: true, force: true }),
 });

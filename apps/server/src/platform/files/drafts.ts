@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { readdir, rm, writeFile } from 'node:fs/promises';
+
+import { open, readdir, rm } from 'node:fs/promises';
 import { join } from 'node:path';
+import { pipeline } from 'node:stream/promises';
 import { flushFile, makeFolder } from './durable';
 
 // A draft is named after its process. In a container every start has the same process id, hence the random part.
@@ -24,7 +26,8 @@ export async function writeDraft(
   const path = await draftPath(dataDir);
   const discard = () => rm(path, { force: true });
   try {
-    await writeFile(path, content, { mode: 0o600 });
+    // With room for a few chunks, the next is sealed while the last is written.
+    await pipeline(content, (await open(path, 'wx', 0o600)).createWriteStream({ highWaterMark: 2 ** 19 }));
     if (flush) await flushFile(path);
   } catch (error) {
     await discard();

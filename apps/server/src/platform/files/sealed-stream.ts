@@ -18,16 +18,15 @@ export async function* inChunks(
   firstSize = size,
 ): AsyncGenerator<Chunk> {
   let [held, heldBytes, wanted] = [[] as Buffer[], 0, firstSize];
-  for await (const piece of source) {
+  for await (let piece of source) {
+    for (; heldBytes + piece.length > wanted; [held, heldBytes, wanted] = [[], 0, size]) {
+      const end = piece.subarray(0, wanted - heldBytes);
+      piece = piece.subarray(end.length);
+      // Only a chunk that lies across pieces is copied.
+      yield { bytes: held.length > 0 ? Buffer.concat([...held, end]) : end, isLast: false };
+    }
     held.push(piece);
     heldBytes += piece.length;
-    if (heldBytes <= wanted) continue;
-    let rest = Buffer.concat(held);
-    for (; rest.length > wanted; wanted = size) {
-      yield { bytes: rest.subarray(0, wanted), isLast: false };
-      rest = rest.subarray(wanted);
-    }
-    [held, heldBytes] = [[rest], rest.length];
   }
   yield { bytes: Buffer.concat(held), isLast: true };
 }

@@ -1,1 +1,3 @@
-export { TabsLayout as default } from '../../../features/shell/tabs-layout';
+import { ownerScreen } from '../../../features/shell/owner-screen';
+
+export default ownerScreen('TabsLayout');

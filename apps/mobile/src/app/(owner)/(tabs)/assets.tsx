@@ -1,1 +1,3 @@
-export { AssetListScreen as default } from '../../../features/assets/asset-list-screen';
+import { ownerScreen } from '../../../features/shell/owner-screen';
+
+export default ownerScreen('AssetListScreen');

@@ -1,1 +1,3 @@
-export { DocumentsScreen as default } from '../../../features/documents/documents-screen';
+import { ownerScreen } from '../../../features/shell/owner-screen';
+
+export default ownerScreen('DocumentsScreen');

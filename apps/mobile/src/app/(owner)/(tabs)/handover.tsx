@@ -1,1 +1,3 @@
-export { HandoverScreen as default } from '../../../features/handover/handover-screen';
+import { ownerScreen } from '../../../features/shell/owner-screen';
+
+export default ownerScreen('HandoverScreen');

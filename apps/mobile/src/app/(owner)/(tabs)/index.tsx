@@ -1,1 +1,3 @@
-export { OverviewScreen as default } from '../../../features/overview/overview-screen';
+import { ownerScreen } from '../../../features/shell/owner-screen';
+
+export default ownerScreen('OverviewScreen');

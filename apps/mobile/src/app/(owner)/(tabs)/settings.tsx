@@ -1,1 +1,3 @@
-export { SettingsScreen as default } from '../../../features/settings/settings-screen';
+import { ownerScreen } from '../../../features/shell/owner-screen';
+
+export default ownerScreen('SettingsScreen');

@@ -1,1 +1,3 @@
-export { AssetFormScreen as default } from '../../../features/assets/asset-form-screen';
+import { ownerScreen } from '../../../features/shell/owner-screen';
+
+export default ownerScreen('AssetFormScreen');

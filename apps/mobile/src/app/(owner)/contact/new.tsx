@@ -1,1 +1,3 @@
-export { AddContactScreen as default } from '../../../features/handover/add-contact-screen';
+import { ownerScreen } from '../../../features/shell/owner-screen';
+
+export default ownerScreen('AddContactScreen');

@@ -1,1 +1,3 @@
-export { UploadScreen as default } from '../../../features/documents/upload-screen';
+import { ownerScreen } from '../../../features/shell/owner-screen';
+
+export default ownerScreen('UploadScreen');

@@ -1,1 +1,3 @@
-export { AddressScreen as default } from '../../../features/security/address-screen';
+import { ownerScreen } from '../../../features/shell/owner-screen';
+
+export default ownerScreen('AddressScreen');

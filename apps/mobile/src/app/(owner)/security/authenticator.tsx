@@ -1,1 +1,3 @@
-export { AuthenticatorScreen as default } from '../../../features/security/authenticator-screen';
+import { ownerScreen } from '../../../features/shell/owner-screen';
+
+export default ownerScreen('AuthenticatorScreen');

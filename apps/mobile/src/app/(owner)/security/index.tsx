@@ -1,1 +1,3 @@
-export { SecurityScreen as default } from '../../../features/security/security-screen';
+import { ownerScreen } from '../../../features/shell/owner-screen';
+
+export default ownerScreen('SecurityScreen');

@@ -1,1 +1,3 @@
-export { PasswordScreen as default } from '../../../features/security/password-screen';
+import { ownerScreen } from '../../../features/shell/owner-screen';
+
+export default ownerScreen('PasswordScreen');

@@ -1,1 +1,3 @@
-export { CloseScreen as default } from '../../../../features/assets/close-screen';
+import { ownerScreen } from '../../../../features/shell/owner-screen';
+
+export default ownerScreen('CloseScreen');

@@ -1,1 +1,3 @@
-export { AssetScreen as default } from '../../../../features/assets/asset-screen';
+import { ownerScreen } from '../../../../features/shell/owner-screen';
+
+export default ownerScreen('AssetScreen');

@@ -1,1 +1,3 @@
-export { ValueScreen as default } from '../../../../features/assets/value-screen';
+import { ownerScreen } from '../../../../features/shell/owner-screen';
+
+export default ownerScreen('ValueScreen');

@@ -1,1 +1,3 @@
-export { AccessScreen as default } from '../../../../features/handover/access-screen';
+import { ownerScreen } from '../../../../features/shell/owner-screen';
+
+export default ownerScreen('AccessScreen');

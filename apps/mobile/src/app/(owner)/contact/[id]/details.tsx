@@ -1,1 +1,3 @@
-export { ContactDetailsScreen as default } from '../../../../features/handover/contact-details-screen';
+import { ownerScreen } from '../../../../features/shell/owner-screen';
+
+export default ownerScreen('ContactDetailsScreen');

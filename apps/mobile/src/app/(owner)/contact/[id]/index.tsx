@@ -1,1 +1,3 @@
-export { DisclosureScreen as default } from '../../../../features/handover/disclosure-screen';
+import { ownerScreen } from '../../../../features/shell/owner-screen';
+
+export default ownerScreen('DisclosureScreen');

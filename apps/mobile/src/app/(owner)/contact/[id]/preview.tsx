@@ -1,1 +1,3 @@
-export { PreviewScreen as default } from '../../../../features/handover/preview-screen';
+import { ownerScreen } from '../../../../features/shell/owner-screen';
+
+export default ownerScreen('PreviewScreen');

@@ -1,1 +1,3 @@
-export { EditDocumentScreen as default } from '../../../../features/documents/edit-document-screen';
+import { ownerScreen } from '../../../../features/shell/owner-screen';
+
+export default ownerScreen('EditDocumentScreen');

@@ -1,1 +1,3 @@
-export { DocumentScreen as default } from '../../../../features/documents/document-screen';
+import { ownerScreen } from '../../../../features/shell/owner-screen';
+
+export default ownerScreen('DocumentScreen');

@@ -1,0 +1,12 @@
+import { onDemand } from '../../ui/on-demand';
+
+export const ownerScreens = onDemand(() => import('./owner-screens'));
+
+/** What a route file behind the sign-in exports. */
+export const ownerScreen = (name: keyof typeof import('./owner-screens')) =>
+  function OwnerScreen() {
+    const { module, error } = ownerScreens.useLoaded();
+    if (error) throw error;
+    const Screen = module?.[name];
+    return Screen && <Screen />;
+  };
