@@ -125,6 +125,28 @@ test('the key rotates beside a running server, a cut rotation is finished, and t
   expect((await run('job')).output).toContain('written by a newer version');
 });
 
+test('a server refuses to start without the data, the mail or the address that it had', async () => {
+  const { server, client, run } = await start();
+  await (await client.signUp('ruth@example.com')).upload({ title: 'Deed' }, PDF);
+  const BACKUP_DIR = join(server.folder, 'backups');
+  await run('backup', BACKUP_DIR);
+  await server.halt();
+  const outputWith = async (settings, command = 'serve') =>
+    (await runCommand({ ...server.env, ...settings }, command)).output;
+
+  expect(await outputWith({ DATA_DIR: join(server.folder, 'lost'), BACKUP_DIR })).toContain(
+    'There is no database',
+  );
+  expect(await outputWith({ S3_URL: 'http://127.0.0.1:1/bucket' })).toContain('the files are on the disk');
+  const SMTP_URL = `smtp://127.0.0.1:${server.env.PORT}`;
+  await outputWith(
+    { SMTP_URL, PUBLIC_URL: 'https://example.com', ALLOWED_SIGN_UPS: '*', TEST_HOOKS: '0' },
+    'job',
+  );
+  expect(await outputWith({})).toContain('Set SMTP_URL');
+  expect(await outputWith({ SMTP_URL }, 'job')).toContain('Set PUBLIC_URL');
+});
+
 test('preview-import prints the assets, or fails with the question', async () => {
   const file = join(scratchFolder(), 'assets.csv');
   writeFileSync(file, 'Name;Value\nMortgage;1.234');

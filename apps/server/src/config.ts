@@ -1,10 +1,15 @@
 import { isAbsolute, join, relative, resolve } from 'node:path';
 import envPaths from 'env-paths';
+import ipaddr from 'ipaddr.js';
 import { z } from 'zod';
 import { OperatorError } from './platform/operator-error';
 
 const folders = envPaths('asset-organizer', { suffix: '' });
 const path = z.string().transform((value) => resolve(value));
+
+const isProxy = (entry: string) =>
+  ['loopback', 'linklocal', 'uniquelocal'].includes(entry.trim()) ||
+  ipaddr.isValid(entry.trim().replace(/\/.*/, ''));
 
 const settingsSchema = z.object({
   HOST: z.string().default('127.0.0.1'),
@@ -36,7 +41,10 @@ const settingsSchema = z.object({
   SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must start with smtp:// or smtps://' }).optional(),
   MAIL_FROM: z.string().optional(),
   ALLOWED_SIGN_UPS: z.string().optional(),
-  TRUST_PROXY: z.string().default('loopback'),
+  TRUST_PROXY: z
+    .string()
+    .refine((list) => list.split(',').every(isProxy), 'must be addresses or ranges, such as 10.0.0.0/8')
+    .default('loopback'),
   ADMIN_TOKEN: z.string().optional(),
   SENTRY_DSN: z
     .url({ protocol: /^https?$/, error: 'must be the DSN that Sentry shows for your project' })

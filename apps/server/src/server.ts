@@ -4,6 +4,7 @@ import { features } from './features';
 import { systemClock } from './platform/clock';
 import { type Context, type ContextParts, openContext } from './platform/context';
 import { OperatorError } from './platform/operator-error';
+import { checkReach } from './platform/reach';
 import { startSchedule } from './platform/schedule';
 
 export interface RunningServer {
@@ -13,6 +14,7 @@ export interface RunningServer {
 
 export async function startServer(config: Config, parts: Partial<ContextParts> = {}): Promise<RunningServer> {
   const ctx = await openContext(config, { clock: systemClock, features, ...parts });
+  await checkReach(ctx).catch((error) => ctx.close().then(() => Promise.reject(error)));
   const app = await buildApp(ctx);
   await app.listen({ host: config.HOST, port: config.PORT }).catch(async (error) => {
     await ctx.close();

@@ -16,8 +16,8 @@ import type { App } from '../platform/http/app-type';
 import { fieldError } from '../platform/http/errors';
 import { checkSecondFactor } from '../security/authenticator';
 import { forgetCodesFor, mailCode, redeemCode } from './email-codes';
-import { checkStrength, hashPassword, storePasswordHash } from './passwords';
-import { checkPassword } from './sign-in';
+import { checkStrength, hashPassword, replacePassword } from './passwords';
+import { confirmPassword } from './sign-in';
 
 export function credentialRoutes(app: App, ctx: Context): void {
   app.route({
@@ -26,7 +26,7 @@ export function credentialRoutes(app: App, ctx: Context): void {
       const { email } = await getOwner(ctx, ctx.db, ownerId);
       const secondStep = () => checkSecondFactor(ctx, ownerId, secondFactor);
       if (code) await redeemCode(ctx, 'sign-in', { email, code }, secondStep);
-      else await checkPassword(ctx, email, password, sessionId).then(secondStep);
+      else await confirmPassword(ctx, email, password, sessionId).then(secondStep);
       await ctx.db
         .updateTable('sessions')
         .set({ signed_in_at: ctx.clock.now() })
@@ -42,12 +42,7 @@ export function credentialRoutes(app: App, ctx: Context): void {
       await checkStrength(password, await getOwner(ctx, ctx.db, ownerId));
       const hash = await hashPassword(password);
       return transact(ctx.db, async (trx) => {
-        await storePasswordHash(ctx, trx, ownerId, hash);
-        await trx
-          .deleteFrom('sessions')
-          .where('owner_id', '=', ownerId)
-          .where('id', '!=', sessionId)
-          .execute();
+        await replacePassword(ctx, trx, { ownerId, sessionId }, hash);
         await tellOwner(ctx, trx, ownerId, 'Your password was changed');
         return {};
       });

@@ -7,9 +7,12 @@ import type { AccountTables } from '../platform/db/tables/accounts';
 import { fieldError } from '../platform/http/errors';
 import { randomCode } from '../platform/keys/codes';
 import { queueMail } from '../platform/mail/outbox';
+import { forgive, spend, type Throttle } from '../platform/throttle';
 import { CODE_LIFETIME, codeMail } from './mails';
 
 const MAX_TRIES = 5;
+// Each new code brings new tries, which over a year would add up to a fair chance.
+const guesses: Throttle = { name: 'code guesses', max: 20, window: DAY };
 const KEEP_UNFINISHED_SIGN_UPS = 7 * DAY;
 
 /** An account that exists only once its code is entered. */
@@ -81,10 +84,11 @@ export async function redeemCode(
     .where('created_at', '>', ctx.clock.now() - CODE_LIFETIME)
     .returningAll()
     .execute();
+  if (live.length > 0) await spend(ctx, guesses, email);
   const match = live.find(
     ({ id, code_digest }) => id === (codeId ?? id) && ctx.keys.matches(`code/${id}`, code, code_digest),
   );
-  if (match) await secondStep?.();
+  if (match) await forgive(ctx, guesses, email).then(secondStep);
   const used =
     match &&
     (await ctx.db.deleteFrom('email_codes').where('email_digest', '=', address).returning('id').execute());

@@ -1,5 +1,6 @@
 import { hash, verify } from '@node-rs/argon2';
 import type { Profile } from '../account/owners';
+import { lockPlan } from '../handover/plans';
 import type { Context } from '../platform/context';
 import type { Db } from '../platform/db/database';
 import { fieldError } from '../platform/http/errors';
@@ -33,12 +34,26 @@ export async function storePasswordHash(
   await db.updateTable('owners').set({ sealed_password }).where('id', '=', ownerId).execute();
 }
 
-export async function loadPasswordHash(ctx: Context, ownerId: string): Promise<string | undefined> {
-  const row = await ctx.db
+/** Ends every way in that someone with the old password could have made for themselves. */
+export async function replacePassword(
+  ctx: Context,
+  trx: Db,
+  { ownerId, sessionId = '' }: { ownerId: string; sessionId?: string },
+  passwordHash: string,
+): Promise<void> {
+  // A sign-in takes the same lock, so it comes wholly before this or sees the new password.
+  await lockPlan(ctx, trx, ownerId);
+  await storePasswordHash(ctx, trx, ownerId, passwordHash);
+  await trx.deleteFrom('sessions').where('owner_id', '=', ownerId).where('id', '!=', sessionId).execute();
+  await trx.deleteFrom('passkeys').where('owner_id', '=', ownerId).execute();
+}
+
+export async function loadPasswordHash(ctx: Context, db: Db, ownerId: string): Promise<string | undefined> {
+  const row = await db
     .selectFrom('owners')
     .select('sealed_password')
     .where('id', '=', ownerId)
     .executeTakeFirst();
   if (!row?.sealed_password) return undefined;
-  return (await ctx.keys.forOwner(ctx.db, ownerId)).open(`password/${ownerId}`, row.sealed_password);
+  return (await ctx.keys.forOwner(db, ownerId)).open(`password/${ownerId}`, row.sealed_password);
 }

@@ -116,6 +116,9 @@ const findSession = prepared((db, { id }: { id: string }) =>
   db.selectFrom('sessions').select(['generation', 'received_at', 'signed_in_at']).where('id', '=', id),
 );
 
+export const isSignedIn = async (ctx: Context, sessionId: string): Promise<boolean> =>
+  (await findSession(ctx, ctx.db, { id: sessionId })).length > 0;
+
 /** Asked on every request, so that signing a device out works at once. Undefined if it was. */
 export async function signInTimeOf(
   ctx: Context,

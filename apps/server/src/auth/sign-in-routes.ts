@@ -16,7 +16,7 @@ import { clientOf } from '../platform/http/client';
 import { spend, type Throttle } from '../platform/throttle';
 import { deviceOf } from './device';
 import { handOutTokens } from './session-cookie';
-import { admit, beginSignUp, resetPassword, sendCode, signInWithCode, signInWithPassword } from './sign-in';
+import { admitIf, beginSignUp, resetPassword, sendCode, signInWithCode, signInWithPassword } from './sign-in';
 
 const attemptsFromClient: Throttle = { name: 'sign-in attempts', max: 600, window: 15 * MINUTE };
 
@@ -75,8 +75,11 @@ export function signInRoutes(app: App, ctx: Context): void {
     ...signInWithPasskey,
     preHandler,
     async handler({ body }, reply) {
-      const ownerId = await (await passkeys()).ownerProvedBy(ctx, body.credential);
-      return handOutTokens(ctx, reply, await admit(ctx, ctx.db, ownerId, deviceOf(reply.request)));
+      const { id, ownerId } = await (await passkeys()).provenPasskey(ctx, body.credential);
+      const tokens = await admitIf(ctx, ownerId, deviceOf(reply.request), (trx) =>
+        trx.selectFrom('passkeys').select('id').where('id', '=', id).executeTakeFirst(),
+      );
+      return handOutTokens(ctx, reply, tokens);
     },
   });
 }

@@ -13,7 +13,14 @@ import { checkSecondFactor } from '../security/authenticator';
 import { writeRegister } from '../sync/register-writer';
 import { latestSignUp, mailCode, redeemCode, type SignUp } from './email-codes';
 import { alreadySignedUpMail } from './mails';
-import { checkStrength, hashPassword, isPassword, loadPasswordHash, storePasswordHash } from './passwords';
+import {
+  checkStrength,
+  hashPassword,
+  isPassword,
+  loadPasswordHash,
+  replacePassword,
+  storePasswordHash,
+} from './passwords';
 import { startSession, type TokenPair } from './sessions';
 
 const mailsToAddress: Throttle = { name: 'code mails', max: 10, window: HOUR };
@@ -27,7 +34,10 @@ function maySignUp({ config }: Context, email: string): boolean {
   return allowed.some((entry) => ['*', email, domain, `@${domain}`].includes(entry));
 }
 
-export const admit = (
+const wrongPassword = () =>
+  fieldError(401, 'wrong_password', 'password', 'Wrong password, or wrong e-mail. Check both.');
+
+const admit = (
   ctx: Context,
   db: Db,
   ownerId: string,
@@ -38,6 +48,19 @@ export const admit = (
     await recordActivity(ctx, trx, ownerId);
     if (news) await tellOwner(ctx, trx, ownerId, news);
     return startSession(ctx, trx, ownerId, device);
+  });
+
+/** For a proof that a new password may have ended while it was being checked. */
+export const admitIf = (
+  ctx: Context,
+  ownerId: string,
+  device: string,
+  stillHolds: (trx: Db) => Promise<unknown>,
+): Promise<TokenPair> =>
+  transact(ctx.db, async (trx) => {
+    const tokens = await admit(ctx, trx, ownerId, device);
+    if (!(await stillHolds(trx))) throw wrongPassword();
+    return tokens;
   });
 
 type Proof = { email: string; secondFactor?: string };
@@ -98,18 +121,28 @@ export async function sendCode(ctx: Context, email: string, purpose: 'sign-in' |
   else if (signUp) await mailCode(ctx, email, purpose, { signUp: { ...signUp, passwordHash: undefined } });
 }
 
+const spendPasswordTry = (ctx: Context, email: string, client: string) =>
+  spend(ctx, passwordsFromClient, `${email} ${client}`);
+
+/** Counted for this sign-in alone, so that a stranger's guesses never hold back a device that is signed in. */
+export async function confirmPassword(
+  ctx: Context,
+  email: string,
+  password: string,
+  sessionId: string,
+): Promise<void> {
+  await spendPasswordTry(ctx, email, sessionId);
+  await checkPassword(ctx, email, password, sessionId);
+}
+
 /** Gives back the account, or else the unfinished sign-up, whose password it is. */
-export async function checkPassword(ctx: Context, email: string, password: string, client: string) {
-  await spend(ctx, passwordsFromClient, `${email} ${client}`);
-  await spend(ctx, passwordsForAddress, email);
+async function checkPassword(ctx: Context, email: string, password: string, client: string) {
   const ownerId = await findOwnerId(ctx, ctx.db, email);
   const signUp = ownerId ? undefined : await latestSignUp(ctx, email);
-  if (!(await isPassword(password, ownerId ? await loadPasswordHash(ctx, ownerId) : signUp?.passwordHash))) {
-    throw fieldError(401, 'wrong_password', 'password', 'Wrong password, or wrong e-mail. Check both.');
-  }
+  const hash = ownerId ? await loadPasswordHash(ctx, ctx.db, ownerId) : signUp?.passwordHash;
+  if (!(await isPassword(password, hash))) throw wrongPassword();
   await forgive(ctx, passwordsFromClient, `${email} ${client}`);
-  await forgive(ctx, passwordsForAddress, email);
-  return { ownerId, signUp };
+  return { ownerId, signUp, hash };
 }
 
 export async function signInWithPassword(
@@ -118,9 +151,14 @@ export async function signInWithPassword(
   client: string,
   device: string,
 ): Promise<TokenPair> {
-  const { ownerId, signUp } = await checkPassword(ctx, email, password, client);
-  if (ownerId)
-    return checkSecondFactor(ctx, ownerId, secondFactor).then(() => admit(ctx, ctx.db, ownerId, device));
+  await spendPasswordTry(ctx, email, client);
+  await spend(ctx, passwordsForAddress, email);
+  const { ownerId, signUp, hash } = await checkPassword(ctx, email, password, client);
+  await forgive(ctx, passwordsForAddress, email);
+  if (ownerId) {
+    await checkSecondFactor(ctx, ownerId, secondFactor);
+    return admitIf(ctx, ownerId, device, async (trx) => (await loadPasswordHash(ctx, trx, ownerId)) === hash);
+  }
   await spend(ctx, mailsToAddress, email);
   if (signUp) await mailCode(ctx, email, 'sign-in', { signUp });
   throw fieldError(
@@ -152,8 +190,7 @@ export async function resetPassword(
   const passwordHash = await hashPassword(reset.password);
   return transact(ctx.db, async (trx) => {
     const ownerId = await ownerAt(ctx, trx, reset.email, signUp);
-    await storePasswordHash(ctx, trx, ownerId, passwordHash);
-    await trx.deleteFrom('sessions').where('owner_id', '=', ownerId).execute();
+    await replacePassword(ctx, trx, { ownerId }, passwordHash);
     return admit(ctx, trx, ownerId, device, 'Your password was reset');
   });
 }

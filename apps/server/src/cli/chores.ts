@@ -5,20 +5,18 @@ import { countOf } from '@organizer/core/text/count';
 import { emailSchema } from '@organizer/core/text/schemas';
 import type { Config } from '../config';
 import { jobTrouble } from '../health/troubles';
-import { readState } from '../platform/db/server-state';
 import { runJob } from '../platform/job';
 import { renderLetter } from '../platform/mail/letter';
 import { createMailer } from '../platform/mail/mailer';
 import { OperatorError } from '../platform/operator-error';
+import { checkReach } from '../platform/reach';
 import { settleRestore } from '../platform/restored';
 import { loadRatesFile } from '../rates/sources';
 import { withContext } from './with-context';
 
 export const job = (config: Config): Promise<void> =>
   withContext(config, async (ctx) => {
-    // From a shell that lacks the server's settings, warnings would go to the terminal and count as sent.
-    if (!config.SMTP_URL && (await readState(ctx.db, 'mail_transport')) === 'smtp')
-      throw new OperatorError('This server sends real mail. Set SMTP_URL as it is set for the server.');
+    await checkReach(ctx);
     await settleRestore(ctx);
     await runJob(ctx);
     const trouble = await jobTrouble(ctx);

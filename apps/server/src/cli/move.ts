@@ -6,13 +6,15 @@ import { countOf } from '@organizer/core/text/count';
 import { sql } from 'kysely';
 import type { Config } from '../config';
 import { hashOf } from '../platform/backup/layout';
+import { MOVED_FILE } from '../platform/db/data-folder';
 import { type Db, migrate, transact } from '../platform/db/database';
-import { MOVED_FILE, openDatabase } from '../platform/db/open';
+import { openDatabase } from '../platform/db/open';
 import { openPostgres } from '../platform/db/postgres';
 import { DATABASE_FILE } from '../platform/db/sqlite';
 import type { Tables } from '../platform/db/tables/all';
 import { createDiskStore } from '../platform/files/disk-store';
 import { openFileStore } from '../platform/files/file-store';
+import { noteStoreKind, storeKindOf } from '../platform/files/store-kind';
 import { OperatorError } from '../platform/operator-error';
 
 const BATCH = 200;
@@ -103,8 +105,9 @@ export async function move(config: Config): Promise<void> {
     await transact(source, async () => {}).catch(() =>
       Promise.reject(new OperatorError('Stop the server first.')),
     );
-    if (S3_URL) await moveFiles(source, config);
+    if (S3_URL && (await storeKindOf(source)) === 'disk') await moveFiles(source, config);
     if (target) await migrate(target).then(() => moveRows(source, target));
+    if (S3_URL) await noteStoreKind(target ?? source, config);
   } finally {
     await Promise.all([source.destroy(), target?.destroy()]);
   }

@@ -98,6 +98,24 @@ test('an upload may be repeated but not replaced, and goes with its document', a
   expect([await stored.read(id), drafts()]).toEqual([null, []]);
 });
 
+test('a slow store holds nobody up, and neither a rival upload nor a deletion meanwhile leaves a wrong file', async () => {
+  const { server, owner, announce, download, stored } = await setUp();
+  const { draft } = server.ctx.files;
+  let meanwhile;
+  server.ctx.files.draft = async (content) => {
+    const made = await draft(content);
+    return { ...made, publish: (key) => meanwhile().then(() => made.publish(key)) };
+  };
+  const send = async (id, bytes) => (await owner.call('PUT', `/documents/${id}/file`, bytes)).statusCode;
+  const [{ id }, deleted] = [(await announce(99)).json(), (await announce(99)).json()];
+
+  meanwhile = async () => expect(await send(id, pdfOf(99))).toBe(409);
+  expect([await send(id, PDF), (await download(id)).rawPayload]).toEqual([200, PDF]);
+  meanwhile = () =>
+    owner.call('PUT', '/assets', { changes: [deletionOf({ type: 'document', id: deleted.id })] });
+  expect([await send(deleted.id, PDF), await stored.read(deleted.id)]).toEqual([404, null]);
+});
+
 test('a link lasts 15 minutes and cannot be altered', async () => {
   const { server, owner, link } = await setUp();
   const [first, second] = [await upload(owner), await upload(owner)];

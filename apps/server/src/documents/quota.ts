@@ -34,6 +34,18 @@ export async function claimRoom(
     .execute();
 }
 
+/** Gives the digest of the file that was first to arrive for a reservation, which may be this one. */
+export const firstArrival = async (trx: Db, ownerId: string, documentId: string, digest: string) =>
+  (
+    await trx
+      .updateTable('files')
+      .set(({ fn, val }) => ({ arriving_digest: fn.coalesce('digest', 'arriving_digest', val(digest)) }))
+      .where('owner_id', '=', ownerId)
+      .where('document_id', '=', documentId)
+      .returning('arriving_digest')
+      .executeTakeFirst()
+  )?.arriving_digest;
+
 /** After a failed upload. Each attempt reserves its room again. */
 export const giveRoomBack = (db: Db, ownerId: string, documentId: string): Promise<unknown> =>
   db

@@ -1,7 +1,7 @@
 import { announceDocument, getDocumentLink, uploadFile } from '@organizer/core/api/documents';
 import type { Context } from '../platform/context';
 import type { App } from '../platform/http/app-type';
-import { notFound } from '../platform/http/errors';
+import { ApiError, notFound } from '../platform/http/errors';
 import { leaveBodiesRaw, withRawBody } from '../platform/http/raw-body';
 import { idsInLink, signedLink } from '../platform/keys/links';
 import { linkedPage } from '../platform/pages/page';
@@ -41,7 +41,9 @@ export function documentRoutes(app: App, ctx: Context): void {
               uploadState: 'uploaded' as const,
             };
           } catch (error) {
-            await giveRoomBack(ctx.db, ownerId, params.id).catch(() => {});
+            // That refusal means that the room is another upload's.
+            if (!(error instanceof ApiError && error.code === 'already_uploaded'))
+              await giveRoomBack(ctx.db, ownerId, params.id).catch(() => {});
             throw error;
           }
         }),

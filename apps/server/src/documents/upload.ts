@@ -10,9 +10,9 @@ import type { z } from 'zod';
 import type { Context } from '../platform/context';
 import { type Chunk, inChunks, sealChunks } from '../platform/files/sealed-stream';
 import { ApiError, fieldError, notFound } from '../platform/http/errors';
-import { queueReading } from '../reading/readings';
 import { loadRecords } from '../sync/records';
 import { writeRegister } from '../sync/register-writer';
+import { fileDraft } from './filing';
 
 import { claimRoom } from './quota';
 
@@ -84,32 +84,12 @@ export async function receiveFile(
   }
   const draft = await ctx.files.draft(sealChunks(await ctx.keys.forOwner(ctx.db, ownerId), id, inspected()));
   const sha256 = hash.digest('hex');
-  const digest = ctx.keys.digest(`file/${ownerId}`, sha256);
-
-  return writeRegister(ctx, ctx.db, ownerId, async ({ trx, find, put }) => {
+  try {
     if (sha256 !== (expectedSha256 ?? sha256))
       throw new ApiError(400, 'file_damaged', 'This file was damaged on its way.');
-    const record = await find('document', id);
-    if (!record || record.deleted) throw notFound('document');
-    if (record.file) {
-      const stored = await trx
-        .selectFrom('files')
-        .select('digest')
-        .where('owner_id', '=', ownerId)
-        .where('document_id', '=', id)
-        .executeTakeFirst();
-      if (stored?.digest === digest) return file;
-      throw new ApiError(
-        409,
-        'already_uploaded',
-        'This document already has a file. Add the new one as another document.',
-      );
-    }
-    await claimRoom(ctx, trx, { ownerId, documentId: id, bytes: file.sizeBytes, digest });
-    const refusal = await put({ ...record, file: { ...file, sha256 } });
-    if (refusal) throw new ApiError(409, refusal.code, refusal.message);
-    await queueReading(ctx, trx, ownerId, id);
-    await draft.publish(`${ownerId}/${id}`);
+    await fileDraft(ctx, ownerId, id, draft, { ...file, sha256 });
     return file;
-  }).finally(draft.discard);
+  } finally {
+    await draft.discard();
+  }
 }

@@ -2,6 +2,8 @@ import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { HOUR } from '@organizer/core/dates/instant';
 import { expect, onTestFinished, test } from 'vitest';
+import { AddressRefused } from '../platform/mail/mailer';
+import { startHousehold } from '../testing/household';
 import { startTestServer } from '../testing/test-server';
 
 test('the health route and the heartbeat fail while the job or the mail is stuck, and the operator is told once', async () => {
@@ -32,6 +34,18 @@ test('the health route and the heartbeat fail while the job or the mail is stuck
   server.mailer.refuse = undefined;
   for (const _twice of [1, 2]) await server.runJob();
   expect(await state()).toEqual([200, 2]);
+});
+
+test('a refused address is trouble only if a handover waits on it', async () => {
+  const { server, owner, passDays, passUntil } = await startHousehold();
+  const health = async () => (await server.call('GET', '/health/handover')).statusCode;
+  server.mailer.refuse = () => new AddressRefused();
+  await owner.call('POST', '/contacts', { name: 'Ben', email: 'ben@exmaple.com' });
+  await passDays(1);
+  expect(await health()).toBe(200);
+  await passUntil('warning');
+  await passDays(1);
+  expect(await health()).toBe(503);
 });
 
 test('a chore that fails shows on the health route until it runs well', async () => {

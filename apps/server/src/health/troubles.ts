@@ -1,7 +1,10 @@
 import { HOUR, toIso } from '@organizer/core/dates/instant';
 import { countOf } from '@organizer/core/text/count';
+import { silenceMails } from '../handover/mails';
 import type { Context } from '../platform/context';
 import { readInstant } from '../platform/db/server-state';
+import { releaseMail } from '../release/mails';
+import { requestMail } from '../requests/mails';
 
 /** Three missed runs of the job. */
 const TOO_LONG = 3 * HOUR;
@@ -14,7 +17,9 @@ export async function jobTrouble({ db, clock }: Context): Promise<string | undef
     : undefined;
 }
 
-/** One person's closed or full mailbox is no trouble of the server's. */
+const HOLDING_UP_A_HANDOVER = [...silenceMails, requestMail, releaseMail].map(({ name }) => name);
+
+/** One person's closed or full mailbox is no trouble of the server's, nor is an invitation to a mistyped address. */
 export async function mailTrouble({ db, clock }: Context): Promise<string | undefined> {
   const stuck = await db
     .selectFrom('outbox')
@@ -22,7 +27,11 @@ export async function mailTrouble({ db, clock }: Context): Promise<string | unde
     .where('state', '=', 'queued')
     .where('created_at', '<', clock.now() - TOO_LONG)
     .where((mail) =>
-      mail('last_failure', 'is', null).or('last_failure', 'not in', ['NoSuchMailbox', 'MailboxFull']),
+      mail.or([
+        mail('last_failure', 'is', null),
+        mail('last_failure', 'not in', ['NoSuchMailbox', 'MailboxFull', 'AddressRefused']),
+        mail('last_failure', '=', 'AddressRefused').and('kind', 'in', HOLDING_UP_A_HANDOVER),
+      ]),
     )
     .groupBy('last_failure')
     .execute();

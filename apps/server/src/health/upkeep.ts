@@ -1,6 +1,7 @@
 import { statfs } from 'node:fs/promises';
 import { DAY, SECOND, toIso } from '@organizer/core/dates/instant';
 import { formatFileSize } from '@organizer/core/text/file-size';
+import { newestBackupAt } from '../platform/backup/layout';
 import type { Context } from '../platform/context';
 import { readInstant, readState } from '../platform/db/server-state';
 import { currentKeyVersion } from '../platform/keys/master-key';
@@ -18,11 +19,11 @@ export const keyTrouble = async ({ db, config }: Context): Promise<string | unde
 
 export async function backupTrouble({ db, config, clock }: Context): Promise<string | undefined> {
   if (config.DATABASE_URL || config.BACKUP_DAYS === 0) return undefined;
-  const last = await readInstant(db, 'backed_up_at');
+  const last = Math.min(await readInstant(db, 'backed_up_at'), await newestBackupAt(config.BACKUP_DIR));
   if (clock.now() - last <= 2 * DAY) return undefined;
   return last
     ? `The last whole backup was made at ${toIso(last)}.`
-    : 'There is no backup yet. Run: asset-organizer backup';
+    : `There is no backup in ${config.BACKUP_DIR}. Run: asset-organizer backup`;
 }
 
 export async function diskTrouble({ config }: Context): Promise<string | undefined> {

@@ -5,6 +5,7 @@ import type { Db } from './db/database';
 import { openDatabase } from './db/open';
 import type { Feature } from './feature';
 import { type FileStore, openFileStore } from './files/file-store';
+import { checkStoreKind } from './files/store-kind';
 import { type Keys, openKeys } from './keys/keys';
 import { createLog, type Log } from './log';
 import { type Courier, createCourier } from './mail/courier';
@@ -34,6 +35,7 @@ export async function openContext(config: Config, parts: ContextParts): Promise<
   const log = parts.log ?? createLog(config);
   const db = await openDatabase(config);
   try {
+    await checkStoreKind(db, config);
     const ctx: Context = {
       config,
       clock: parts.clock,

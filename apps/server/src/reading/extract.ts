@@ -6,7 +6,7 @@ import type { Drawing, Problem, Source } from './worker/protocol';
 export const READING_TIME_LIMIT = 5 * MINUTE;
 const THUMBNAIL_SIDE = 160;
 /** A scanner's stamp or a page number is not a text layer. */
-const SHORTEST_TEXT_LAYER = 50;
+const SHORTEST_TEXT_LAYER = 300;
 
 export interface Extract {
   pages: number;

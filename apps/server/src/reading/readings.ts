@@ -1,5 +1,4 @@
 import { createHash } from 'node:crypto';
-import { buffer } from 'node:stream/consumers';
 import type { Picture } from '@organizer/core/api/documents';
 import { MINUTE } from '@organizer/core/dates/instant';
 import { mimeTypeOf } from '@organizer/core/register/file-types';
@@ -26,7 +25,7 @@ export const pictureOf = ({ jpeg, width, height }: Drawing): Picture => ({
 });
 
 export async function sourceOf(ctx: Context, ownerId: string, id: string) {
-  const bytes = await buffer((await readerOf(ctx, ownerId, id))());
+  const bytes = Buffer.concat(await (await readerOf(ctx, ownerId, id))().toArray());
   return { bytes, mimeType: mimeTypeOf(bytes) ?? '' };
 }
 

@@ -96,7 +96,10 @@ export const signInOptions = async (ctx: Context) => ({
   })),
 });
 
-export async function ownerProvedBy(ctx: Context, response: Credential): Promise<string> {
+export async function provenPasskey(
+  ctx: Context,
+  response: Credential,
+): Promise<{ id: string; ownerId: string }> {
   const row = await ctx.db
     .selectFrom('passkeys')
     .selectAll()
@@ -120,5 +123,5 @@ export async function ownerProvedBy(ctx: Context, response: Credential): Promise
     .set({ counter: proof.authenticationInfo.newCounter })
     .where('id', '=', row.id)
     .execute();
-  return row.owner_id;
+  return { id: row.id, ownerId: row.owner_id };
 }

@@ -133,6 +133,57 @@ test('a new password signs out the other devices only', async () => {
   expect(answers.map(({ statusCode }) => statusCode)).toEqual([401, 200, 401, 200]);
 });
 
+test('a reset ends the passkeys, the export links and the sign-ins under way of whoever had the old password', async () => {
+  const { server, post, as, call, first, lastCode, signIn } = await start();
+  const { db } = server.ctx;
+  const passkey = { id: 'id', credential_digest: 'digest', sealed: Buffer.of(), counter: 0, created_at: 0 };
+  await db
+    .insertInto('passkeys')
+    .values({ ...passkey, owner_id: first.json().ownerId })
+    .execute();
+  const link = new URL((await call('GET', '/export')).json().url).pathname;
+  await post('/auth/reset', { email });
+
+  let isReset = false;
+  const reset = post('/auth/reset/confirm', {
+    email,
+    code: await lastCode(),
+    password: 'violet ladder compass',
+  });
+  void reset.then(() => {
+    isReset = true;
+  });
+  const intrusions = [];
+  const intrude = async () => {
+    while (!isReset) intrusions.push(await signIn());
+  };
+  await Promise.all([intrude(), intrude(), intrude()]);
+
+  expect((await reset).statusCode).toBe(200);
+  for (const intrusion of intrusions) expect((await as(intrusion)('GET', '/plan')).statusCode).toBe(401);
+  expect([
+    (await server.call('GET', link)).statusCode,
+    await db.selectFrom('passkeys').selectAll().execute(),
+  ]).toEqual([401, []]);
+});
+
+test('guesses at codes are counted by the day, and a stranger’s guesses never hold back a signed-in device', async () => {
+  const { post, call, lastCode, signIn } = await start();
+  for (let guess = 0; guess < 20; guess++) {
+    if (guess % 5 === 0) await post('/auth/code', { email });
+    await post('/auth/code/verify', { email, code: '000000' });
+  }
+  await post('/auth/code', { email });
+  expect((await post('/auth/code/verify', { email, code: await lastCode() })).statusCode).toBe(429);
+
+  for (let guess = 0; guess < 100; guess++)
+    await signIn({ password: 'wrong' }, { 'x-forwarded-for': `192.0.2.${guess}` });
+  expect([
+    (await signIn()).statusCode,
+    (await call('POST', '/account/confirm', { password: PASSWORD })).statusCode,
+  ]).toEqual([429, 200]);
+});
+
 test('a new address is confirmed there and announced at the old one, and a taken one tells nothing', async () => {
   const { server, post, call, lastCode, signIn, subjects } = await start();
   const taken = await server.addOwner();

@@ -3,6 +3,8 @@ import { HOUR } from '@organizer/core/dates/instant';
 import { limits } from '@organizer/core/limits';
 import { formatFileSize } from '@organizer/core/text/file-size';
 import { tellOwner } from '../account/notices';
+import { signedOut } from '../auth/guard';
+import { isSignedIn } from '../auth/sessions';
 import type { Context } from '../platform/context';
 import type { App } from '../platform/http/app-type';
 import { sendAttachment } from '../platform/http/attachment';
@@ -30,30 +32,40 @@ async function* withinLimit(body: AsyncIterable<Buffer>): AsyncGenerator<Buffer>
 
 // The ZIP and spreadsheet libraries are loaded on first use, as they would slow every start.
 export function transferRoutes(app: App, ctx: Context): void {
+  /** A link ends with the sign-in that asked for it. */
+  async function ownerInLink(route: string, token: string): Promise<string> {
+    const [ownerId = '', sessionId = ''] = idsInLink(ctx, route, token);
+    if (!(await isSignedIn(ctx, sessionId))) throw signedOut();
+    return ownerId;
+  }
+
   app.route({
     ...getExportLink,
-    async handler({ ownerId }) {
+    async handler({ ownerId, sessionId }) {
       await spend(ctx, transfers, `link ${ownerId}`);
       await tellOwner(ctx, ctx.db, ownerId, 'Your data was exported');
-      return signedLink(ctx, 'export', ownerId);
+      return signedLink(ctx, 'export', ownerId, sessionId);
     },
   });
 
   app.get('/export/:token', linkedPage, async ({ params }, reply) => {
-    const [ownerId = ''] = idsInLink(ctx, 'export', params.token);
+    const ownerId = await ownerInLink('export', params.token);
     await spend(ctx, transfers, ownerId);
     const { exportZip } = await import('./export');
     return sendAttachment(reply, await exportZip(ctx, ownerId));
   });
 
   // By a link, so that nobody sends two gigabytes only to be asked for their password.
-  app.route({ ...getRestoreLink, handler: ({ ownerId }) => signedLink(ctx, 'restore', ownerId) });
+  app.route({
+    ...getRestoreLink,
+    handler: ({ ownerId, sessionId }) => signedLink(ctx, 'restore', ownerId, sessionId),
+  });
 
   app.register(async (uploads: App) => {
     leaveBodiesRaw(uploads);
     uploads.put('/restore/:token', linkedPage, (request) =>
       withRawBody(request, async (body) => {
-        const [ownerId = ''] = idsInLink(ctx, 'restore', request.params.token);
+        const ownerId = await ownerInLink('restore', request.params.token);
         checkSize(Number(request.headers['content-length']));
         await spend(ctx, transfers, ownerId);
         const [{ NotAZip, withReceivedZip }, { notAnExport, restoreExport }] = await Promise.all([

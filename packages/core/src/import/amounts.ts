@@ -40,7 +40,8 @@ export function markShownBy(cell: Cell): DecimalMark | 'either' | undefined {
 }
 
 function numberIn(cell: Cell, mark: DecimalMark): { value: Decimal; sign: string } | null {
-  if (typeof cell === 'object') return 'number' in cell ? { value: toDecimal(cell.number), sign: '' } : null;
+  if (typeof cell === 'object')
+    return 'number' in cell ? { value: toDecimal(cell.number), sign: cell.shownWith ?? '' } : null;
   const parts = partsOf(cell);
   const plain = parts && (readWith(parts.digits, mark) ?? readWith(parts.digits, mark === '.' ? ',' : '.'));
   if (!plain) return null;
@@ -50,14 +51,23 @@ function numberIn(cell: Cell, mark: DecimalMark): { value: Decimal; sign: string
   };
 }
 
+/** From a heading such as "Value ($000)" or "Balance, in millions". */
+export function scaleInHeading(heading: string): bigint {
+  if (/\bmillions\b|\(\S?(m|mn|mio)\)/i.test(heading)) return 1_000_000n;
+  return /\bthousands\b|\(\S?(k|tsd)\)|(?<![\d.,])000s?\b/i.test(heading) ? 1_000n : 1n;
+}
+
 /** `stated` is the currency of the cell's row or column. Amounts are rounded to their currency's smallest coin. */
 export function readAmount(
   cell: Cell,
-  mark: DecimalMark,
-  stated: string | undefined,
-  usual: string,
+  { decimalMark, currency: usual }: { decimalMark: DecimalMark; currency: string },
+  { stated, scale }: { stated: string | undefined; scale: bigint },
 ): SignedAmount | { problem: string } {
-  const number = numberIn(cell, mark);
+  // A cell's format is often a whole column's, and says less than a currency that is written out.
+  const number = numberIn(
+    stated && typeof cell === 'object' && 'number' in cell ? { number: cell.number } : cell,
+    decimalMark,
+  );
   const own = number?.sign && currencyNamedBy(number.sign, stated ?? usual);
   if (!number || (number.sign && !own))
     return {
@@ -66,7 +76,8 @@ export function readAmount(
   if (own && stated && own !== stated)
     return { problem: `“${textOf(cell)}” is in ${own}, but the currency is given as ${stated}.` };
   const unit = own || stated || usual;
-  const [value, currency] = unit === PENCE ? [number.value / 100n, 'GBP'] : [number.value, unit];
+  const [value, currency] =
+    unit === PENCE ? [(number.value * scale) / 100n, 'GBP'] : [number.value * scale, unit];
   const amount = toFixed(magnitude(value), minorUnits(currency));
   if (toDecimal(amount) >= LARGEST) return { problem: `“${textOf(cell)}” has more than 15 digits.` };
   return { amount, currency, isNegative: value < 0n && toDecimal(amount) > 0n };

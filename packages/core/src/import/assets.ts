@@ -2,7 +2,8 @@ import { limits } from '../limits';
 import { toDecimal } from '../money/decimal';
 import { formatCount } from '../text/count';
 import { folded } from '../text/folded';
-import type { Entry } from './entries';
+import type { Entry } from './lines';
+import { onceFor } from './once-for';
 import { type Choices, groupChoiceKey, type ImportedAsset, type Problem, Unreadable } from './outcome';
 import { fieldsOfGroup } from './row-fields';
 import { groupNamedBy } from './vocabulary';
@@ -12,24 +13,27 @@ type Entries = [Entry, ...Entry[]];
 /** One name with two values on one date is two assets: dropping either would make the total wrong. */
 function grouped(entries: Entry[], problems: Problem[]): Entries[] {
   const [assets, onDate] = [new Map<string, Entries>(), new Map<string, number>()];
+  const plain = onceFor(folded);
+  // A row that names no kind belongs with the one before it of that name.
+  const lastKinds = new Map<string, string>();
+  const nameOf = ({ stated: { name, institution = '', referenceLast4, isLiability }, currency }: Entry) =>
+    [plain(name), plain(institution), referenceLast4, currency, isLiability === true].join('\n');
+  for (const entry of [...entries].reverse())
+    if (entry.kindText) lastKinds.set(nameOf(entry), plain(entry.kindText));
   for (const entry of entries) {
-    const { name, institution = '', referenceLast4, isLiability } = entry.stated;
-    const identity = [
-      folded(name),
-      folded(institution),
-      referenceLast4,
-      entry.currency,
-      isLiability === true,
-    ].join('\n');
+    const [{ name }, fullName] = [entry.stated, nameOf(entry)];
+    const kind = plain(entry.kindText) || lastKinds.get(fullName) || '';
+    const [identity, isOtherKind] = [`${fullName}\n${kind}`, kind !== (lastKinds.get(fullName) ?? '')];
+    lastKinds.set(fullName, kind);
     const namesakes = onDate.get(`${identity}\n${entry.date}`) ?? 0;
     onDate.set(`${identity}\n${entry.date}`, namesakes + 1);
     const known = assets.get(`${identity}\n${namesakes}`);
     if (known) known.push(entry);
     else assets.set(`${identity}\n${namesakes}`, [entry]);
-    if (!known && namesakes > 0)
+    if (!known && (namesakes > 0 || isOtherKind))
       problems.push({
         row: entry.row,
-        message: `“${name}” appears more than once${entry.date ? ' for one date' : ''}. Each counts as an asset of its own.`,
+        message: `“${name}” appears more than once${isOtherKind ? ', with different kinds' : entry.date ? ' for one date' : ''}. Each counts as an asset of its own.`,
       });
   }
   return [...assets.values()];
@@ -83,7 +87,11 @@ function assetOf(
     stated,
     guessed,
     history: history as ImportedAsset['history'],
-    isNegative,
+    isOwed:
+      stated.isLiability ??
+      (isNegative ||
+        section === 'liability' ||
+        (signsShowDebts || guessed.kind === 'bank' ? guessed.isLiability : undefined)),
     isDated: entries.some(({ date }) => date),
   };
 }

@@ -1,7 +1,10 @@
 import type { CalendarDate } from '../dates/calendar-date';
 
 /** Text, or what a workbook already knows to be a number or a date. */
-export type Cell = string | { number: string } | { date: CalendarDate };
+export type Cell =
+  | string
+  | { number: string /** The currency's sign or code in its format. */; shownWith?: string }
+  | { date: CalendarDate };
 
 export interface Sheet {
   name: string;

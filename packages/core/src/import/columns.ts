@@ -1,3 +1,4 @@
+import { limits } from '../limits';
 import { type Cell, textOf } from './cells';
 import { readDate } from './dates';
 import { totalIn, wordsOf } from './vocabulary';
@@ -50,11 +51,25 @@ const usualHeadings = Object.entries({
 const bareWordsOf = (heading: string) =>
   wordsOf(heading.replace(/\(.*\)|\[.*\]|( in)? +([A-Z]{3}|\p{Sc})$/u, ''));
 
+const allHeadings = new Set(usualHeadings.flatMap(([, headings]) => headings));
+export const isUsualHeading = (text: string): boolean =>
+  !/\d/.test(text) && allHeadings.has(bareWordsOf(text));
+
+/** Beside a price, an amount or a share is a number of units, and the total is the value. */
+const besidePrice: Record<string, string> = { amount: '', share: '', total: 'value' };
+
 const holdsAmounts = (cells: Cell[]) => cells.some((cell) => /\d\d|[2-9]/.test(textOf(cell)));
 
 function rolesOf(header: Cell[], body: Cell[][], today: string): Role[] {
-  const roles = header.map((): Role => 'ignored');
-  const forms = header.map((cell) => [wordsOf(textOf(cell)), bareWordsOf(textOf(cell))]);
+  const roles = header.map(
+    (cell): Role => (readDate(cell, { today, dateOrder: 'dmy', isHeading: true }) ? 'period' : 'ignored'),
+  );
+  const hasPrice = header.some((cell) => /^(unit |share )?price|^kurs$/.test(wordsOf(textOf(cell))));
+  const forms = header.map((cell) =>
+    [wordsOf(textOf(cell)), bareWordsOf(textOf(cell))].map((words) =>
+      hasPrice ? (besidePrice[words] ?? words) : words,
+    ),
+  );
   const cellsAt = (place: number) => body.map((row) => row[place] ?? '');
   for (const [role, headings] of usualHeadings) {
     const fits = (place: number) =>
@@ -75,20 +90,15 @@ function rolesOf(header: Cell[], body: Cell[][], today: string): Role[] {
       return heading && !isDerived && holdsAmounts(cellsAt(place)) ? 'asset' : 'ignored';
     });
 
-  const withPeriods = roles.map((role, place) =>
-    role === 'ignored' && readDate(header[place] ?? '', { today, dateOrder: 'dmy', isHeading: true })
-      ? 'period'
-      : role,
-  );
   // Above the names of a sheet by month, the corner is often empty.
   if (
-    withPeriods.includes('period') &&
-    !withPeriods.includes('name') &&
-    withPeriods[0] === 'ignored' &&
+    roles.includes('period') &&
+    !roles.includes('name') &&
+    roles[0] === 'ignored' &&
     !/\d/.test(textOf(header[0]))
   )
-    withPeriods[0] = 'name';
-  return withPeriods;
+    roles[0] = 'name';
+  return roles;
 }
 
 export const hasAmounts = (role: Role): boolean => ['value', 'owed', 'period', 'asset'].includes(role);
@@ -100,6 +110,8 @@ export const isUsable = (roles: Role[]): boolean =>
 export function findHeader(rows: Cell[][], today: string): { index: number; roles: Role[]; score: number } {
   let best = { index: 0, roles: [] as Role[], score: -1 };
   for (const [index, header] of rows.slice(0, HEADER_WITHIN).entries()) {
+    // Such a sheet is refused, and that must be quick.
+    if (header.length > limits.importColumns) break;
     const roles = rolesOf(header, rows.slice(index + 1, index + 200), today);
     const named = roles.filter((role) => role !== 'ignored').length;
     const score = (isUsable(roles) ? 10_000 : 0) + 10 * named + Math.min(9, header.filter(Boolean).length);

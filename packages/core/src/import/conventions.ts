@@ -25,7 +25,7 @@ function survey<Convention>(
 
 /** The file's own evidence comes before the owner's answer, and nothing is ever guessed. */
 export function conventionsOf(
-  amounts: [number, Cell][],
+  amounts: Iterable<[number, Cell]>,
   dates: [number, Cell][],
   choices: Choices,
 ): Conventions | Question {

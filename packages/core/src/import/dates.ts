@@ -18,6 +18,10 @@ const DAY_AND_MONTH = /^(\d{1,2}) ?([-/.]) ?(\d{1,2}) ?\2 ?(\d\d|\d{4})$/;
 
 const plainOf = (cell: Cell) =>
   folded(textOf(cell))
+    .replace(
+      /^(current |market )?(value|balance|worth|wert|saldo)( (as of|as at|at|on|in|per))?\W+(.*?)\)?$/,
+      '$5',
+    )
     .replace(TIME, '')
     .replace(/(\d)(st|nd|rd|th)\b/g, '$1');
 

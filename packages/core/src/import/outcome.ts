@@ -26,8 +26,8 @@ export interface ImportedAsset {
   history: [DatedValue, ...DatedValue[]];
   /** False where the file has no dates, and today's was used. */
   isDated: boolean;
-  /** Its latest value is below zero, so it is owed whatever it was before. */
-  isNegative: boolean;
+  /** Undefined where nothing in the file says, so that an owner's earlier correction stands. */
+  isOwed?: boolean;
 }
 
 /** What the owner has said about this file. */

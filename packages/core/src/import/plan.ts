@@ -9,6 +9,8 @@ export interface PlannedAsset {
   /** As it will be stored. */
   asset: Asset;
   status: 'new' | 'updated' | 'unchanged';
+  /** It is new beside one of that name which the file leaves as it is, so the owner should look. */
+  hasNamesake?: boolean;
   edit: AssetEdit;
   undo: AssetEdit;
 }
@@ -16,8 +18,10 @@ export interface PlannedAsset {
 const isSameMoney = (a: Money, b: Money) =>
   a.currency === b.currency && toDecimal(a.amount) === toDecimal(b.amount);
 
-/** How alike two of one name are, or -1 if a detail that both have differs. */
-function likeness({ stated, guessed, history }: ImportedAsset, known: Asset): number {
+/** How alike two of one name are, or -1 if they cannot be the same: a house is never updated with its mortgage. */
+function likeness({ stated, guessed, history, isOwed }: ImportedAsset, known: Asset): number {
+  if ((isOwed ?? known.isLiability) !== known.isLiability) return -1;
+  if (known.current && !known.history.some(({ currency }) => currency === history[0].currency)) return -1;
   const details = (['institution', 'referenceLast4'] as const).filter(
     (field) => stated[field] && known[field],
   );
@@ -72,7 +76,7 @@ function planNew(source: ImportedAsset, newId: () => string): PlannedAsset {
 
 function planUpdate(source: ImportedAsset, known: Asset, newId: () => string): PlannedAsset {
   const { id, current } = known;
-  const stated: Partial<AssetFields> = { ...(source.isNegative && { isLiability: true }), ...source.stated };
+  const stated: Partial<AssetFields> = source.stated;
   const changed = (Object.keys(stated) as (keyof AssetFields)[]).filter(
     (field) => field !== 'name' && stated[field] !== known[field],
   );
@@ -110,12 +114,18 @@ function planUpdate(source: ImportedAsset, known: Asset, newId: () => string): P
 /** What importing would do to each asset, and what would take it back. */
 export function planImport(
   imported: ImportedAsset[],
-  assets: Iterable<Asset>,
+  assets: readonly Asset[],
   newId: () => string,
 ): PlannedAsset[] {
   const known = counterparts(imported, assets);
+  const matched = new Set(known.values());
+  const leftOver = new Set(
+    assets.flatMap((asset) => (matched.has(asset) || asset.closedOn ? [] : folded(asset.name))),
+  );
   return imported.map((source) => {
     const counterpart = known.get(source);
-    return counterpart ? planUpdate(source, counterpart, newId) : planNew(source, newId);
+    return counterpart
+      ? planUpdate(source, counterpart, newId)
+      : { ...planNew(source, newId), hasNamesake: leftOver.has(folded(source.stated.name)) };
   });
 }

@@ -207,11 +207,37 @@ test('importing again updates the right namesake, adds no value twice, and knows
   const { assets } = await read(
     'Name,Bank,Value,Notes\nsavings,South,5,\nSavings,North,1.00,\nSavings,East,9,',
   );
-  const plan = planImport(assets, readRegister(known).assets.values(), () => 'new');
+  const plan = planImport(assets, [...readRegister(known).assets.values()], () => 'new');
   expect(plan.map(({ status, asset }) => [status, asset.id, asset.notes, asset.history.length])).toEqual([
     ['updated', known[1].id, 'Mine', 2],
     ['unchanged', known[0].id, '', 1],
     ['new', 'new', '', 1],
   ]);
   expect([plan[0].undo.removedPointIds, plan[2].undo.isDeleted]).toEqual([['new'], true]);
+});
+
+test.each([
+  ['a mortgage', { name: 'House' }, 'Name,Type,Value\nHouse,Mortgage,310'],
+  ['another currency', { name: 'Cash' }, 'Name,Value\nCash,¥900'],
+  ['an account that was overdrawn', { name: 'Checking', isLiability: true }, 'Name,Value\nChecking,8000'],
+])('importing again never writes over a namesake: %s', async (_case, known, file) => {
+  const register = readRegister([newAsset({ currency: 'USD', ...known })]);
+  expect(planImport((await read(file)).assets, [...register.assets.values()], () => 'new')).toMatchObject([
+    { status: 'new', hasNamesake: true },
+  ]);
+});
+
+test('a workbook’s currency formats are currencies', async () => {
+  const formats = [
+    '"£"#,##0.00',
+    '[$¥-411]#,##0',
+    '#,##0.00\\ [$€-407]',
+    '_("$"* #,##0_);_("$"* \\(#,##0\\)',
+    '0" units"',
+  ];
+  const rows = formats.map((format, index) => [`A${index}`, { value: 12, format }]);
+  const { assets } = await read(await writeExcelFile([['Name', 'Value'], ...rows]).toBuffer(), {
+    currency: 'CHF',
+  });
+  expect(assets.map(({ history }) => history[0].currency)).toEqual(['GBP', 'JPY', 'EUR', 'USD', 'CHF']);
 });

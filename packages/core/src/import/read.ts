@@ -7,9 +7,11 @@ import { type Cell, type Sheet, textOf } from './cells';
 import { findHeader, hasAmounts, isUsable, type Role } from './columns';
 import { conventionsOf } from './conventions';
 import { readDelimited } from './delimited';
-import { entryReader } from './entries';
 import { readGhostfolio } from './ghostfolio';
+import { lineReader } from './lines';
 import { type Choices, type Outcome, type Problem, Unreadable } from './outcome';
+import { outlineOf } from './outline';
+import { stacked } from './side-by-side';
 import { readWorkbook } from './workbook';
 
 const ROWS_AT_A_TIME = 250;
@@ -66,9 +68,14 @@ export async function readImport(
   choices: Choices,
   onProgress?: (fraction: number) => Promise<unknown>,
 ): Promise<Outcome> {
-  const { name, rows } = chosenSheet(file.sheets, choices);
-  const found = findHeader(rows, choices.today);
-  const header = rows[found.index] ?? [];
+  const { name, rows: asSaved } = chosenSheet(file.sheets, choices);
+  const rows = stacked(asSaved.map((cells, index) => ({ cells, row: index + 1 })));
+  const found = findHeader(
+    rows.map(({ cells }) => cells),
+    choices.today,
+  );
+  const headerRow = rows[found.index] ?? { cells: [], row: 1 };
+  const header = headerRow.cells;
   const chosenRoles: Role[] = Object.values(choices.roles ?? {}).filter(
     (role) => role !== 'period' && role !== 'asset',
   );
@@ -96,31 +103,40 @@ export async function readImport(
       ],
     };
 
-  const body = rows.map((cells, index) => ({ cells, row: index + 1 })).slice(found.index + 1);
-  const cellsOf = (wanted: (role: Role) => boolean, of = body) =>
-    of.flatMap(({ cells, row }) =>
-      cells.flatMap((cell, place): [number, Cell][] =>
-        cell && wanted(roles[place] ?? 'ignored') ? [[row, cell]] : [],
-      ),
-    );
+  const body = rows.slice(found.index + 1);
+  function* cellsOf(wanted: (role: Role) => boolean, of = body): Generator<[number, Cell]> {
+    const places = roles.flatMap((role, place) => (wanted(role) ? [place] : []));
+    for (const { cells, row } of of) for (const place of places) if (cells[place]) yield [row, cells[place]];
+  }
   const dates = [
-    ...cellsOf((role) => role === 'period', [{ cells: header, row: found.index + 1 }]),
+    ...cellsOf((role) => role === 'period', [headerRow]),
     ...cellsOf((role) => role === 'date' || role === 'closedOn'),
   ];
   const conventions = conventionsOf(cellsOf(hasAmounts), dates, choices);
   if ('answers' in conventions) return { ...outcome, question: conventions };
 
-  const reader = entryReader(header, roles, { ...choices, ...conventions });
+  const reader = lineReader(header, roles, { ...choices, ...conventions });
   for (const [index, { cells, row }] of body.entries()) {
     reader.read(cells, row);
     if (index % ROWS_AT_A_TIME === 0) await onProgress?.(index / body.length);
   }
-  const { assets, problems } = assetsOf(reader.entries, choices);
+  const outline = outlineOf(reader.lines, roles);
+  await onProgress?.(1);
+  const { assets, problems } = assetsOf(outline.entries, choices);
+  // "Jan 15" could as well be a day.
+  const [month] = header.filter(
+    (cell, place) => roles[place] === 'period' && /^\p{L}+ ([01]\d|3[01])$/u.test(textOf(cell)),
+  );
+  if (month)
+    problems.push({
+      row: headerRow.row,
+      message: `“${textOf(month)}” is taken as a month and a year. If it is a day, add the year.`,
+    });
   return {
     ...outcome,
     assets,
-    skipped: reader.skipped,
-    problems: [...outcome.problems, ...reader.problems, ...problems].sort(
+    skipped: outline.skipped,
+    problems: [...outcome.problems, ...reader.problems, ...outline.problems, ...problems].sort(
       (a, b) => (a.row ?? 0) - (b.row ?? 0),
     ),
   };

@@ -1,6 +1,5 @@
 import { type AssetFields, assetFieldsSchema, lastFourOf } from '../register/asset';
 import type { AssetGroup } from '../register/kinds';
-import { type Cell, textOf } from './cells';
 import type { Role } from './columns';
 import { groupNamedBy, yesOrNo } from './vocabulary';
 
@@ -18,21 +17,32 @@ const textFields = {
 } as const;
 const detailsSchema = assetFieldsSchema.partial();
 
-function shareIn(cell: Cell): string {
-  const share = Number(textOf(cell).replace(',', '.').replace(/[\s%]/g, ''));
+/** The columns that `fieldsIn` reads. */
+export const describingRoles: Role[] = [
+  'name',
+  'kind',
+  'institution',
+  'location',
+  'notes',
+  'reference',
+  'share',
+  'isLiability',
+];
+
+function shareIn(text: string): string {
+  const share = Number(text.replace(',', '.').replace(/[\s%]/g, ''));
   // A spreadsheet stores 50% as 0.5.
-  const isFraction = share <= 1 && !textOf(cell).includes('%');
+  const isFraction = share <= 1 && !text.includes('%');
   return String(Number((isFraction ? share * 100 : share).toFixed(4)));
 }
 
 /** The details that a row gives. Empty cells say nothing, so that an import never blanks a field. */
-export function fieldsIn(cellOf: (role: Role) => Cell | undefined): Partial<AssetFields> {
-  const text = (role: Role) => textOf(cellOf(role));
+export function fieldsIn(text: (role: Role) => string): Partial<AssetFields> {
   const fields = fieldsOfGroup(groupNamedBy(text('kind')));
   for (const [role, field] of Object.entries(textFields))
     if (text(role as Role)) fields[field] = text(role as Role);
   if (text('reference')) fields.referenceLast4 = lastFourOf(text('reference'));
-  if (text('share')) fields.sharePercent = shareIn(cellOf('share') ?? '');
+  if (text('share')) fields.sharePercent = shareIn(text('share'));
   if (text('isLiability')) {
     fields.isLiability = yesOrNo(text('isLiability'));
     if (fields.isLiability === undefined)

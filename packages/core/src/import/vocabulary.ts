@@ -17,12 +17,14 @@ const anyOf = (words: string) =>
 
 // The first that fits decides, so that "home loan" is a debt and "home insurance" a policy.
 const groupWords: [AssetGroup, RegExp][] = [
-  ['other', anyOf('loan to, lent, receivable')],
+  ['other', anyOf('loan to, lent, receivable, owed to me, owed to us')],
+  ['bank', anyOf('offset, savings loan, savings and loan, debit')],
+  ['liability', /^credit$|(^| )(visa|mastercard|amex)( card)?$/],
   ['investment', anyOf('fund of funds, debt fund, mortgage reit')],
   [
     'liability',
     anyOf(`loan, mortgage, debt, other liability, liability, liabilities, credit card, line of credit, overdraft, heloc, owed
-    kredit, kreditkarte, darlehen, hypothek, schulden, verbindlichkeiten, pret, emprunt, dette, hipoteca, prestamo, deuda`),
+    kredit, baufinanzierung, kreditkarte, darlehen, hypothek, schulden, verbindlichkeiten, pret, emprunt, dette, hipoteca, prestamo, deuda`),
   ],
   [
     'insurance',
@@ -57,7 +59,7 @@ const groupWords: [AssetGroup, RegExp][] = [
 ];
 
 export function groupNamedBy(text: string): AssetGroup | undefined {
-  const words = wordsOf(text);
+  const words = wordsOf(text).replace(/(^| )((no|without) (mortgage|loan|debt)|(mortgage|debt) free)/, '');
   return groupWords.find(([, pattern]) => pattern.test(words))?.[0];
 }
 
@@ -69,7 +71,8 @@ const AFTER_TOTAL =
 /** "Total assets" surely is one. "Total Bond Market" may be, if its amount agrees. */
 export function totalIn(text: string): 'surely' | 'perhaps' | undefined {
   const words = wordsOf(text);
-  if (!TOTAL.test(words)) return undefined;
+  if (/^(net|((monthly|yearly|annual|net) )?(change|growth|gain|difference))$/.test(words)) return 'surely';
+  if (!TOTAL.test(words)) return words === 'equity' ? 'perhaps' : undefined;
   return AFTER_TOTAL.test(words.replace(TOTAL, ' ').trim()) ? 'surely' : 'perhaps';
 }
 

@@ -4,11 +4,17 @@ import { utcDateOf } from '../dates/calendar-date';
 import { limits } from '../limits';
 import { formatFileSize } from '../text/file-size';
 import type { Cell, Sheet } from './cells';
+import { withCurrenciesShown } from './currency-formats';
 import { Unreadable } from './outcome';
 
 function cellOf(value: unknown): Cell {
   if (value instanceof Date) return { date: utcDateOf(value.getTime()) };
-  return typeof value === 'number' ? { number: String(value) } : String(value ?? '').trim();
+  return value && typeof value === 'object' ? (value as Cell) : String(value ?? '').trim();
+}
+
+function parseNumber(text: string): Cell {
+  const [digits, shownWith] = text.split(' ');
+  return Number.isFinite(Number(digits)) ? { number: String(Number(digits)), shownWith } : text;
 }
 
 /** Unpacked here to bound its size. The reader would also inflate in a Web Worker, which phones lack. */
@@ -27,12 +33,12 @@ function uncompressed(bytes: Uint8Array): Uint8Array {
       return isNeeded;
     },
   });
-  return zipSync(parts, { level: 0 });
+  return zipSync(withCurrenciesShown(parts), { level: 0 });
 }
 
 export async function readWorkbook(bytes: Uint8Array): Promise<Sheet[]> {
   try {
-    const sheets = await readExcelFile(uncompressed(bytes).buffer as ArrayBuffer);
+    const sheets = await readExcelFile(uncompressed(bytes).buffer as ArrayBuffer, { parseNumber });
     return sheets.map(({ sheet, data }) => ({ name: sheet, rows: data.map((row) => row.map(cellOf)) }));
   } catch (error) {
     throw error instanceof Unreadable

@@ -7,7 +7,7 @@ export const crashSchema = z.object({
   type: z.string().regex(/^\w{1,60}$/),
   code: z
     .string()
-    .regex(/^[A-Z][A-Z0-9_]{0,59}$/)
+    .regex(/^([A-Z][A-Z0-9_]{0,59}|\d[0-9A-Z]{4})$/)
     .optional(),
   frames: z
     .array(z.string().regex(/^[\w.-]{1,100}\.(m?js|tsx?|bundle|jsbundle):\d{1,9}:\d{1,9}$/))

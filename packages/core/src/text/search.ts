@@ -6,7 +6,10 @@ export type Snippet = { text: string; isMatch: boolean }[];
 const [WORDS_BEFORE, WORDS_AFTER] = [4, 9];
 const LONG_WORD = 40;
 
-export const searchWordsOf = (query: string): string[] => folded(query).split(/\s+/).filter(Boolean);
+export const searchWordsOf = (query: string): string[] =>
+  folded(query)
+    .split(/[\s"“”„«»]+/)
+    .filter(Boolean);
 
 export const hasEveryWord = (text: string, words: readonly string[]): boolean =>
   words.every((word) => folded(text).includes(word));

@@ -3,9 +3,9 @@ import { useState } from 'react';
 import { Rows } from '../../ui/card';
 import { Row } from '../../ui/row';
 import { CheckRow } from '../../ui/toggles';
+import { compareNames } from '../shell/formats';
 
-const collator = new Intl.Collator();
-export const byName = (a: Asset, b: Asset): number => collator.compare(a.name, b.name);
+export const byName = (a: Asset, b: Asset): number => compareNames(a.name, b.name);
 
 interface Props {
   label: string;

@@ -25,7 +25,7 @@ export function ResetScreen() {
   return (
     <AuthScreen
       title="Choose a new password"
-      text={`If ${email} has an account, we have sent it a code. Your other devices will be signed out.`}
+      text={`If ${email} has an account, we have sent it a code. Your other devices will be signed out, and your passkeys removed.`}
       state={form.formState}
       submitLabel="Save and sign in"
       onSubmit={submit}

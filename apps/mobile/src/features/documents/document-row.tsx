@@ -11,14 +11,14 @@ import { Row } from '../../ui/row';
 import type { Status } from '../../ui/status';
 import { Text } from '../../ui/text';
 import { useColors } from '../../ui/theme';
-import { date } from '../shell/formats';
+import { compareNames, date } from '../shell/formats';
 import { Thumbnail } from './thumbnail';
 import { UploadState } from './upload-state';
 
 export const detailOf = ({ file, addedOn }: VaultDocument): string =>
   [file && describeFile(file), addedOn && date(addedOn)].filter(Boolean).join(' · ');
 
-export const byTitle = (a: VaultDocument, b: VaultDocument): number => a.title.localeCompare(b.title);
+export const byTitle = (a: VaultDocument, b: VaultDocument): number => compareNames(a.title, b.title);
 
 export const expiryNote = (end: CalendarDate, today: CalendarDate): Status => ({
   icon: 'calendar',

@@ -28,7 +28,7 @@ export function PasswordScreen() {
       submitLabel="Save"
       onSubmit={submit}
     >
-      <Text color="muted">Your other devices will be signed out.</Text>
+      <Text color="muted">Your other devices will be signed out, and your passkeys removed.</Text>
       <PasswordField
         control={form.control}
         name="password"

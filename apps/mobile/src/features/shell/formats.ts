@@ -13,3 +13,6 @@ export const timeOfInstant = (iso: string): string =>
 
 export const percent = (permille: number): string =>
   `${Math.floor(permille / 10)}${decimalMark}${permille % 10}%`;
+
+const collator = new Intl.Collator(locale);
+export const compareNames = (a: string, b: string): number => collator.compare(a, b);

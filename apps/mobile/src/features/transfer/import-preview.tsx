@@ -53,7 +53,7 @@ export function ImportPreview({ file, onClose }: { file: PickedFile; onClose(): 
   ];
   const { outcome, choices, choose, fraction, failure } = useImport(file);
   const plan = useMemo(
-    () => planImport(outcome?.assets ?? [], assets.values(), randomUUID),
+    () => planImport(outcome?.assets ?? [], [...assets.values()], randomUUID),
     [outcome, assets],
   );
   const after = useMemo(
@@ -87,8 +87,14 @@ export function ImportPreview({ file, onClose }: { file: PickedFile; onClose(): 
     aside: formatCount(items.length),
     items: items.map((item, index): Item => ({ ...item, id: `${title} ${index}` })),
   });
+  const namesakes = plan
+    .filter(({ hasNamesake }) => hasNamesake)
+    .map(({ source, asset }) => ({
+      row: source.row,
+      message: `You already have a “${asset.name}” with another currency, institution or reference, or of which only one is a debt. Both will count.`,
+    }));
   const groups = [
-    groupOfItems('Please check', outcome?.problems ?? []),
+    groupOfItems('Please check', [...(outcome?.problems ?? []), ...namesakes]),
     ...Object.entries(statusNames).map(([status, title]) =>
       groupOfItems(
         title,

@@ -34,6 +34,12 @@ export const listBackups = async (backupDir: string): Promise<string[]> =>
     .sort()
     .map((name) => join(backupDir, name));
 
+/** Zero if there is none that can be read. */
+export async function newestBackupAt(backupDir: string): Promise<number> {
+  const newest = (await listBackups(backupDir)).at(-1);
+  return (newest && (await readManifest(newest).catch(() => null))?.createdAt) || 0;
+}
+
 export const readManifest = (backup: string): Promise<Manifest> =>
   readFile(join(backup, MANIFEST), 'utf8')
     .then((text) => manifestSchema.parse(JSON.parse(text)))

@@ -6,6 +6,7 @@ import { migrate } from '../db/database';
 import { DATABASE_FILE, openSqlite } from '../db/sqlite';
 import { flushFile, makeFolder, moveDurably } from '../files/durable';
 import { openFileStore } from '../files/file-store';
+import { noteStoreKind } from '../files/store-kind';
 import { openKeys } from '../keys/keys';
 import { OperatorError } from '../operator-error';
 import { markRestored } from '../restored';
@@ -22,6 +23,11 @@ export async function restore(config: Config, source: string) {
   const backup = existsSync(join(source, MANIFEST)) ? source : (await listBackups(source)).at(-1);
   if (!backup) throw new OperatorError(`There is no backup in ${source}.`);
   const manifest = await readManifest(backup);
+  const pool = pooledPath(dirname(backup), '');
+  if (Object.keys(manifest.files).length > 0 && !existsSync(pool))
+    throw new OperatorError(
+      `The documents of this backup belong in ${pool}, which is missing. Copy the whole folder of backups.`,
+    );
 
   const draft = join(config.DATA_DIR, 'restoring');
   await rm(draft, { recursive: true, force: true });
@@ -35,6 +41,7 @@ export async function restore(config: Config, source: string) {
     await openKeys(db, config.MASTER_KEY_FILE);
     await migrate(db);
     await endLease(db);
+    await noteStoreKind(db, config);
     await markRestored(db);
   } finally {
     await db.destroy();

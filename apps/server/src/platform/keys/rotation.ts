@@ -1,4 +1,5 @@
 import { type Db, transact } from '../db/database';
+import { lockState } from '../db/server-state';
 import { addMasterKey, currentKeyVersion, readMasterKeys } from './master-key';
 
 const BATCH = 500;
@@ -7,8 +8,12 @@ const BATCH = 500;
 export async function rotateMasterKey(db: Db, file: string): Promise<{ version: number; rewrapped: number }> {
   const behind = (db: Db, version: number) =>
     db.selectFrom('data_keys').selectAll().where('master_version', '!=', version).limit(BATCH).execute();
-  const current = currentKeyVersion(file);
-  const version = (await behind(db, current)).length > 0 ? current : await addMasterKey(file);
+  // Under a lock, or two rotations at once could each write a different key under one number.
+  const version = await transact(db, async (trx) => {
+    await lockState(trx, 'key_rotation', '');
+    const current = currentKeyVersion(file);
+    return (await behind(trx, current)).length > 0 ? current : addMasterKey(file);
+  });
   const master = readMasterKeys(file);
   for (let rewrapped = 0; ; ) {
     const count = await transact(db, async (trx) => {

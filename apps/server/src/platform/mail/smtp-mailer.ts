@@ -1,7 +1,7 @@
 import { SECOND } from '@organizer/core/dates/instant';
 import { createTransport } from 'nodemailer';
 import { isLoopback } from '../../config';
-import { MailboxFull, type Mailer, NoSuchMailbox } from './mailer';
+import { AddressRefused, MailboxFull, type Mailer, NoSuchMailbox } from './mailer';
 
 // Enhanced status codes of RFC 3463 and RFC 7505, and the usual words of servers that send none.
 const MAILBOX_GONE =
@@ -20,8 +20,10 @@ function explained(error: unknown): unknown {
   const words = response.replace(/\S+@\S+/g, '');
   if (OUR_OWN_FAULT.test(words) || (command !== 'RCPT TO' && command !== 'DATA')) return error;
   if (MAILBOX_FULL.test(words)) return new MailboxFull('The mailbox is full', { cause: error });
-  return responseCode >= 500 && MAILBOX_GONE.test(words)
-    ? new NoSuchMailbox('The mailbox does not exist', { cause: error })
+  if (responseCode >= 500 && MAILBOX_GONE.test(words))
+    return new NoSuchMailbox('The mailbox does not exist', { cause: error });
+  return /\b[45]\.1\.[1-3]\b/.test(words)
+    ? new AddressRefused('The address was refused', { cause: error })
     : error;
 }
 

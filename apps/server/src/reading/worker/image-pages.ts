@@ -26,7 +26,7 @@ async function openHeic(bytes: Uint8Array): Promise<Pages> {
 export async function openImage({ bytes, mimeType }: Source): Promise<Pages> {
   if (mimeType.startsWith('image/hei')) return openHeic(bytes);
   const pageAt = (page: number) =>
-    sharp(bytes, { page, autoOrient: true, limitInputPixels: limits.pixels, failOn: 'error' });
+    sharp(bytes, { page, autoOrient: true, limitInputPixels: limits.pixels, failOn: 'none' });
   const { pages = 1 } = await pageAt(0).metadata();
   return {
     ...withoutText,

@@ -12,6 +12,8 @@ new Worker(
   { eval: true, execArgv: [] },
 );
 process.on('disconnect', () => process.exit());
+// The server may have died while this was still loading.
+if (!process.connected) process.exit();
 
 let opened: Pages;
 

@@ -1,6 +1,7 @@
 import { copyFile, mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import sharp from 'sharp';
 import { createWorker, OEM, type Worker } from 'tesseract.js';
 
 let engine: Promise<Worker> | undefined;
@@ -17,7 +18,17 @@ async function startEngine(languages: Record<string, string>): Promise<Worker> {
   }
 }
 
+/** Out of 100. Upright print gets over 80, and the same page on its head about 30. */
+const SURE_ENOUGH = 60;
+
+/** A scan may lie sideways or upside down, with nothing in the file that says so. */
 export async function recognizeText(picture: Buffer, languages: Record<string, string>): Promise<string> {
   engine ??= startEngine(languages);
-  return (await (await engine).recognize(picture)).data.text;
+  let best = (await (await engine).recognize(picture)).data;
+  for (const degrees of [180, 90, 270]) {
+    if (best.confidence >= SURE_ENOUGH) break;
+    const { data } = await (await engine).recognize(await sharp(picture).rotate(degrees).toBuffer());
+    if (data.confidence > best.confidence) best = data;
+  }
+  return best.text;
 }

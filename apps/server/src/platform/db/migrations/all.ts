@@ -10,6 +10,7 @@ import { handoverTrust } from './080-handover-trust';
 import { readings } from './090-readings';
 import { ratesByCurrency } from './100-rates-by-currency';
 import { security } from './110-security';
+import { arrivingFiles } from './120-arriving-files';
 
 /** Run in order of name. A released migration never changes. */
 export const migrations: Record<string, Migration> = {
@@ -24,4 +25,5 @@ export const migrations: Record<string, Migration> = {
   '090-readings': readings,
   '100-rates-by-currency': ratesByCurrency,
   '110-security': security,
+  '120-arriving-files': arrivingFiles,
 };

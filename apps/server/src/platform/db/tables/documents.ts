@@ -1,6 +1,14 @@
 export interface DocumentTables {
   /** Room taken from an owner's storage. It is only reserved until `digest`, a keyed hash of the file, is set. */
-  files: { owner_id: string; document_id: string; bytes: number; digest: string | null; reserved_at: number };
+  files: {
+    owner_id: string;
+    document_id: string;
+    bytes: number;
+    digest: string | null;
+    reserved_at: number;
+    /** Of the bytes that may be put under this document's key, so that two uploads cannot cross. */
+    arriving_digest: string | null;
+  };
   readings: {
     owner_id: string;
     document_id: string;

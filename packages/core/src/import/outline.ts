@@ -1,0 +1,104 @@
+import type { AssetGroup } from '../register/kinds';
+import type { Role } from './columns';
+import { followHeadings, headingIn } from './headings';
+import type { Entry, Line } from './lines';
+import { onceFor } from './once-for';
+import type { Problem } from './outcome';
+import { countAddingUpTo, runningSums } from './sums';
+import { groupNamedBy, totalIn } from './vocabulary';
+
+interface Outline {
+  entries: Entry[];
+  problems: Problem[];
+  skipped: Problem[];
+}
+
+const MAX_UNDER_A_HEADING = 200;
+
+const mayBeTotal = (label: string) => Boolean(totalIn(label) ?? headingIn(label)?.isSide);
+const doubtfulTotal = (label: string) =>
+  `“${label}” sounds like a total, but is not the sum of its neighbors, so it is counted.`;
+
+/** With a column for each asset, the totals are columns too. The last row shows which. */
+function acrossColumns(lines: Line[]): Outline {
+  const outline: Outline = { entries: [], problems: [], skipped: [] };
+  const [sums, totals] = [runningSums(), new Set<number>()];
+  for (const entry of lines.filter(({ entries }) => entries.length > 0).at(-1)?.entries ?? []) {
+    const { name } = entry.stated;
+    if (mayBeTotal(name) && sums.endIn(entry)) {
+      totals.add(entry.column);
+      outline.skipped.push({ message: `“${name}” is the sum of the columns before it.` });
+      continue;
+    }
+    if (totalIn(name)) outline.problems.push({ message: doubtfulTotal(name) });
+    sums.add(entry);
+  }
+  outline.entries = lines.flatMap(({ entries }) => entries.filter(({ column }) => !totals.has(column)));
+  return outline;
+}
+
+function downRows(lines: Line[], hasMergedKinds: boolean): Outline {
+  const { entries, problems, skipped }: Outline = { entries: [], problems: [], skipped: [] };
+  const [headings, sumsOf] = [followHeadings(), onceFor((_column: number) => runningSums())];
+  const meaningOf = onceFor((label: string) => ({
+    heading: headingIn(label),
+    isDoubtful: mayBeTotal(label),
+    named: groupNamedBy(label),
+    isRemarked: false,
+  }));
+  let kindAbove: AssetGroup | undefined;
+
+  function* below(place: number, { column }: Entry): Generator<Entry> {
+    for (const { label, entries } of lines.slice(place + 1, place + MAX_UNDER_A_HEADING))
+      if (!meaningOf(label).isDoubtful) yield* entries.filter((entry) => entry.column === column);
+  }
+
+  function count({ row, label, entries: found }: Line, first: Entry): void {
+    const meaning = meaningOf(label);
+    if (first.kindText && hasMergedKinds) kindAbove = groupNamedBy(first.kindText);
+    const section = kindAbove ?? headings.group();
+    const isDebtByPlace = section === 'liability' && !headings.isUnderDebts() && !first.kindText;
+    const remark =
+      isDebtByPlace && (meaning.named ?? (kindAbove ? 'other' : section)) !== 'liability'
+        ? `“${label}” is taken as a debt, from what stands above it.`
+        : meaning.isDoubtful && !meaning.heading?.group && doubtfulTotal(label);
+    if (remark && !meaning.isRemarked) problems.push({ row, message: remark });
+    meaning.isRemarked ||= Boolean(remark);
+    for (const entry of found) {
+      entry.section = section;
+      entries.push(entry);
+      sumsOf(entry.column).add(entry);
+    }
+  }
+
+  for (const [place, line] of lines.entries()) {
+    const { row, label } = line;
+    const [[first], { heading, isDoubtful }] = [line.entries, meaningOf(label)];
+    const isHeading =
+      heading && (!first || countAddingUpTo(first, below(place, first)) > (heading.isSide ? 0 : 1));
+    if (
+      line.isSurelyTotal ||
+      (first && !isHeading && (isDoubtful || !first.stated.name) && sumsOf(first.column).endIn(first))
+    ) {
+      skipped.push({ row, message: `“${label}” is a total.` });
+      headings.close(label);
+      kindAbove = undefined;
+    } else if (isHeading) {
+      skipped.push({ row, message: `“${label}” is a heading.` });
+      headings.open(heading);
+      kindAbove = undefined;
+    } else if (!first) {
+      const after = headings.group() === 'liability' ? ' The rows below it still count as debts.' : '';
+      problems.push({ row, message: `Left out. “${label}” has no value.${after}` });
+    } else if (!first.stated.name) problems.push({ row, message: 'Left out. It has a value and no name.' });
+    else count(line, first);
+  }
+  return { entries, problems, skipped };
+}
+
+/** Tells assets from the headings and totals among them. */
+export function outlineOf(lines: Line[], roles: Role[]): Outline {
+  if (roles.includes('asset')) return acrossColumns(lines);
+  // A kind to the left of the names is often written once, or merged, for several rows.
+  return downRows(lines, roles.includes('kind') && roles.indexOf('kind') < roles.indexOf('name'));
+}
