@@ -1,5 +1,5 @@
 const NEEDS_TRANSFORM =
-  'react-native|@react-native|expo|@expo|standard-navigation|@shopify|@wuba|echarts|zrender|sonner-native';
+  'react-native|@react-native|expo|@expo|standard-navigation|@shopify|@wuba|echarts|zrender|sonner-native|@exodus';
 
 const phone = (platform) => ({
   preset: `jest-expo/${platform}`,

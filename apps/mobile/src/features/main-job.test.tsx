@@ -128,7 +128,7 @@ test('a photo from the camera is previewed, kept sealed, and shared offline with
   await type('Title', 'Receipt');
   await pickDate('Pick: Expires on (optional)', new Date(2020, 1, 29, 23, 30));
   await press('Save');
-  await press(/^Receipt.*Expired Feb 29, 2020/);
+  await press('Expired Feb 29, 2020');
   await press(/^Keep on this device/, 'switch');
   await screen.findByRole('switch', { checked: true });
 

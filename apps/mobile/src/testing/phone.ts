@@ -2,12 +2,12 @@ import { join } from 'node:path';
 import { act, configure, fireEvent, render, screen } from '@testing-library/react-native';
 import { getMockContext } from 'expo-router/testing-library';
 import { createElement } from 'react';
-import { AppState, Platform } from 'react-native';
+import { AppState, Linking, Platform } from 'react-native';
 import { type Client, clientOf, PASSWORD } from '../../../../tests/support/client';
 import { type LiveServer, startLiveServer } from '../../../../tests/support/live-server';
 
 // A screen is compiled when it is first opened, which is slow with a cold cache.
-configure({ asyncUtilTimeout: 30_000 });
+configure({ asyncUtilTimeout: 120_000 });
 
 export const { phone } = globalThis;
 export let client: Client;
@@ -43,14 +43,16 @@ export function touch(element) {
   for (let node = element; node; node = node.parent) node.props.onStartShouldSetResponderCapture?.();
 }
 
-/** Starts the real app, with whatever the phone has stored. */
-export function launch(location = '/') {
+/** Starts the real app, with whatever the phone has stored, as a tap on its icon or on a link does. */
+export function launch(link = 'assetorganizer://') {
+  // The router asks the one on iOS and the other on Android.
+  require('expo-linking').getLinkingURL = () => link;
+  Linking.getInitialURL = async () => link;
   // Not renderRouter(), which stops the clock while the server's is real.
   process.env.EXPO_ROUTER_IMPORT_MODE = 'sync';
   render(
     createElement(require('expo-router').ExpoRoot, {
       context: getMockContext(join(__dirname, '../app')),
-      location,
     }),
   );
   // Answers from the server arrive when they will, as on a phone, so React must not wait for act().

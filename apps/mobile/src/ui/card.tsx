@@ -1,5 +1,5 @@
 import { Children, isValidElement, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Icon, type IconName } from './icon';
 import { Column, Line } from './stack';
 import { Text } from './text';
@@ -25,6 +25,12 @@ export function Card({ fill = 'surface', children }: { fill?: Color; children: R
   );
 }
 
+const slice = StyleSheet.create({
+  any: { overflow: 'hidden', borderWidth: 1, borderBottomWidth: 0 },
+  first: { borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
+  last: { borderBottomWidth: 1, borderBottomLeftRadius: radius.card, borderBottomRightRadius: radius.card },
+});
+
 /** One row's part of a card, for lists that draw their rows one at a time. */
 export function CardSlice({
   isFirst,
@@ -36,20 +42,14 @@ export function CardSlice({
   children: ReactNode;
 }) {
   const colors = useColors();
-  const [top, bottom] = [isFirst ? radius.card : 0, isLast ? radius.card : 0];
   return (
     <View
-      style={{
-        overflow: 'hidden',
-        backgroundColor: colors.surface,
-        borderColor: colors.line,
-        borderWidth: 1,
-        borderBottomWidth: isLast ? 1 : 0,
-        borderTopLeftRadius: top,
-        borderTopRightRadius: top,
-        borderBottomLeftRadius: bottom,
-        borderBottomRightRadius: bottom,
-      }}
+      style={[
+        slice.any,
+        isFirst && slice.first,
+        isLast && slice.last,
+        { backgroundColor: colors.surface, borderColor: colors.line },
+      ]}
     >
       {children}
     </View>

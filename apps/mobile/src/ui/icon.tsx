@@ -49,6 +49,7 @@ import upload from 'lucide-react-native/icons/upload';
 import assets from 'lucide-react-native/icons/wallet';
 import zoomIn from 'lucide-react-native/icons/zoom-in';
 import zoomOut from 'lucide-react-native/icons/zoom-out';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { useColors } from './theme';
 import { type Color, radius, type Tone, tones } from './tokens';
@@ -109,14 +110,22 @@ const icons = {
 };
 export type IconName = keyof typeof icons;
 
-export function Icon({ name, color = 'muted', size = 20 }: { name: IconName; color?: Color; size?: number }) {
+export const Icon = memo(function Icon({
+  name,
+  color = 'muted',
+  size = 20,
+}: {
+  name: IconName;
+  color?: Color;
+  size?: number;
+}) {
   const Glyph = icons[name];
   return (
     <View aria-hidden>
       <Glyph color={useColors()[color]} size={size} strokeWidth={1.75} />
     </View>
   );
-}
+});
 
 export function IconTile({ name, tone = 'accent' }: { name: IconName; tone?: Tone | 'brand' }) {
   const { ink, fill } = tone === 'brand' ? ({ ink: 'onAccent', fill: 'accent' } as const) : tones[tone];

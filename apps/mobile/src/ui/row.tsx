@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { type PressableProps, useWindowDimensions, View } from 'react-native';
+import { type PressableProps, StyleSheet, View } from 'react-native';
 import { Icon } from './icon';
 import { Line } from './stack';
 import { Note, type Status } from './status';
 import { Text } from './text';
-import { useColors } from './theme';
+import { useColors, useLayout } from './theme';
 import { space } from './tokens';
 import { Touchable } from './touchable';
 
@@ -21,6 +21,12 @@ export interface RowProps extends Pick<PressableProps, 'role' | 'aria-checked'> 
   onPress?(): void;
 }
 
+const styles = StyleSheet.create({
+  row: { minHeight: 48, paddingHorizontal: space.lg, paddingVertical: 10 },
+  // So that with large text an amount moves below its name, and is never cut.
+  wrapping: { flex: 1, flexWrap: 'wrap', justifyContent: 'flex-end' },
+});
+
 export function Row({
   title,
   detail,
@@ -33,12 +39,11 @@ export function Row({
   ...access
 }: RowProps) {
   const colors = useColors();
-  const { fontScale } = useWindowDimensions();
+  const { fontScale } = useLayout();
   const content = (
-    <Line gap="md" style={{ minHeight: 48, paddingHorizontal: space.lg, paddingVertical: 10 }}>
+    <Line gap="md" style={styles.row}>
       {leading}
-      {/* Wraps, so that with large text an amount moves below its name and is never cut. */}
-      <Line style={{ flex: 1, flexWrap: 'wrap', justifyContent: 'flex-end' }}>
+      <Line style={styles.wrapping}>
         <View style={{ flexGrow: 1, flexBasis: 110 * fontScale }}>
           <Text variant="row">{title}</Text>
           {detail ? <Text variant="secondary">{detail}</Text> : null}

@@ -1,10 +1,12 @@
-import { Text as NativeText, Platform, type TextProps, useWindowDimensions } from 'react-native';
-import { useColors } from './theme';
+import { Text as NativeText, Platform, StyleSheet, type TextProps } from 'react-native';
+import { useColors, useLayout } from './theme';
 import { type Color, size, space, typeScale } from './tokens';
 
 export const fontFamily = Platform.select({
   web: '-apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, Inter, sans-serif',
 });
+
+const styles = StyleSheet.create({ ...typeScale, text: { fontFamily, flexShrink: 1 } });
 
 interface Props extends TextProps {
   variant?: keyof typeof typeScale;
@@ -18,10 +20,7 @@ export function Text({
   ...props
 }: Props) {
   return (
-    <NativeText
-      {...props}
-      style={[typeScale[variant], { fontFamily, color: useColors()[color], flexShrink: 1 }, style]}
-    />
+    <NativeText {...props} style={[styles.text, styles[variant], { color: useColors()[color] }, style]} />
   );
 }
 
@@ -29,7 +28,7 @@ const DIGIT_WIDTH = 0.58;
 
 /** A card's leading amount. A long one, as in rupiah, shrinks so that it does not break between digits. */
 export function Figure({ children, ...props }: Props & { children: string }) {
-  const { width, fontScale } = useWindowDimensions();
+  const { width, fontScale } = useLayout();
   const room = Math.min(width, size.listPane) - 4 * space.lg;
   const fitting = room / (children.length * DIGIT_WIDTH * fontScale);
   return (

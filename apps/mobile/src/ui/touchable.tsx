@@ -4,6 +4,7 @@ import {
   Pressable,
   type PressableProps,
   type StyleProp,
+  StyleSheet,
   type ViewStyle,
 } from 'react-native';
 import { size } from './tokens';
@@ -15,6 +16,11 @@ const pressOnSpace =
     event.preventDefault();
     onPress?.(event);
   };
+
+const styles = StyleSheet.create({
+  target: { minHeight: size.touch, minWidth: size.touch, justifyContent: 'center' },
+  dimmed: { opacity: 0.6 },
+});
 
 /** Hears of every press below it, also a screen reader's, which comes with no touch. */
 export const PressListener = createContext(() => {});
@@ -36,15 +42,7 @@ export function Touchable({
       {...props}
       onPress={press}
       {...(props.role && { onKeyDown: pressOnSpace(press) })}
-      style={({ pressed }) => [
-        {
-          minHeight: size.touch,
-          minWidth: size.touch,
-          justifyContent: 'center',
-          opacity: pressed || props.disabled ? 0.6 : 1,
-        },
-        style,
-      ]}
+      style={({ pressed }) => [styles.target, (pressed || props.disabled) && styles.dimmed, style]}
     />
   );
 }

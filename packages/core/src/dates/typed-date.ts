@@ -1,3 +1,4 @@
+import { onceFor } from '../once-for';
 import { folded } from '../text/folded';
 import { type CalendarDate, calendarDateSchema } from './calendar-date';
 
@@ -9,26 +10,20 @@ const format = (locale: string, options: Intl.DateTimeFormatOptions, instant: nu
     ...options,
   }).format(instant);
 
-export function orderOf(locale: string): 'ymd' | 'dmy' | 'mdy' {
+export const orderOf = onceFor((locale: string): 'ymd' | 'dmy' | 'mdy' => {
   const sample = format(
     locale,
     { year: 'numeric', month: 'numeric', day: 'numeric' },
     Date.UTC(2033, 10, 22),
   );
   return sample.startsWith('2033') ? 'ymd' : sample.indexOf('22') < sample.indexOf('11') ? 'dmy' : 'mdy';
-}
+});
 
-const monthNames = new Map<string, string[]>();
-
-function monthNamesIn(language: string): string[] {
-  const names =
-    monthNames.get(language) ??
-    Array.from({ length: 12 }, (_, month) =>
-      folded(format(language, { month: 'long' }, Date.UTC(2033, month))),
-    );
-  monthNames.set(language, names);
-  return names;
-}
+const monthNamesIn = onceFor((language: string) =>
+  Array.from({ length: 12 }, (_, month) =>
+    folded(format(language, { month: 'long' }, Date.UTC(2033, month))),
+  ),
+);
 
 /** The month, from 1, that a word begins the name of, in the local language or in English. */
 export function monthNamed(word: string, locale: string): number | undefined {

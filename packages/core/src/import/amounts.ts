@@ -9,7 +9,6 @@ export type SignedAmount = { amount: string; currency: string; isNegative: boole
 
 const MINUS = /[-−–—(]/g;
 const SCALES: Record<string, bigint> = { k: 1_000n, K: 1_000n, m: 1_000_000n, M: 1_000_000n };
-const LARGEST = toDecimal('1000000000000000');
 
 /** "(€ 1.250,50)" is the digits 1.250,50, a minus and the sign €. Accountants write a dash for zero. */
 function partsOf(text: string) {
@@ -79,6 +78,6 @@ export function readAmount(
   const [value, currency] =
     unit === PENCE ? [(number.value * scale) / 100n, 'GBP'] : [number.value * scale, unit];
   const amount = toFixed(magnitude(value), minorUnits(currency));
-  if (toDecimal(amount) >= LARGEST) return { problem: `“${textOf(cell)}” has more than 15 digits.` };
-  return { amount, currency, isNegative: value < 0n && toDecimal(amount) > 0n };
+  if (/^\d{16}/.test(amount)) return { problem: `“${textOf(cell)}” has more than 15 digits.` };
+  return { amount, currency, isNegative: value < 0n && /[1-9]/.test(amount) };
 }

@@ -1,9 +1,8 @@
 import { limits } from '../limits';
-import { toDecimal } from '../money/decimal';
+import { onceFor } from '../once-for';
 import { formatCount } from '../text/count';
 import { folded } from '../text/folded';
 import type { Entry } from './lines';
-import { onceFor } from './once-for';
 import { type Choices, groupChoiceKey, type ImportedAsset, type Problem, Unreadable } from './outcome';
 import { fieldsOfGroup } from './row-fields';
 import { groupNamedBy } from './vocabulary';
@@ -50,7 +49,7 @@ function assetOf(
   const dated = [...byDate].sort(([a], [b]) => (a < b ? -1 : 1));
   const said: ImportedAsset['stated'] = Object.assign({}, ...dated.map(([, { stated }]) => stated));
   const stated = { ...said, ...fieldsOfGroup(groups?.[groupChoiceKey({ row, stated: said })]) };
-  const isNegative = dated.filter(([, { amount }]) => toDecimal(amount) > 0n).at(-1)?.[1].isNegative ?? false;
+  const isNegative = dated.filter(([, { amount }]) => Number(amount) > 0).at(-1)?.[1].isNegative ?? false;
 
   // In a file that writes debts with a minus, a name alone does not make one.
   const named = groupNamedBy(stated.name);
@@ -70,7 +69,7 @@ function assetOf(
 
   const isKnownDebt = said.isLiability || section === 'liability';
   const history = dated.flatMap(([date, entry]) => {
-    if (isKnownDebt || entry.isNegative === isNegative || toDecimal(entry.amount) === 0n)
+    if (isKnownDebt || entry.isNegative === isNegative || Number(entry.amount) === 0)
       return [{ date, amount: entry.amount, currency: entry.currency }];
     problems.push({
       row: entry.row,

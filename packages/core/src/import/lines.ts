@@ -1,5 +1,6 @@
 import type { CalendarDate } from '../dates/calendar-date';
 import { toDecimal } from '../money/decimal';
+import { onceFor } from '../once-for';
 import type { AssetFields } from '../register/asset';
 import type { AssetGroup } from '../register/kinds';
 import { readAmount, type SignedAmount, scaleInHeading } from './amounts';
@@ -8,7 +9,6 @@ import { hasAmounts, isUsualHeading, type Role } from './columns';
 import type { Conventions } from './conventions';
 import { currencyInHeading, currencyNamedBy } from './currencies';
 import { readDate } from './dates';
-import { onceFor } from './once-for';
 import type { Choices, ImportedAsset, Problem } from './outcome';
 import { describingRoles, fieldsIn, RowProblem } from './row-fields';
 import { totalIn } from './vocabulary';

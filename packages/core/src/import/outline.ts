@@ -1,8 +1,8 @@
+import { onceFor } from '../once-for';
 import type { AssetGroup } from '../register/kinds';
 import type { Role } from './columns';
 import { followHeadings, headingIn } from './headings';
 import type { Entry, Line } from './lines';
-import { onceFor } from './once-for';
 import type { Problem } from './outcome';
 import { countAddingUpTo, runningSums } from './sums';
 import { groupNamedBy, totalIn } from './vocabulary';

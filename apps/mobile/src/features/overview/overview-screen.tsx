@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 import { useRates } from '../../data/rates';
 import { useSnapshot } from '../../data/use-vault';
 import { Button } from '../../ui/button';
@@ -26,6 +26,8 @@ export function OverviewScreen() {
   const money = useMoney();
   const assets = useMemo(() => [...byId.values()], [byId]);
   const position = usePosition();
+  // The total is drawn first, and the rest in the frames after it.
+  const hasRest = useDeferredValue(true, false);
   const open = assets.filter(({ closedOn }) => !closedOn);
 
   const byKind =
@@ -72,13 +74,17 @@ export function OverviewScreen() {
         <Column gap={hasTwoPanes ? 'lg' : 'md'} style={hasTwoPanes && { flexDirection: 'row' }}>
           <Column style={hasTwoPanes && { flex: 5 }}>
             <NetWorth assets={assets} position={position} />
-            {hasTwoPanes ? byKind : toDo}
+            {hasRest && (hasTwoPanes ? byKind : toDo)}
           </Column>
           <Column style={hasTwoPanes && { flex: 3 }}>
-            {hasTwoPanes ? toDo : byKind}
-            <Guide />
-            <ByCurrency shares={position.byCurrency} ratesDate={ratesDateFor(open)} />
-            <Loans />
+            {hasRest && (
+              <>
+                {hasTwoPanes ? toDo : byKind}
+                <Guide />
+                <ByCurrency shares={position.byCurrency} ratesDate={ratesDateFor(open)} />
+                <Loans />
+              </>
+            )}
           </Column>
         </Column>
       </Synced>

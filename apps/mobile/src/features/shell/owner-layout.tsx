@@ -7,11 +7,13 @@ import { session } from '../../data/session';
 import { VaultContext } from '../../data/use-vault';
 import { openVault, type Vault } from '../../data/vault';
 import { toasts } from '../../platform/toasts';
+import { charts } from '../../ui/charts/chart';
 import { ScheduledWarnings } from '../handover/notifications';
 import { IdentityDialog } from '../security/identity-dialog';
 import { AppLock } from './app-lock';
 import { Opening } from './opening';
 import { Presence } from './presence';
+import { inSnapshotScope, SnapshotScope } from './snapshot-scope';
 
 function OwnerScreens({ ownerId }: { ownerId: string }) {
   const [vault, setVault] = useState<Vault | 'failed'>();
@@ -19,17 +21,21 @@ function OwnerScreens({ ownerId }: { ownerId: string }) {
   useEffect(() => void openVault(ownerId).then(setVault, () => setVault('failed')), [ownerId]);
   useEffect(() => (typeof vault === 'object' ? vault.start() : undefined), [vault]);
 
+  // While the store opens.
+  useEffect(charts.fetchAhead, []);
   if (typeof vault !== 'object') return <Opening hasFailed={vault === 'failed'} />;
   return (
     <VaultContext value={vault}>
-      <ScheduledWarnings />
-      <AppLock>
-        <Presence>
-          <Stack screenOptions={{ headerShown: false }} />
-          <IdentityDialog />
-          <toasts.Toaster />
-        </Presence>
-      </AppLock>
+      <SnapshotScope>
+        <ScheduledWarnings />
+        <AppLock>
+          <Presence>
+            <Stack screenLayout={inSnapshotScope} screenOptions={{ headerShown: false }} />
+            <IdentityDialog />
+            <toasts.Toaster />
+          </Presence>
+        </AppLock>
+      </SnapshotScope>
     </VaultContext>
   );
 }

@@ -7,6 +7,7 @@ import { useObservable } from '../../data/observable';
 import { restoreSession, session } from '../../data/session';
 import { connection } from '../../platform/connection';
 import { onUncaughtError } from '../../platform/uncaught-errors';
+import { Theme } from '../../ui/theme';
 import { ownerScreens } from './owner-screen';
 
 export function RootLayout() {
@@ -21,7 +22,7 @@ export function RootLayout() {
   if (status === 'loading') return null;
 
   return (
-    <>
+    <Theme>
       <StatusBar style="auto" />
       <Stack screenOptions={{ headerShown: false }}>
         <Stack.Protected guard={status === 'signed-in'}>
@@ -36,6 +37,6 @@ export function RootLayout() {
           <Stack.Screen name="server" />
         </Stack.Protected>
       </Stack>
-    </>
+    </Theme>
   );
 }

@@ -5,6 +5,7 @@ import { Text } from '../../ui/text';
 import { useColors, useLayout } from '../../ui/theme';
 import { radius, size, space } from '../../ui/tokens';
 import { Touchable } from '../../ui/touchable';
+import { inSnapshotScope } from './snapshot-scope';
 
 const tabs = [
   { route: 'index', label: 'Overview', icon: 'overview' },
@@ -71,6 +72,7 @@ export function TabsLayout() {
   return (
     <Tabs
       tabBar={(props) => <TabBar {...props} />}
+      screenLayout={inSnapshotScope}
       screenOptions={{ headerShown: false, tabBarPosition: hasRail ? 'left' : 'bottom' }}
     />
   );

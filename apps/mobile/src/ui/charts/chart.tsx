@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { View } from 'react-native';
 import { onDemand } from '../on-demand';
 import type { ChartProps } from './chart-canvas';
@@ -7,9 +8,10 @@ export const charts = onDemand(() => import('./chart-canvas'));
 /** Each chart has its figures in text beside it, so a screen does not wait for the drawing, or fail without it. */
 export function Chart(props: ChartProps) {
   const ChartCanvas = charts.useLoaded().module?.ChartCanvas;
+  const option = useDeferredValue<ChartProps['option'] | null>(props.option, null);
   return (
     <View aria-hidden style={{ position: 'absolute' }}>
-      {ChartCanvas && <ChartCanvas {...props} />}
+      {ChartCanvas && option && <ChartCanvas {...props} option={option} />}
     </View>
   );
 }

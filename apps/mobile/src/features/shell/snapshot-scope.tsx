@@ -1,0 +1,16 @@
+import { useIsFocused } from 'expo-router';
+import { type ReactNode, useDeferredValue } from 'react';
+import { useObservable } from '../../data/observable';
+import { SnapshotContext, useVault } from '../../data/use-vault';
+
+/** The screen in front shows a change at once. Those behind it follow when there is time, or as they come forward. */
+export function SnapshotScope({ children }: { children: ReactNode }) {
+  const latest = useObservable(useVault().snapshot);
+  const lagging = useDeferredValue(latest);
+  return <SnapshotContext value={useIsFocused() ? latest : lagging}>{children}</SnapshotContext>;
+}
+
+/** For a navigator's `screenLayout`. */
+export const inSnapshotScope = ({ children }: { children: ReactNode }) => (
+  <SnapshotScope>{children}</SnapshotScope>
+);
