@@ -33,7 +33,7 @@ async function shareSavingsAndFallSilent({ page, client, owner }, { confirmed })
   await button(page, /^Anna \d/).click();
   await page.getByRole('checkbox', { name: 'Savings' }).click();
   await button(page, 'Save').click();
-  await expect(button(page, /^Anna/)).toContainText('1 item, 0 documents');
+  await expect(button(page, /^Anna \d/)).toContainText('1 item, 0 documents');
 
   await client.admin('POST', '/admin/test/force-deadline', { email: owner.email });
   await client.runJob();

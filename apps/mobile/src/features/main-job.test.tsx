@@ -3,6 +3,7 @@ import { join } from 'node:path';
 import { screen, waitFor } from '@testing-library/react-native';
 import {
   client,
+  goBack,
   launch,
   moveApp,
   phone,
@@ -45,6 +46,8 @@ test('an asset and a file added offline survive a restart, sync, and can be hand
   await press('Add an asset');
   await type('Name', 'Savings');
   await type('Current value', '1250,50');
+  await goBack();
+  await press('Keep editing');
   await press('Save');
   await press('Attach');
   await press('Choose files');
@@ -185,7 +188,7 @@ test('a link opens its screen, notifications follow the plan, and a workbook is 
   await see('$1,250.50');
   await press('Import 1 asset');
   await see('1 asset imported');
-  await press('Back');
+  await goBack();
   await press(/^Export everything/);
   await waitFor(() => expect(phone.shared?.bytes.includes('Piano')).toBe(true));
 });

@@ -23,6 +23,16 @@ beforeAll(async () => {
   global.CanvasKit = await mockRequire('canvaskit-wasm/bin/full/canvaskit')({});
 });
 
+// The real library, loaded as on a phone: seeing Node's Buffer, it would take Expo's TextDecoder for Node's too.
+jest.mock('@exodus/bytes/encoding-lite.js', () => {
+  global.Buffer = undefined;
+  try {
+    return jest.requireActual('@exodus/bytes/encoding-lite.js');
+  } finally {
+    global.Buffer = mockNode.Buffer;
+  }
+});
+
 jest.mock('react-native-localize', () => require('react-native-localize/mock/jest'));
 jest.mock('react-native-reanimated/mock', () => ({
   ...jest.requireActual('react-native-reanimated/mock'),

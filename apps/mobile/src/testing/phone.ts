@@ -2,7 +2,7 @@ import { join } from 'node:path';
 import { act, configure, fireEvent, render, screen } from '@testing-library/react-native';
 import { getMockContext } from 'expo-router/testing-library';
 import { createElement } from 'react';
-import { AppState, Linking, Platform } from 'react-native';
+import { AppState, BackHandler, Linking, Platform } from 'react-native';
 import { type Client, clientOf, PASSWORD } from '../../../../tests/support/client';
 import { type LiveServer, startLiveServer } from '../../../../tests/support/live-server';
 
@@ -14,6 +14,7 @@ export let client: Client;
 export let serverAddress: string;
 let server: LiveServer;
 const appStateListeners = new Set();
+const backListeners = new Set();
 
 beforeAll(async () => {
   server = await startLiveServer();
@@ -24,6 +25,10 @@ afterAll(() => server.stop());
 beforeEach(() => {
   for (const store of [phone.keychain, phone.databases, phone.files]) store.clear();
   Object.assign(phone, { isOnline: true, allows: false, picked: undefined, shared: undefined });
+  BackHandler.addEventListener = (_event, listener) => {
+    backListeners.add(listener);
+    return { remove: () => backListeners.delete(listener) };
+  };
   AppState.currentState = 'active';
   AppState.addEventListener = (_event, listener) => {
     appStateListeners.add(listener);
@@ -59,8 +64,23 @@ export function launch(link = 'assetorganizer://') {
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
 }
 
-export const press = async (name: string | RegExp, role = 'button') =>
-  fireEvent.press(await screen.findByRole(role, { name }));
+/** A phone crashes on text outside a Text, which a browser shows without complaint. */
+const strayTextIn = (node) =>
+  (node.children ?? []).flatMap((child) =>
+    typeof child !== 'string' ? strayTextIn(child) : node.type === 'Text' ? [] : [child],
+  );
+
+export async function press(name: string | RegExp, role = 'button') {
+  const control = await screen.findByRole(role, { name });
+  expect(strayTextIn({ children: [screen.toJSON()].flat() })).toEqual([]);
+  fireEvent.press(control);
+}
+
+/** With the system's own button, where there is one. */
+export const goBack = () =>
+  Platform.OS === 'android'
+    ? act(() => void [...backListeners].reverse().some((listener) => listener()))
+    : press('Back');
 export const type = async (label: string, text: string) =>
   fireEvent.changeText(await screen.findByLabelText(label), text);
 export const see = (text: string | RegExp) => screen.findAllByText(text);

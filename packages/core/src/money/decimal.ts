@@ -1,3 +1,4 @@
+import { onceFor } from '../once-for';
 /** A number scaled by 10^18: exact for sums, and far finer than any coin after a conversion. */
 export type Decimal = bigint;
 
@@ -6,20 +7,24 @@ export const ONE: Decimal = 10n ** BigInt(PLACES);
 
 const DECIMAL_TEXT = /^(-?)(\d+)(?:\.(\d+))?(?:e([+-]?\d{1,3}))?$/;
 
+const tenTo = onceFor((power: number) => 10n ** BigInt(power));
+
 /** Reads a decimal string from the wire, or a JSON number such as an exchange rate. */
 export function toDecimal(value: string | number): Decimal {
   const match = DECIMAL_TEXT.exec(String(value));
   if (!match) throw new RangeError('Not a decimal number');
-  const [, sign, whole, fraction = '', exponent = '0'] = match;
-  const places = Math.max(0, PLACES + Number(exponent));
-  return BigInt(`${sign}${whole}${fraction.padEnd(places, '0').slice(0, places)}`);
+  const [fraction, shift] = [match[3] ?? '', PLACES + Number(match[4] ?? 0)];
+  const digits = BigInt(`${match[1]}${match[2]}${fraction}`);
+  return shift >= fraction.length
+    ? digits * tenTo(shift - fraction.length)
+    : digits / tenTo(fraction.length - shift);
 }
 
 export const magnitude = (value: Decimal): Decimal => (value < 0n ? -value : value);
 
 /** Rounds half away from zero, to exactly `places` decimals. Zero never has a minus sign. */
 export function toFixed(value: Decimal, places: number): string {
-  const step = 10n ** BigInt(PLACES - places);
+  const step = tenTo(PLACES - places);
   const rounded = (magnitude(value) + step / 2n) / step;
   const digits = rounded.toString().padStart(places + 1, '0');
   const sign = value < 0n && rounded > 0n ? '-' : '';

@@ -5,13 +5,19 @@ import { Button } from '../../ui/button';
 import { EmptyState, Skeleton } from '../../ui/placeholders';
 import { Screen } from '../../ui/screen';
 
+function useHasPassed(delay: number): boolean {
+  const [hasPassed, setPassed] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setPassed(true), delay);
+    return () => clearTimeout(timer);
+  }, [delay]);
+  return hasPassed;
+}
+
 /** Shown until the device's copy is open, which in a browser has to wait for any other tab. */
 export function Opening({ hasFailed }: { hasFailed: boolean }) {
-  const [isSlow, setSlow] = useState(false);
-  useEffect(() => {
-    const timer = setTimeout(() => setSlow(true), 3 * SECOND);
-    return () => clearTimeout(timer);
-  }, []);
+  const [isNoticeable, isSlow] = [useHasPassed(SECOND / 2), useHasPassed(3 * SECOND)];
+  if (!isNoticeable && !hasFailed) return null;
 
   return (
     <Screen title="Opening…">

@@ -7,24 +7,27 @@ import { useObservable } from '../../data/observable';
 import { restoreSession, session } from '../../data/session';
 import { connection } from '../../platform/connection';
 import { onUncaughtError } from '../../platform/uncaught-errors';
-import { Theme } from '../../ui/theme';
+import { Theme, useColors } from '../../ui/theme';
 import { ownerScreens } from './owner-screen';
 
-export function RootLayout() {
+function RootScreens() {
   const { status } = useObservable(session);
-  useEffect(() => void restoreSession(), []);
+  useEffect(
+    () => void restoreSession().then(() => session.get().status === 'signed-in' && ownerScreens.fetchAhead()),
+    [],
+  );
   useEffect(() => onUncaughtError(sendCrash), []);
   // While the owner types their password.
   useEffect(() => {
     const timer = setTimeout(ownerScreens.fetchAhead, SECOND);
     return () => clearTimeout(timer);
   }, []);
+  const backgroundColor = useColors().bg;
   if (status === 'loading') return null;
-
   return (
-    <Theme>
+    <>
       <StatusBar style="auto" />
-      <Stack screenOptions={{ headerShown: false }}>
+      <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor } }}>
         <Stack.Protected guard={status === 'signed-in'}>
           <Stack.Screen name="(owner)" />
         </Stack.Protected>
@@ -37,6 +40,12 @@ export function RootLayout() {
           <Stack.Screen name="server" />
         </Stack.Protected>
       </Stack>
-    </Theme>
+    </>
   );
 }
+
+export const RootLayout = () => (
+  <Theme>
+    <RootScreens />
+  </Theme>
+);

@@ -8,10 +8,10 @@ export const charts = onDemand(() => import('./chart-canvas'));
 /** Each chart has its figures in text beside it, so a screen does not wait for the drawing, or fail without it. */
 export function Chart(props: ChartProps) {
   const ChartCanvas = charts.useLoaded().module?.ChartCanvas;
-  const option = useDeferredValue<ChartProps['option'] | null>(props.option, null);
+  const option = useDeferredValue(props.option);
   return (
     <View aria-hidden style={{ position: 'absolute' }}>
-      {ChartCanvas && option && <ChartCanvas {...props} option={option} />}
+      {ChartCanvas && <ChartCanvas {...props} option={option} />}
     </View>
   );
 }
