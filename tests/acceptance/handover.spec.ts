@@ -95,5 +95,5 @@ test('11. Unverified contact', async ({ page, client, owner }) => {
   ]);
   await page.reload();
   await expect(status(page)).toHaveText('Warning');
-  await expect(button(page, /^Anna/)).toContainText('Not confirmed yet');
+  await expect(button(page, /^Anna \d/)).toContainText('Not confirmed yet');
 });

@@ -78,7 +78,17 @@ describe.each(readdirSync(FIXTURES))('what %s stored', (version) => {
     await expectHousehold(server);
   });
 
-  if (!has('device.db')) {
+  test('on a device opens with its queue', async () => {
+    const { register, changes } = (
+      await openStore(await databaseOn(asExpoDatabase(new Sqlite(join(copyOf(version), 'device.db')))))
+    ).snapshot.get();
+    expect([...register.assets.values()]).toMatchObject([
+      { name: 'Roof fund', notes: 'For the roof', current: { amount: '5000' } },
+    ]);
+    expect([register.documents.size, changes.size]).toEqual([1, 1]);
+  });
+
+  if (!has('backups')) {
     test('is backed up before it is migrated, and that backup restores', async () => {
       const folder = copyOf(version);
       await (await startOn(folder)).close();
@@ -93,16 +103,6 @@ describe.each(readdirSync(FIXTURES))('what %s stored', (version) => {
     });
     return;
   }
-
-  test('on a device opens with its queue', async () => {
-    const { register, changes } = (
-      await openStore(await databaseOn(asExpoDatabase(new Sqlite(join(copyOf(version), 'device.db')))))
-    ).snapshot.get();
-    expect([...register.assets.values()]).toMatchObject([
-      { name: 'Roof fund', notes: 'For the roof', current: { amount: '5000' } },
-    ]);
-    expect([register.documents.size, changes.size]).toEqual([1, 1]);
-  });
 
   test('as a backup and as an export restores', async () => {
     const folder = copyOf(version);

@@ -25,6 +25,5 @@ export const limits = {
   nameLength: 80,
   titleLength: 120,
   lineLength: 200,
-  fileNameLength: 255,
   textLength: 2_000,
 } as const;

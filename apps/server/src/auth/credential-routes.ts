@@ -25,7 +25,7 @@ export function credentialRoutes(app: App, ctx: Context): void {
     async handler({ ownerId, sessionId, body: { password = '', code, secondFactor } }) {
       const { email } = await getOwner(ctx, ctx.db, ownerId);
       const secondStep = () => checkSecondFactor(ctx, ownerId, secondFactor);
-      if (code) await redeemCode(ctx, 'sign-in', { email, code }, secondStep);
+      if (code) await redeemCode(ctx, 'sign-in', { email, code, client: sessionId }, secondStep);
       else await confirmPassword(ctx, email, password, sessionId).then(secondStep);
       await ctx.db
         .updateTable('sessions')
@@ -62,8 +62,8 @@ export function credentialRoutes(app: App, ctx: Context): void {
 
   app.route({
     ...confirmNewAddress,
-    async handler({ ownerId, body }) {
-      await redeemCode(ctx, `address/${ownerId}`, body);
+    async handler({ ownerId, sessionId, body }) {
+      await redeemCode(ctx, `address/${ownerId}`, { ...body, client: sessionId });
       return transact(ctx.db, async (trx) => {
         await changePlan(ctx, trx, ownerId);
         if (

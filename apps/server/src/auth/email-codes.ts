@@ -12,7 +12,10 @@ import { CODE_LIFETIME, codeMail } from './mails';
 
 const MAX_TRIES = 5;
 // Each new code brings new tries, which over a year would add up to a fair chance.
-const guesses: Throttle = { name: 'code guesses', max: 20, window: DAY };
+const guessesFromClient: Throttle = { name: 'code guesses from a client', max: 15, window: DAY };
+const guessesForAddress: Throttle = { name: 'code guesses for an address', max: 45, window: DAY };
+/** The one before the latest still works, as mail can arrive out of order. */
+const CODES_IN_USE = 2;
 const KEEP_UNFINISHED_SIGN_UPS = 7 * DAY;
 
 /** An account that exists only once its code is entered. */
@@ -70,9 +73,12 @@ export async function mailCode(
 export async function redeemCode(
   ctx: Context,
   purpose: Purpose,
-  { email, code, codeId }: { email: string; code: string; codeId?: string },
+  { email, code, codeId, client }: { email: string; code: string; codeId?: string; client: string },
   secondStep?: () => Promise<void>,
 ): Promise<SignUp | undefined> {
+  // Also for an address with no codes, or a refusal would show who has an account.
+  await spend(ctx, guessesFromClient, `${email} ${client}`);
+  await spend(ctx, guessesForAddress, email);
   const address = emailDigest(ctx, email);
   // The try is counted first, so that guesses made in parallel are counted too.
   const live = await ctx.db
@@ -84,11 +90,16 @@ export async function redeemCode(
     .where('created_at', '>', ctx.clock.now() - CODE_LIFETIME)
     .returningAll()
     .execute();
-  if (live.length > 0) await spend(ctx, guesses, email);
-  const match = live.find(
-    ({ id, code_digest }) => id === (codeId ?? id) && ctx.keys.matches(`code/${id}`, code, code_digest),
-  );
-  if (match) await forgive(ctx, guesses, email).then(secondStep);
+  const match = live
+    .filter(({ id }) => id === (codeId ?? id))
+    .sort((a, b) => (a.id < b.id ? 1 : -1))
+    .slice(0, CODES_IN_USE)
+    .find(({ id, code_digest }) => ctx.keys.matches(`code/${id}`, code, code_digest));
+  if (match) {
+    await forgive(ctx, guessesFromClient, `${email} ${client}`);
+    await forgive(ctx, guessesForAddress, email);
+    await secondStep?.();
+  }
   const used =
     match &&
     (await ctx.db.deleteFrom('email_codes').where('email_digest', '=', address).returning('id').execute());

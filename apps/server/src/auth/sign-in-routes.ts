@@ -20,6 +20,11 @@ import { admitIf, beginSignUp, resetPassword, sendCode, signInWithCode, signInWi
 
 const attemptsFromClient: Throttle = { name: 'sign-in attempts', max: 600, window: 15 * MINUTE };
 
+const proofIn = <Body>({ request }: { request: FastifyRequest }, body: Body) => ({
+  ...body,
+  client: clientOf(request),
+});
+
 export function signInRoutes(app: App, ctx: Context): void {
   const preHandler = (request: FastifyRequest) => spend(ctx, attemptsFromClient, clientOf(request));
 
@@ -46,23 +51,19 @@ export function signInRoutes(app: App, ctx: Context): void {
     ...signIn,
     preHandler,
     handler: async ({ body }, reply) =>
-      handOutTokens(
-        ctx,
-        reply,
-        await signInWithPassword(ctx, body, clientOf(reply.request), deviceOf(reply.request)),
-      ),
+      handOutTokens(ctx, reply, await signInWithPassword(ctx, proofIn(reply, body), deviceOf(reply.request))),
   });
   app.route({
     ...verifyCode,
     preHandler,
     handler: async ({ body }, reply) =>
-      handOutTokens(ctx, reply, await signInWithCode(ctx, body, deviceOf(reply.request))),
+      handOutTokens(ctx, reply, await signInWithCode(ctx, proofIn(reply, body), deviceOf(reply.request))),
   });
   app.route({
     ...confirmReset,
     preHandler,
     handler: async ({ body }, reply) =>
-      handOutTokens(ctx, reply, await resetPassword(ctx, body, deviceOf(reply.request))),
+      handOutTokens(ctx, reply, await resetPassword(ctx, proofIn(reply, body), deviceOf(reply.request))),
   });
 
   const passkeys = () => import('../security/passkeys');

@@ -63,7 +63,7 @@ export const admitIf = (
     return tokens;
   });
 
-type Proof = { email: string; secondFactor?: string };
+type Proof = { email: string; client: string; secondFactor?: string };
 
 const secondStepFor =
   (ctx: Context, { email, secondFactor }: Proof) =>
@@ -147,8 +147,7 @@ async function checkPassword(ctx: Context, email: string, password: string, clie
 
 export async function signInWithPassword(
   ctx: Context,
-  { email, password, secondFactor }: Proof & { password: string },
-  client: string,
+  { email, client, password, secondFactor }: Proof & { password: string },
   device: string,
 ): Promise<TokenPair> {
   await spendPasswordTry(ctx, email, client);

@@ -12,9 +12,9 @@ export async function checkReach({ config, db }: Context): Promise<void> {
       'This server sends real mail. Set SMTP_URL, so that its warnings reach their owners.',
     );
   const known = await readState(db, 'public_url');
-  if (known && config.isLocal)
+  if (known && !config.namesPublicUrl)
     throw new OperatorError(
       `This server is reached at ${known}. Set PUBLIC_URL, so that the links in its mail work.`,
     );
-  if (!config.isLocal) await writeState(db, 'public_url', config.PUBLIC_URL);
+  if (config.namesPublicUrl) await writeState(db, 'public_url', config.PUBLIC_URL);
 }

@@ -41,6 +41,9 @@ export function followHeadings() {
       if (rest ? headingIn(rest)?.isSide || totalIn(rest) === 'surely' : !category) side = undefined;
       category = undefined;
     },
+    endCategory(): void {
+      category = undefined;
+    },
     group: () => side?.group ?? category?.group,
     isUnderDebts: () => side?.group === 'liability',
   };

@@ -28,6 +28,7 @@ export interface Entry extends SignedAmount {
 /** A row, read by itself. Whether it is an asset, a heading or a total may depend on the rows around it. */
 export interface Line {
   row: number;
+  /** Empty for a blank row. */
   label: string;
   isSurelyTotal?: boolean;
   entries: Entry[];
@@ -112,7 +113,8 @@ export function lineReader(header: Cell[], roles: Role[], reading: Conventions &
   function readRow(cells: Cell[], row: number): void {
     const text = (role: Role) => textOf(cells[roles.indexOf(role)]);
     const label = text('name') || textOf(cells.find(Boolean));
-    if (!label || cells.every((cell, place) => textOf(cell) === textOf(header[place]))) return;
+    if (!label) return void lines.push({ row, label, entries: [] });
+    if (cells.every((cell, place) => textOf(cell) === textOf(header[place]))) return;
     if (isSurelyTotal(label) || isSurelyTotal(text('kind')))
       return void lines.push({ row, label, isSurelyTotal: true, entries: [] });
 

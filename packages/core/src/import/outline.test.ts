@@ -38,6 +38,16 @@ test.each([
     'Date,Checking,House,Mortgage,Total assets,Liabilities,Net,Equity/2026-01-31,200,800,100,1000,100,900,700',
     0,
   ],
+  ['a sum by chance', 'Name,Value/Savings,300/ISA,200/Brokerage,100/House,300', 1],
+  ['sums in the categories', 'Name,Value/Cash,300/Wallet,200/Safe,100/Stocks,600/Acme,250/Zenith,350', 0],
+  ['a closing line', 'Name,Value/Assets,/House,1000/Debts,/Wells,100/Net position,900', 0],
+  [
+    'assets after a category of debts',
+    'Name,Value/Credit cards,/Sapphire,100/Crypto,/Bitcoin,400/Loans,/Bob,100//Piano,700',
+    1,
+  ],
+  ['loans that were paid off', 'Name,Value/Checking,100/Student loans,/House,800', 1],
+  ['a rounded total', 'Name,Value/IRA,450.25/Roth,449.75/Total retirement,901', 0],
   ['a row of changes', ',Jan 2026,Feb 2026/Checking,800,900/Change,,100', 0],
   [
     'one name for two kinds',

@@ -1,10 +1,11 @@
 import { onceFor } from '../once-for';
 import type { AssetGroup } from '../register/kinds';
 import type { Role } from './columns';
+import { headingRowsIn } from './heading-rows';
 import { followHeadings, headingIn } from './headings';
 import type { Entry, Line } from './lines';
 import type { Problem } from './outcome';
-import { countAddingUpTo, runningSums } from './sums';
+import { runningSums } from './sums';
 import { groupNamedBy, totalIn } from './vocabulary';
 
 interface Outline {
@@ -12,8 +13,6 @@ interface Outline {
   problems: Problem[];
   skipped: Problem[];
 }
-
-const MAX_UNDER_A_HEADING = 200;
 
 const mayBeTotal = (label: string) => Boolean(totalIn(label) ?? headingIn(label)?.isSide);
 const doubtfulTotal = (label: string) =>
@@ -48,10 +47,7 @@ function downRows(lines: Line[], hasMergedKinds: boolean): Outline {
   }));
   let kindAbove: AssetGroup | undefined;
 
-  function* below(place: number, { column }: Entry): Generator<Entry> {
-    for (const { label, entries } of lines.slice(place + 1, place + MAX_UNDER_A_HEADING))
-      if (!meaningOf(label).isDoubtful) yield* entries.filter((entry) => entry.column === column);
-  }
+  const headingRows = headingRowsIn(lines);
 
   function count({ row, label, entries: found }: Line, first: Entry): void {
     const meaning = meaningOf(label);
@@ -73,21 +69,34 @@ function downRows(lines: Line[], hasMergedKinds: boolean): Outline {
 
   for (const [place, line] of lines.entries()) {
     const { row, label } = line;
-    const [[first], { heading, isDoubtful }] = [line.entries, meaningOf(label)];
-    const isHeading =
-      heading && (!first || countAddingUpTo(first, below(place, first)) > (heading.isSide ? 0 : 1));
+    const [[first], { isDoubtful, named }, heading] = [
+      line.entries,
+      meaningOf(label),
+      headingRows.headings.get(line),
+    ];
+    if (!label) {
+      if (lines[place - 1]?.entries.length) headings.endCategory();
+      continue;
+    }
+    if (headingRows.doubtful.has(line))
+      problems.push({
+        row,
+        message: `“${label}” is as much as the next rows together. It is counted, so take it out if it is their total.`,
+      });
     if (
       line.isSurelyTotal ||
-      (first && !isHeading && (isDoubtful || !first.stated.name) && sumsOf(first.column).endIn(first))
+      (first && !heading && (isDoubtful || !first.stated.name) && sumsOf(first.column).endIn(first))
     ) {
       skipped.push({ row, message: `“${label}” is a total.` });
       headings.close(label);
       kindAbove = undefined;
-    } else if (isHeading) {
+    } else if (heading) {
       skipped.push({ row, message: `“${label}” is a heading.` });
       headings.open(heading);
       kindAbove = undefined;
     } else if (!first) {
+      // "Crypto" below a list of cards is no card.
+      if (named && named !== 'liability') headings.endCategory();
       const after = headings.group() === 'liability' ? ' The rows below it still count as debts.' : '';
       problems.push({ row, message: `Left out. “${label}” has no value.${after}` });
     } else if (!first.stated.name) problems.push({ row, message: 'Left out. It has a value and no name.' });

@@ -66,13 +66,18 @@ export function groupNamedBy(text: string): AssetGroup | undefined {
 const TOTAL =
   /(^| )(sub ?|grand )?(totals?|sum|summe|zwischensumme|gesamt|gesamtsumme|totale|totaal|net worth|net assets|nettovermogen)( |$)/;
 const AFTER_TOTAL =
-  /^((net|all|assets?|liabilities|debts?|loans?|value|worth|balance|accounts?|bank|cash|investments?|property|insurance|other|of|in|general|eur|usd|gbp|chf) ?)*$/;
+  /^((net|all|assets?|liabilities|debts?|loans?|value|worth|balance|accounts?|bank|cash|investments?|property|insurance|retirement|savings|pensions?|mortgages?|credit|cards|real estate|liquid|current|fixed|short|long|term|other|of|in|general|eur|usd|gbp|chf) ?)*$/;
 
 /** "Total assets" surely is one. "Total Bond Market" may be, if its amount agrees. */
 export function totalIn(text: string): 'surely' | 'perhaps' | undefined {
   const words = wordsOf(text);
-  if (/^(net|((monthly|yearly|annual|net) )?(change|growth|gain|difference))$/.test(words)) return 'surely';
-  if (!TOTAL.test(words)) return words === 'equity' ? 'perhaps' : undefined;
+  if (
+    /^(net( (position|value|total|balance|wealth|equity))?|((monthly|yearly|annual|net) )?(change|growth|gain|difference))$/.test(
+      words,
+    )
+  )
+    return 'surely';
+  if (!TOTAL.test(words)) return /^(equity|balance|overall|net .*)$/.test(words) ? 'perhaps' : undefined;
   return AFTER_TOTAL.test(words.replace(TOTAL, ' ').trim()) ? 'surely' : 'perhaps';
 }
 

@@ -6,7 +6,6 @@ import { createQueryClient } from '../../data/server-data';
 import { session } from '../../data/session';
 import { VaultContext } from '../../data/use-vault';
 import { openVault, type Vault } from '../../data/vault';
-import { toasts } from '../../platform/toasts';
 import { charts } from '../../ui/charts/chart';
 import { ScheduledWarnings } from '../handover/notifications';
 import { IdentityDialog } from '../security/identity-dialog';
@@ -14,6 +13,7 @@ import { AppLock } from './app-lock';
 import { Opening } from './opening';
 import { Presence } from './presence';
 import { inSnapshotScope, SnapshotScope } from './snapshot-scope';
+import { SyncToasts } from './sync-toasts';
 
 function OwnerScreens({ ownerId }: { ownerId: string }) {
   const [vault, setVault] = useState<Vault | 'failed'>();
@@ -32,7 +32,7 @@ function OwnerScreens({ ownerId }: { ownerId: string }) {
           <Presence>
             <Stack screenLayout={inSnapshotScope} screenOptions={{ headerShown: false }} />
             <IdentityDialog />
-            <toasts.Toaster />
+            <SyncToasts />
           </Presence>
         </AppLock>
       </SnapshotScope>

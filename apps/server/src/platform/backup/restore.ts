@@ -1,4 +1,4 @@
-import { createReadStream, existsSync } from 'node:fs';
+import { createReadStream, existsSync, statSync } from 'node:fs';
 import { copyFile, rm } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import type { Config } from '../../config';
@@ -16,7 +16,7 @@ import { endLease } from './lease';
 /** `source` is one backup, or a folder of them, of which the newest is taken. The database arrives last, so a cut restore can be run again. */
 export async function restore(config: Config, source: string) {
   const target = join(config.DATA_DIR, DATABASE_FILE);
-  if (existsSync(target))
+  if (statSync(target, { throwIfNoEntry: false })?.size)
     throw new OperatorError(
       `${config.DATA_DIR} already holds data. Stop the server and move that folder aside, or set DATA_DIR to an empty one.`,
     );

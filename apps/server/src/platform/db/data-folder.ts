@@ -3,6 +3,7 @@ import { join } from 'node:path';
 import type { Config } from '../../config';
 import { listBackups } from '../backup/layout';
 import { OperatorError } from '../operator-error';
+import type { Db } from './database';
 import { DATABASE_FILE } from './sqlite';
 
 export const MOVED_FILE = `${DATABASE_FILE}.moved`;
@@ -32,4 +33,13 @@ async function troubleOf({
 export async function checkDataFolder(config: Config): Promise<void> {
   const trouble = await troubleOf(config);
   if (trouble) throw new OperatorError(trouble);
+}
+
+/** The same for PostgreSQL, where a mistyped name leads to another database. */
+export async function checkIsNotNew(db: Db, { DATA_DIR }: Config): Promise<void> {
+  const hadData = [MOVED_FILE, 'storage'].some((name) => existsSync(join(DATA_DIR, name)));
+  if (hadData && (await db.introspection.getTables()).length === 0)
+    throw new OperatorError(
+      `DATABASE_URL names an empty database, but ${DATA_DIR} shows that there was data. Correct it, or use an empty folder to start anew.`,
+    );
 }

@@ -1,7 +1,7 @@
 import { join } from 'node:path';
 import type { Config } from '../../config';
 import { OperatorError } from '../operator-error';
-import { checkDataFolder } from './data-folder';
+import { checkDataFolder, checkIsNotNew } from './data-folder';
 import { type Db, migrate } from './database';
 import { DATABASE_FILE, openSqlite } from './sqlite';
 
@@ -12,6 +12,7 @@ export async function openDatabase(config: Config): Promise<Db> {
     ? (await import('./postgres')).openPostgres(DATABASE_URL)
     : openSqlite(join(DATA_DIR, DATABASE_FILE));
   try {
+    if (DATABASE_URL) await checkIsNotNew(db, config);
     await migrate(
       db,
       DATABASE_URL
