@@ -5,6 +5,9 @@ import { fileNameOf } from './file-names';
 
 export type ZipEntry = { path: string } & ({ bytes: Buffer } | { sizeBytes: number; open(): Readable });
 
+/** More than an entry takes in the directory, besides its path. */
+const ENTRY_BYTES = 100;
+
 /** Streams one file at a time, inside one folder. Nothing is compressed, so the length is known and progress shows. */
 export async function zipOf(title: string, entries: readonly ZipEntry[]): Promise<Attachment> {
   const name = fileNameOf(title, 'zip');
@@ -24,6 +27,12 @@ export async function zipOf(title: string, entries: readonly ZipEntry[]): Promis
         start(null, reading);
       });
   }
-  const sizeBytes = await new Promise<number>((known) => zip.end(undefined, known as () => void));
+  // From a directory of 64 KB, yazl 3.3.1 counts on a ZIP64 ending that it writes only if told to.
+  const directoryBytes = entries.reduce(
+    (sum, { path }) => sum + ENTRY_BYTES + Buffer.byteLength(name + path),
+    0,
+  );
+  const ending = { forceZip64Format: directoryBytes >= 0xffff, comment: '' };
+  const sizeBytes = await new Promise<number>((known) => zip.end(ending, known as () => void));
   return { name, mimeType: 'application/zip', sizeBytes, content };
 }
