@@ -9,7 +9,7 @@ const files = chosen.length > 0 ? chosen : ['apps/server', 'tests/simulation/han
 [process.exitCode] = await withServices((env) =>
   once(
     spawn(process.execPath, ['node_modules/vitest/vitest.mjs', 'run', ...files], {
-      env: { LIVES: '10', ...process.env, ...env },
+      env: { LIVES: '10', AWS_SDK_JS_NODE_VERSION_SUPPORT_WARNING_DISABLED: 'true', ...process.env, ...env },
       stdio: 'inherit',
     }),
     'exit',

@@ -7,7 +7,7 @@ import type { MailKind } from '../platform/mail/outbox';
 import { spend, type Throttle } from '../platform/throttle';
 import { type Contact, findContact } from './contacts';
 
-export const INVITATION_DAYS = 30;
+const INVITATION_DAYS = 30;
 
 const fromOwner: Throttle = { name: 'invitations', max: 30, window: DAY };
 const toAddress: Throttle = { name: 'invitations to an address', max: 10, window: DAY };

@@ -16,7 +16,7 @@ import { scratchFolder } from './scratch-folder';
 import { createTestClock, type TestClock } from './test-clock';
 import { createTestMailer, type TestMailer } from './test-mailer';
 
-export const ADMIN_TOKEN = 'admin-token-for-tests';
+const ADMIN_TOKEN = 'admin-token-for-tests';
 
 interface Options {
   env?: Environment;

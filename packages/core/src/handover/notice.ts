@@ -2,7 +2,7 @@ import { DAY } from '../dates/instant';
 
 /** The owner's extra time after an outage or a restore, and after a contact confirms late. */
 export const GRACE_DAYS = 7;
-export const REMINDER_DAYS = [14, 7, 1] as const;
+const REMINDER_DAYS = [14, 7, 1] as const;
 const MAX_OUTAGE_HOLDS = 3;
 
 /** The time that an owner is given to object, to a release or to a contact's request. */

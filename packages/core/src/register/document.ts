@@ -39,7 +39,7 @@ export const storedFileSchema = z.object({
 });
 export type StoredFile = z.infer<typeof storedFileSchema>;
 
-export const readingProblems = ['password', 'unreadable'] as const;
+const readingProblems = ['password', 'unreadable'] as const;
 
 /** The same for the owner, with what the server has since read from it. */
 export const ownFileSchema = storedFileSchema.extend({

@@ -56,7 +56,6 @@ export const changeSchema = z
     path: ['stamps'],
     error: 'Give each field a stamp, and no others.',
   });
-export type Change = z.infer<typeof changeSchema>;
 
 export const recordSchema = z.discriminatedUnion('type', [
   ...sharedSchemas,

@@ -5,7 +5,7 @@ import { writeDraft } from './drafts';
 import { moveDurably } from './durable';
 import type { FileStore } from './file-store';
 
-export const storedPath = (dataDir: string, key: string): string => join(dataDir, 'storage', key);
+const storedPath = (dataDir: string, key: string): string => join(dataDir, 'storage', key);
 
 export const createDiskStore = (dataDir: string): FileStore => ({
   async draft(content) {
