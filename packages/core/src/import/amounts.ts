@@ -13,6 +13,7 @@ const SCALES: Record<string, bigint> = { k: 1_000n, K: 1_000n, m: 1_000_000n, M:
 /** "(€ 1.250,50)" is the digits 1.250,50, a minus and the sign €. Accountants write a dash for zero. */
 function partsOf(text: string) {
   const tight = text
+    .normalize('NFKC')
     .replace(/[\s'’]/g, '')
     .replace(/(?<=\d)[.,][-–]+$/, '')
     .replace(/^(\D*?)[-–—](\D*)$/, (_, before, after) => `${before}0${after}`);

@@ -62,7 +62,7 @@ export function lineReader(header: Cell[], roles: Role[], reading: Conventions &
   }
 
   function currencyIn(text: string): string | undefined {
-    const currency = text && currencyNamedBy(text, reading.currency);
+    const currency = text && currencyNamedBy(text.normalize('NFKC').replace(/\.$/, ''), reading.currency);
     if (text && !currency)
       throw new RowProblem(`“${text}” is not a currency that we know. Use a code such as EUR.`);
     return currency || undefined;

@@ -48,6 +48,8 @@ test.each([
   ],
   ['loans that were paid off', 'Name,Value/Checking,100/Student loans,/House,800', 1],
   ['a rounded total', 'Name,Value/IRA,450.25/Roth,449.75/Total retirement,901', 0],
+  ['totals before their columns', 'Date,Liabilities,Mortgage,House/,USD -,,/2026-01-31,100,100,1000', 1],
+  ['full-width digits', 'Name,Value,Currency/House,９００,USD.', 0],
   ['a row of changes', ',Jan 2026,Feb 2026/Checking,800,900/Change,,100', 0],
   [
     'one name for two kinds',

@@ -18,22 +18,34 @@ const mayBeTotal = (label: string) => Boolean(totalIn(label) ?? headingIn(label)
 const doubtfulTotal = (label: string) =>
   `“${label}” sounds like a total, but is not the sum of its neighbors, so it is counted.`;
 
-/** With a column for each asset, the totals are columns too. The last row shows which. */
+function totalsAmong(entries: Entry[]): Entry[] {
+  const sums = runningSums();
+  return entries.filter((entry) => (mayBeTotal(entry.stated.name) && sums.endIn(entry)) || sums.add(entry));
+}
+
+/** With a column for each asset, the totals are columns too, before or after their parts. The last row shows which. */
 function acrossColumns(lines: Line[]): Outline {
-  const outline: Outline = { entries: [], problems: [], skipped: [] };
-  const [sums, totals] = [runningSums(), new Set<number>()];
-  for (const entry of lines.filter(({ entries }) => entries.length > 0).at(-1)?.entries ?? []) {
-    const { name } = entry.stated;
-    if (mayBeTotal(name) && sums.endIn(entry)) {
-      totals.add(entry.column);
-      outline.skipped.push({ message: `“${name}” is the sum of the columns before it.` });
-      continue;
-    }
-    if (totalIn(name)) outline.problems.push({ message: doubtfulTotal(name) });
-    sums.add(entry);
-  }
-  outline.entries = lines.flatMap(({ entries }) => entries.filter(({ column }) => !totals.has(column)));
-  return outline;
+  const dated = lines.filter(({ entries }) => entries[0]?.date);
+  const last = dated.at(-1)?.entries ?? [];
+  const totals = new Map(
+    [...totalsAmong(last), ...totalsAmong([...last].reverse())].map(({ column, stated }) => [
+      column,
+      stated.name,
+    ]),
+  );
+  const doubtful = last.filter(({ column, stated }) => !totals.has(column) && totalIn(stated.name));
+  return {
+    entries: dated.flatMap(({ entries }) => entries.filter(({ column }) => !totals.has(column))),
+    problems: [
+      ...doubtful.map(({ stated }) => ({ message: doubtfulTotal(stated.name) })),
+      ...lines
+        .filter(({ entries: [first] }) => first && !first.date)
+        .map(({ row }) => ({ row, message: 'Left out. It has no date.' })),
+    ],
+    skipped: [...totals.values()].map((name) => ({
+      message: `“${name}” is the sum of the columns beside it.`,
+    })),
+  };
 }
 
 function downRows(lines: Line[], hasMergedKinds: boolean): Outline {
