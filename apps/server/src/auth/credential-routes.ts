@@ -16,8 +16,8 @@ import type { App } from '../platform/http/app-type';
 import { fieldError } from '../platform/http/errors';
 import { checkSecondFactor } from '../security/authenticator';
 import { forgetCodesFor, mailCode, redeemCode } from './email-codes';
+import { confirmPassword } from './password-sign-in';
 import { checkStrength, hashPassword, replacePassword } from './passwords';
-import { confirmPassword } from './sign-in';
 
 export function credentialRoutes(app: App, ctx: Context): void {
   app.route({

@@ -1,4 +1,4 @@
-import { DAY } from '@organizer/core/dates/instant';
+import { DAY, HOUR } from '@organizer/core/dates/instant';
 import { v7 as orderedId } from 'uuid';
 import { emailDigest } from '../account/owners';
 import type { Context } from '../platform/context';
@@ -10,6 +10,7 @@ import { queueMail } from '../platform/mail/outbox';
 import { forgive, spend, type Throttle } from '../platform/throttle';
 import { CODE_LIFETIME, codeMail } from './mails';
 
+export const mailsToAddress: Throttle = { name: 'code mails', max: 10, window: HOUR };
 const MAX_TRIES = 5;
 // Each new code brings new tries, which over a year would add up to a fair chance.
 const guessesFromClient: Throttle = { name: 'code guesses from a client', max: 15, window: DAY };

@@ -14,9 +14,11 @@ import type { Context } from '../platform/context';
 import type { App } from '../platform/http/app-type';
 import { clientOf } from '../platform/http/client';
 import { spend, type Throttle } from '../platform/throttle';
+import { admitIf } from './admission';
 import { deviceOf } from './device';
+import { signInWithPassword } from './password-sign-in';
 import { handOutTokens } from './session-cookie';
-import { admitIf, beginSignUp, resetPassword, sendCode, signInWithCode, signInWithPassword } from './sign-in';
+import { beginSignUp, resetPassword, sendCode, signInWithCode } from './sign-in';
 
 const attemptsFromClient: Throttle = { name: 'sign-in attempts', max: 600, window: 15 * MINUTE };
 

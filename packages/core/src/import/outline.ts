@@ -19,8 +19,12 @@ const doubtfulTotal = (label: string) =>
   `“${label}” sounds like a total, but is not the sum of its neighbors, so it is counted.`;
 
 function totalsAmong(entries: Entry[]): Entry[] {
-  const sums = runningSums();
-  return entries.filter((entry) => (mayBeTotal(entry.stated.name) && sums.endIn(entry)) || sums.add(entry));
+  const [sums, totals] = [runningSums(), [] as Entry[]];
+  for (const entry of entries) {
+    if (mayBeTotal(entry.stated.name) && sums.endIn(entry)) totals.push(entry);
+    else sums.add(entry);
+  }
+  return totals;
 }
 
 /** With a column for each asset, the totals are columns too, before or after their parts. The last row shows which. */

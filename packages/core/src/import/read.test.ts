@@ -227,6 +227,20 @@ test.each([
   ]);
 });
 
+test('a sheet that is called Debts, or titled so, holds debts', async () => {
+  const workbook = await writeExcelFile([
+    {
+      sheet: 'Debts',
+      data: [
+        ['Name', 'Value'],
+        ['Wells', 5],
+      ],
+    },
+  ]).toBuffer();
+  for (const file of [workbook, 'My debts\n\nName,Value\nWells,5'])
+    expect(brief(await read(file))).toEqual(['Wells (USD 5.00)']);
+});
+
 test('a workbook’s currency formats are currencies', async () => {
   const formats = [
     '"£"#,##0.00',

@@ -8,6 +8,7 @@ import { findHeader, hasAmounts, isUsable, type Role } from './columns';
 import { conventionsOf } from './conventions';
 import { readDelimited } from './delimited';
 import { readGhostfolio } from './ghostfolio';
+import { headingIn } from './headings';
 import { lineReader } from './lines';
 import { type Choices, type Outcome, type Problem, Unreadable } from './outcome';
 import { outlineOf } from './outline';
@@ -120,7 +121,11 @@ export async function readImport(
     reader.read(cells, row);
     if (index % ROWS_AT_A_TIME === 0) await onProgress?.(index / body.length);
   }
-  const outline = outlineOf(reader.lines, roles);
+  // A sheet called "Debts", or with that word above its table, holds debts.
+  const titles = [{ row: 1, cells: [name] }, ...rows.slice(0, found.index)]
+    .map(({ row, cells }) => ({ row, label: textOf(cells.find(Boolean)), entries: [] }))
+    .filter(({ label }) => headingIn(label)?.group === 'liability');
+  const outline = outlineOf([...titles, ...reader.lines], roles);
   await onProgress?.(1);
   const { assets, problems } = assetsOf(outline.entries, choices);
   // "Jan 15" could as well be a day.
