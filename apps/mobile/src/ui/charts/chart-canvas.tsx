@@ -5,6 +5,9 @@ import { install as grid } from 'echarts/lib/component/grid/installSimple.js';
 import { useEffect, useRef } from 'react';
 import { chartRenderer } from '../../platform/chart-renderer';
 
+const { Surface, renderer, name } = chartRenderer;
+register([renderer, pieChart, lineChart, grid]);
+
 export interface ChartProps {
   option: EChartsCoreOption;
   width: number;
@@ -15,10 +18,7 @@ export interface ChartProps {
 export function ChartCanvas({ option, width, height, onPress }: ChartProps) {
   const surface = useRef<HTMLElement>(null);
 
-  const { Surface, renderer, name } = chartRenderer;
   useEffect(() => {
-    // Here, so that fetching this file ahead runs none of the library.
-    register([renderer, pieChart, lineChart, grid]);
     const chart = init(surface.current, 'light', { renderer: name as 'svg', width, height });
     chart.setOption({ animation: false, ...option });
     chart.on('click', ({ dataIndex }) => onPress?.(dataIndex));
