@@ -86,6 +86,7 @@ test('a newcomer sets up a handover, and the contact opens it without JavaScript
   await expect(screen(contact)).not.toContainText(/Margaret|Anna/);
   await field(contact, 'Your code').fill(codeIn(release));
   await button(contact, 'Open').click();
+  await expect(screen(contact)).toContainText('Take your time');
   await contact.reload();
   await expect(screen(contact)).toContainText(
     /Take your time.*<b>Savings<\/b>.*ending 5518.*\$14\.99.*Police/s,

@@ -86,7 +86,8 @@ export async function expectAccessible(page: Page) {
       () => new Promise((drawn) => requestAnimationFrame(() => requestAnimationFrame(drawn))),
     );
     // Only the colors differ in the dark. Legacy mode saves opening a page, and there are no frames.
-    const axe = new AxeBuilder({ page }).setLegacyMode();
+    // A toast is left out, as it may be fading just then.
+    const axe = new AxeBuilder({ page }).setLegacyMode().exclude('[data-sonner-toaster]');
     const { violations } = await (colorScheme === 'dark'
       ? axe.withRules('color-contrast')
       : axe.withTags(['wcag2a', 'wcag2aa'])
