@@ -54,6 +54,7 @@ export async function simulate(seed: number, count: number) {
     if (life && isDelivered && message.text.includes('/check-in/')) life.checkInLink = pathIn(message);
     const asker = life?.heirs[Number(/^Heir (\d) has asked/.exec(message.subject)?.[1])];
     if (asker) asker.requestToldAt ??= clock.now();
+    if (heir && /has named you/.test(message.subject)) heir.invitation = pathIn(message);
     if (!life || !heir || !/share something/.test(message.subject)) return;
     const fault = faultOfRelease(life, heir, pathIn(message), clock.now(), restoredAt);
     if (fault) faults.push(`${fault}: seed ${seed}, ${message.to}`);
@@ -80,9 +81,8 @@ export async function simulate(seed: number, count: number) {
 
   async function answerMail(heir: Heir): Promise<void> {
     const { submit } = world.server;
-    const invitation = latestMail.get(heir.email);
-    if (!heir.isConfirmed && invitation && chance(0.2))
-      heir.isConfirmed = (await submit(pathIn(invitation))).statusCode === 200;
+    if (!heir.isConfirmed && heir.invitation && chance(0.2))
+      heir.isConfirmed = (await submit(heir.invitation)).statusCode === 200;
     const text = heir.latestRelease;
     if (text && !heir.hasOpened && (isCalm || chance(0.1)))
       heir.hasOpened = (await submit(pathIn({ text }), { code: codeIn({ text }) })).statusCode === 303;
@@ -169,16 +169,18 @@ export async function simulate(seed: number, count: number) {
         name: `Heir ${life.heirs.length}`,
         email: `heir${index}-${life.heirs.length}@example.com`,
       };
-      const heir = {
+      // The invitation may arrive before the answer does.
+      const heir: Heir = {
         ...person,
-        id: (await act(life, 'POST', '/contacts', person)).id,
+        id: '',
         waitDays: pick([null, 7, 14, 30]),
         isConfirmed: false,
         links: [],
         hasOpened: false,
       };
-      await act(life, 'PUT', `/contacts/${heir.id}/access`, { requestWaitDays: heir.waitDays });
       life.heirs.push(heir);
+      heir.id = (await act(life, 'POST', '/contacts', person)).id;
+      await act(life, 'PUT', `/contacts/${heir.id}/access`, { requestWaitDays: heir.waitDays });
     }
     await act(life, 'PUT', '/plan', { status: 'active', periodMonths: life.periodMonths });
   }

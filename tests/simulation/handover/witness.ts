@@ -6,6 +6,7 @@ export interface Heir {
   id: string;
   email: string;
   waitDays: number | null;
+  invitation?: string;
   isConfirmed: boolean;
   /** When the owner's mailbox first answered for this heir's request. */
   requestToldAt?: number;

@@ -4,7 +4,7 @@ import { stillNamedMail } from '../contacts/mails';
 import type { Context } from '../platform/context';
 import type { Db } from '../platform/db/database';
 import { cancelMail, queueMail } from '../platform/mail/outbox';
-import { serveContact } from '../release/grants';
+import { serveAgain, serveContact } from '../release/grants';
 import { releasedMail, reminderMail, warningMail } from './mails';
 import { mailOwner } from './owner-mail';
 import { pausedMail, resumedMail } from './plan-mails';
@@ -52,9 +52,7 @@ export const steps: Record<Step, (ctx: Context, trx: Db, ownerId: string, plan: 
   async release(ctx, trx, ownerId, plan) {
     const now = ctx.clock.now();
     for (const contact of await contactsOf(ctx, trx, ownerId)) {
-      // Whoever asked early can have fresh codes for as long as the others.
-      if (contact.servedAt && plan.status === 'warning')
-        await updateContact(trx, contact.id, { served_at: now });
+      if (contact.servedAt && plan.status === 'warning') await serveAgain(ctx, trx, contact);
       if (contact.servedAt || contact.readyAt === null || contact.readyAt > now) continue;
       await serveContact(ctx, trx, contact);
     }

@@ -77,6 +77,18 @@ export async function serveContact(ctx: Context, trx: Db, contact: Contact): Pro
   await deleteRequest(trx, contact.id);
 }
 
+/** For someone who asked early: their year of fresh codes starts with everyone's, and they are reminded if they never looked. */
+export async function serveAgain({ clock }: Context, trx: Db, { id }: Contact): Promise<void> {
+  await updateContact(trx, id, { served_at: clock.now() });
+  const grant = await grantOf(trx, id);
+  if (grant)
+    await trx
+      .updateTable('grants')
+      .set({ remind_at: Math.max(clock.now(), grant.suspended_until) })
+      .where('id', '=', grant.id)
+      .execute();
+}
+
 export const findGrant = (db: Db, id: string): Promise<Grant | undefined> =>
   db.selectFrom('grants').selectAll().where('id', '=', id).where('revoked_at', 'is', null).executeTakeFirst();
 

@@ -43,6 +43,16 @@ test.each([
   },
 );
 
+test('someone who was served early and never looked gets a fresh code at the release', async () => {
+  const { anna, ask, open, passDays, passUntil } = await startAllowing(7);
+  await ask(anna.email);
+  await passDays(150);
+  const before = (await anna.releases()).length;
+  await passUntil('released');
+  const releases = await anna.releases();
+  expect([releases.length - before, (await open(releases.at(-1))).entered.statusCode]).toEqual([1, 303]);
+});
+
 test.each(['the button', 'a visit within the hour'])(
   '%s ends the request, and its code cannot ask again',
   async (how) => {
