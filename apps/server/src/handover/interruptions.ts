@@ -5,6 +5,7 @@ import type { Db } from '../platform/db/database';
 import { lockState, readState, writeState } from '../platform/db/server-state';
 import { cancelMail } from '../platform/mail/outbox';
 import { OperatorError } from '../platform/operator-error';
+import { makeUpForLostYear } from '../release/grants';
 import { releaseMail } from '../release/mails';
 import { holdRequests } from '../requests/steps';
 import { mailOwner } from './owner-mail';
@@ -51,6 +52,7 @@ async function takeBackLocalReleases(ctx: Context, trx: Db): Promise<void> {
 
 async function hold(ctx: Context, trx: Db, cause: Interruption): Promise<void> {
   if (cause === 'new-mailer') await takeBackLocalReleases(ctx, trx);
+  await makeUpForLostYear(ctx, trx);
   const underWay = await trx
     .selectFrom('plans')
     .select('owner_id')

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { addMonths } from '@organizer/core/dates/instant';
+import { addMonths, DAY } from '@organizer/core/dates/instant';
 import { type Disclosure, fixedAt } from '@organizer/core/handover/disclosure';
 import { type Contact, updateContact } from '../contacts/contacts';
 import { lockPlan } from '../handover/plans';
@@ -88,6 +88,24 @@ export async function serveAgain({ clock }: Context, trx: Db, { id }: Contact): 
       .where('id', '=', grant.id)
       .execute();
 }
+
+/** A year of fresh codes starts again if the server was down for its end, and so never sent a reminder that was due. */
+export const makeUpForLostYear = ({ clock }: Context, trx: Db): Promise<unknown> =>
+  trx
+    .updateTable('contacts')
+    .set({ served_at: clock.now() })
+    .where('served_at', '<', addMonths(clock.now(), 1 - RENEWABLE_MONTHS))
+    .where(({ exists, selectFrom }) =>
+      exists(
+        selectFrom('grants')
+          .select('grants.id')
+          .whereRef('contact_id', '=', 'contacts.id')
+          .where('opened_at', 'is', null)
+          .where('remind_at', '<=', clock.now())
+          .where('remind_at', '<', ({ eb }) => eb('contacts.served_at', '+', 365 * DAY)),
+      ),
+    )
+    .execute();
 
 export const findGrant = (db: Db, id: string): Promise<Grant | undefined> =>
   db.selectFrom('grants').selectAll().where('id', '=', id).where('revoked_at', 'is', null).executeTakeFirst();

@@ -1,3 +1,4 @@
+import { DAY } from '@organizer/core/dates/instant';
 import { assetEdit, newAsset } from '@organizer/core/testing/changes';
 import { expect, test } from 'vitest';
 import { codeIn } from '../../../../tests/support/client';
@@ -139,4 +140,13 @@ test('fresh codes end twelve months after the release', async () => {
   const mail = await release(household);
   household.server.clock.set(Date.parse('2028-03-10T09:00:00Z'));
   expect((await household.server.call('POST', `${pathIn(mail)}/new-code`)).statusCode).toBe(410);
+});
+
+test('a server that was down for the whole year of fresh codes still reminds someone who never looked', async () => {
+  const { server, anna, open, passUntil } = await startHousehold();
+  await passUntil('released');
+  server.clock.advance(400 * DAY);
+  await server.runJob();
+  const releases = await anna.releases();
+  expect([releases.length, (await open(releases.at(-1))).entered.statusCode]).toEqual([2, 303]);
 });
