@@ -1,7 +1,7 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { CardSlice, SectionHeader, type SectionHeaderProps } from './card';
+import { RecyclingList } from './recycling-list';
 import { space } from './tokens';
 
 interface Props<Item> {
@@ -25,7 +25,7 @@ export function GroupedList<Item extends { id: string }>({ groups, renderRow, he
       })),
     ]);
   return (
-    <FlashList
+    <RecyclingList
       data={entries}
       keyExtractor={({ key }) => key}
       getItemType={(entry) => ('header' in entry ? 'header' : 'row')}
