@@ -40,7 +40,9 @@ export function lineReader(header: Cell[], roles: Role[], reading: Conventions &
   const [lines, problems] = [[] as Line[], [] as Problem[]];
   const columns = header.flatMap((heading, place) => {
     const [role, text] = [roles[place] ?? 'ignored', textOf(heading)];
-    const unit = { currency: currencyInHeading(text, reading.currency), scale: scaleInHeading(text) };
+    // An asset's name is no unit, though "401(k)" looks like one.
+    const scale = role === 'asset' ? 1n : scaleInHeading(text);
+    const unit = { currency: currencyInHeading(text, reading.currency), scale };
     return hasAmounts(role) ? [{ place, role, heading: text, ...unit }] : [];
   });
   type Filled = { column: (typeof columns)[number]; cell: Cell };

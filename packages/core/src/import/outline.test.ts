@@ -64,6 +64,7 @@ test.each([
   ['years in the headings', 'Name,Value (2025),Value (2026)/House,800,900', 0],
   ['days or years in the headings', 'Name,Jan 15,Feb 15/House,800,900', 1],
   ['units and prices', 'Asset,Share,Amount,Price,Total/Gold,2,0.5,1800,900', 0],
+  ['names that look like units', 'Date,401(k),ISA (M)/2026-01-31,600,300', 0],
   ['thousands', 'Name,Value ($000)/House,0.9', 0],
   [
     'names that only sound like debts',
