@@ -2,7 +2,7 @@ import { createContext, type ReactNode, use } from 'react';
 import { useColorScheme, useWindowDimensions } from 'react-native';
 import { breakpoints, type Color, palettes, space } from './tokens';
 
-// Read once and handed down: a listener in every text and row would be most of the cost of drawing them.
+// Read once and handed down: otherwise every text and row would add a listener of its own.
 const Colors = createContext<Record<Color, string>>(palettes.light);
 const Window = createContext({ width: 0, fontScale: 1 });
 

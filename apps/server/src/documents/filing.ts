@@ -36,7 +36,9 @@ export async function fileDraft(
 
   const wasDeleted = await writeRegister(ctx, ctx.db, ownerId, async ({ trx, find, put }) => {
     const record = await find('document', id);
-    if (!record || record.deleted || record.file) return !record?.file;
+    if (!record || record.deleted) return true;
+    // The same bytes were sent twice at once.
+    if (record.file) return false;
     await claimRoom(ctx, trx, { ...room, digest });
     const refusal = await put({ ...record, file });
     if (refusal) throw new ApiError(409, refusal.code, refusal.message);

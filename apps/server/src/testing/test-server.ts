@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { join } from 'node:path';
 import type { InjectOptions, RouteOptions } from 'fastify';
 import { onTestFinished } from 'vitest';
+import { ADMIN_TOKEN } from '../../../../tests/support/live-server';
 import { sharedStorageFor } from '../../../../tests/support/shared-storage';
 import { createOwner, type Profile } from '../account/owners';
 import { buildApp } from '../app';
@@ -15,8 +16,6 @@ import { runJob } from '../platform/job';
 import { scratchFolder } from './scratch-folder';
 import { createTestClock, type TestClock } from './test-clock';
 import { createTestMailer, type TestMailer } from './test-mailer';
-
-const ADMIN_TOKEN = 'admin-token-for-tests';
 
 interface Options {
   env?: Environment;

@@ -1,10 +1,7 @@
 import type { CalendarDate } from '../dates/calendar-date';
 
-/** Text, or what a workbook already knows to be a number or a date. */
-export type Cell =
-  | string
-  | { number: string /** The currency's sign or code in its format. */; shownWith?: string }
-  | { date: CalendarDate };
+/** Text, or what a workbook knows to be a number or a date. `shownWith` is the currency in a number's format. */
+export type Cell = string | { number: string; shownWith?: string } | { date: CalendarDate };
 
 export interface Sheet {
   name: string;

@@ -1,5 +1,6 @@
 import { isCurrency } from '../money/currencies';
 import { readTypedCurrency } from '../money/currency-search';
+import { onceFor } from '../once-for';
 
 /** A hundredth of a pound, in which London quotes shares. */
 export const PENCE = 'GBp';
@@ -45,7 +46,7 @@ const bySign = new Map(
   }).map(([sign, codes]) => [sign, codes.split(' ')]),
 );
 
-const named = new Map<string, string>();
+const codeNamedBy = onceFor(readTypedCurrency);
 
 /** A code in any case, a sign or a name. */
 export function currencyNamedBy(text: string, likely: string): string | undefined {
@@ -54,8 +55,7 @@ export function currencyNamedBy(text: string, likely: string): string | undefine
   const codes = bySign.get(text.toLowerCase().replace(/\.$/, ''));
   // Nothing but the owner's own currency tells the crowns apart.
   if (codes) return codes.includes(likely) ? likely : codes.includes('SEK') ? undefined : codes[0];
-  const code = named.get(text) ?? readTypedCurrency(text);
-  named.set(text, code);
+  const code = codeNamedBy(text);
   return isCurrency(code) ? code : undefined;
 }
 

@@ -1,5 +1,5 @@
 import { type CalendarDate, calendarDateSchema, utcDateOf } from '../dates/calendar-date';
-import { DAY } from '../dates/instant';
+import { DAY, SPREADSHEET_DAY_ZERO } from '../dates/instant';
 import { monthNamed } from '../dates/typed-date';
 import { folded } from '../text/folded';
 import { type Cell, textOf } from './cells';
@@ -12,7 +12,7 @@ interface Reading {
 }
 
 const LANGUAGES = ['de', 'fr', 'es', 'it', 'nl', 'pt'];
-const EXCEL_DAY_ZERO = Date.UTC(1899, 11, 30);
+
 const TIME = /[t ]+(at )?\d{1,2}:\d\d.*$/;
 const DAY_AND_MONTH = /^(\d{1,2}) ?([-/.]) ?(\d{1,2}) ?\2 ?(\d\d|\d{4})$/;
 
@@ -100,6 +100,6 @@ export function readDate(cell: Cell, { today, dateOrder, isHeading }: Reading): 
   if (anyYear && anyYear === text) return periodEnd(today, anyYear, 1, 12);
   // What a date becomes when its cell loses its format.
   if (/^[2-6]\d{4}([.,]\d+)?$/.test(text))
-    return isHeading ? null : utcDateOf(EXCEL_DAY_ZERO + Number.parseInt(text, 10) * DAY);
+    return isHeading ? null : utcDateOf(SPREADSHEET_DAY_ZERO + Number.parseInt(text, 10) * DAY);
   return readNamed(text, today);
 }

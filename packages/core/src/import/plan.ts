@@ -75,8 +75,7 @@ function planNew(source: ImportedAsset, newId: () => string): PlannedAsset {
 }
 
 function planUpdate(source: ImportedAsset, known: Asset, newId: () => string): PlannedAsset {
-  const { id, current } = known;
-  const stated: Partial<AssetFields> = source.stated;
+  const [{ id, current }, { stated }] = [known, source];
   const changed = (Object.keys(stated) as (keyof AssetFields)[]).filter(
     (field) => field !== 'name' && stated[field] !== known[field],
   );

@@ -14,10 +14,11 @@ export function stacked(rows: NumberedRow[]): NumberedRow[] {
     const sides = cells.map((cell) => (cell ? headingIn(textOf(cell)) : undefined));
     const left = sides.findIndex((heading) => heading?.isSide && !heading.group);
     const right = sides.findIndex((heading) => heading?.isSide && heading.group);
+    if (left < 0 || right < left + 2) continue;
     const below = rows.slice(place + 1);
     const holdsNames = (column: number) =>
       below.slice(0, 3).some(({ cells }) => /^\p{L}{2}\D*$/u.test(textOf(cells[column])));
-    if (left < 0 || right < left + 2 || !holdsNames(left) || !holdsNames(right)) continue;
+    if (!holdsNames(left) || !holdsNames(right)) continue;
     const part = (start: number, end?: number) =>
       below.map(({ cells, row }) => ({ row, cells: cells.slice(start, end) }));
     const headings = cells.slice(left + 1, right);

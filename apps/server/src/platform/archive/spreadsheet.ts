@@ -1,7 +1,7 @@
 import { Readable } from 'node:stream';
 import { setImmediate as yieldToRequests } from 'node:timers/promises';
 import { startOf } from '@organizer/core/dates/calendar-date';
-import { DAY } from '@organizer/core/dates/instant';
+import { DAY, SPREADSHEET_DAY_ZERO } from '@organizer/core/dates/instant';
 import { minorUnits } from '@organizer/core/money/currencies';
 import { toDecimal, toDecimalText } from '@organizer/core/money/decimal';
 import { ZipFile } from 'yazl';
@@ -22,7 +22,7 @@ export interface Sheet {
 const MAX_DIGITS = 15;
 /** Excel's days are right only from here on, as it believes in a 29 February 1900. */
 const FIRST_DATE = '1900-03-01';
-const DAY_ZERO = Date.UTC(1899, 11, 30);
+
 const ROWS_AT_A_TIME = 500;
 
 function cellOf(place: string, value: Value, textStyle = styles.text): string {
@@ -34,7 +34,7 @@ function cellOf(place: string, value: Value, textStyle = styles.text): string {
   if ('date' in value)
     return value.date < FIRST_DATE
       ? cellOf(place, value.date)
-      : numberCell((startOf(value.date) - DAY_ZERO) / DAY, styles.date);
+      : numberCell((startOf(value.date) - SPREADSHEET_DAY_ZERO) / DAY, styles.date);
   const exact = toDecimalText(toDecimal(value.amount));
   if (exact.replace(/\D/g, '').length > MAX_DIGITS) return cellOf(place, exact);
   return numberCell(exact, value.currency ? styles.wholeAmount + minorUnits(value.currency) : styles.plain);

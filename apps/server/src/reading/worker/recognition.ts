@@ -18,7 +18,7 @@ async function startEngine(languages: Record<string, string>): Promise<Worker> {
   }
 }
 
-/** Out of 100. Upright print gets over 80, and the same page on its head about 30. */
+/** Tesseract's confidence, out of 100. */
 const SURE_ENOUGH = 60;
 
 /** A scan may lie sideways or upside down, with nothing in the file that says so. */
