@@ -94,6 +94,8 @@ async function startS3(folder: string, children: ChildProcess[]): Promise<string
     '-volume.max=40',
     '-s3',
     `-s3.config=${users}`,
+    // Its catalog has a fixed port, and the whole server exits if that is taken.
+    '-s3.port.iceberg=0',
   ];
   children.push(
     spawn(condaProgram('seaweedfs', 'weed'), ['server', ...options, ...ports], {
