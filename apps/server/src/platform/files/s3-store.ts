@@ -1,6 +1,7 @@
 import { createReadStream } from 'node:fs';
 import { stat } from 'node:fs/promises';
 import { Readable } from 'node:stream';
+import { setTimeout as sleep } from 'node:timers/promises';
 import {
   DeleteObjectCommand,
   GetObjectCommand,
@@ -11,6 +12,8 @@ import {
 import { SECOND } from '@organizer/core/dates/instant';
 import { writeDraft } from './drafts';
 import type { FileStore } from './file-store';
+
+const PUT_TRIES = 3;
 
 /** `url` is s3://bucket/prefix for AWS, or https://host/bucket/prefix for any other. Credentials are found as AWS's tools find them. */
 export function createS3Store(url: string, dataDir: string): FileStore {
@@ -36,22 +39,24 @@ export function createS3Store(url: string, dataDir: string): FileStore {
     yield* (await client.send(new GetObjectCommand(objectAt(key)))).Body as Readable;
   }
 
+  /** A store may fail any one request. The client repeats those by itself, but not one whose body is a stream. */
+  async function put(key: string, path: string, tries = 1): Promise<void> {
+    const [{ size }, Body] = [await stat(path), createReadStream(path)];
+    try {
+      await client.send(new PutObjectCommand({ ...objectAt(key), ContentLength: size, Body }));
+    } catch (error) {
+      Body.destroy();
+      if (tries === PUT_TRIES) throw error;
+      await sleep((tries * SECOND) / 5);
+      await put(key, path, tries + 1);
+    }
+  }
+
   return {
     // Spooled first, as S3 wants the length before the bytes.
     async draft(content) {
       const { path, discard } = await writeDraft(dataDir, content, { flush: false });
-      return {
-        discard,
-        async publish(key) {
-          await client.send(
-            new PutObjectCommand({
-              ...objectAt(key),
-              ContentLength: (await stat(path)).size,
-              Body: createReadStream(path),
-            }),
-          );
-        },
-      };
+      return { discard, publish: (key) => put(key, path) };
     },
     read: (key) => Readable.from(chunksOf(key), { objectMode: false }),
     async remove(key) {
