@@ -41,6 +41,11 @@ test('a backup taken under load holds no secret, adds only what is new, and rest
   await run('backup');
   expect([first.status, (await run('backup')).output]).toEqual([0, expect.stringContaining('(0 new)')]);
 
+  await expect(client.signIn('zqmarker.heir@example.com')).rejects.toThrow();
+  await expect
+    .poll(server.log)
+    .toMatch(/"signed in".*"POST \/contacts".*"allowed".*"wrong_password".*"refused"/s);
+
   const { DATA_DIR, MASTER_KEY_FILE } = server.env;
   const stored = filesUnder(DATA_DIR).filter((path) => !path.endsWith('mail.log'));
   expect([

@@ -107,8 +107,10 @@ test('a server that others can reach needs real mail and a sign-up rule, and lim
   expect(() => readConfig({ ...env, TEST_HOOKS: '1' })).toThrow('TEST_HOOKS');
 
   const server = await startTestServer({ env });
-  const from = (client) => server.call('GET', '/server', undefined, { 'x-forwarded-for': client });
-  for (let request = 0; request < 3000; request++) await from('192.0.2.1');
+  const from = (client, path = '/server') =>
+    server.call('GET', path, undefined, { 'x-forwarded-for': client });
+  for (let round = 0; round < 1000; round++)
+    for (const path of ['/server', '/admin/outbox', '/nowhere']) await from('198.51.100.9, 192.0.2.1', path);
   expect([(await from('192.0.2.1')).json().code, (await from('192.0.2.2')).statusCode]).toEqual([
     'too_many_requests',
     200,

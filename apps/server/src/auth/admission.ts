@@ -1,7 +1,7 @@
 import { tellOwner } from '../account/notices';
 import { recordActivity } from '../handover/activity';
 import type { Context } from '../platform/context';
-import { type Db, transact } from '../platform/db/database';
+import { afterCommit, type Db, transact } from '../platform/db/database';
 import { fieldError } from '../platform/http/errors';
 import { startSession, type TokenPair } from './sessions';
 
@@ -20,6 +20,7 @@ export const admit = (
   transact(db, async (trx) => {
     await recordActivity(ctx, trx, ownerId);
     if (news) await tellOwner(ctx, trx, ownerId, news);
+    await afterCommit(trx, () => ctx.log.info({ ownerId }, 'signed in'));
     return startSession(ctx, trx, ownerId, device);
   });
 

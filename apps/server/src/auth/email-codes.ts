@@ -1,6 +1,6 @@
 import { DAY, HOUR } from '@organizer/core/dates/instant';
 import { v7 as orderedId } from 'uuid';
-import { emailDigest } from '../account/owners';
+import { emailDigest, findOwnerId } from '../account/owners';
 import type { Context } from '../platform/context';
 import { type Db, transact } from '../platform/db/database';
 import type { AccountTables } from '../platform/db/tables/accounts';
@@ -8,7 +8,7 @@ import { fieldError } from '../platform/http/errors';
 import { randomCode } from '../platform/keys/codes';
 import { queueMail } from '../platform/mail/outbox';
 import { forgive, spend, type Throttle } from '../platform/throttle';
-import { CODE_LIFETIME, codeMail } from './mails';
+import { alreadySignedUpMail, CODE_LIFETIME, codeMail } from './mails';
 
 export const mailsToAddress: Throttle = { name: 'code mails', max: 10, window: HOUR };
 const MAX_TRIES = 5;
@@ -32,28 +32,33 @@ type Addressee = { ownerId: string } | { signUp: SignUp };
 const signUpIn = (ctx: Context, row?: { id: string; sealed: Buffer | null }) =>
   row?.sealed ? ctx.keys.server.open<SignUp>(`sign-up/${row.id}`, row.sealed) : undefined;
 
+async function storeCode(ctx: Context, db: Db, email: string, purpose: Purpose, signUp?: SignUp, tries = 0) {
+  const [id, code] = [orderedId(), randomCode(6)];
+  await db
+    .insertInto('email_codes')
+    .values({
+      id,
+      email_digest: emailDigest(ctx, email),
+      purpose,
+      code_digest: ctx.keys.digest(`code/${id}`, code),
+      sealed: signUp ? ctx.keys.server.seal(`sign-up/${id}`, signUp) : null,
+      tries,
+      created_at: ctx.clock.now(),
+    })
+    .execute();
+  return { id, code };
+}
+
 /** Gives back the code's id. */
-export async function mailCode(
+export const mailCode = (
   ctx: Context,
   email: string,
   purpose: Purpose,
   addressee: Addressee,
-): Promise<string> {
-  const [id, code] = [orderedId(), randomCode(6)];
-  const isSignUp = 'signUp' in addressee;
-  await transact(ctx.db, async (trx) => {
-    await trx
-      .insertInto('email_codes')
-      .values({
-        id,
-        email_digest: emailDigest(ctx, email),
-        purpose,
-        code_digest: ctx.keys.digest(`code/${id}`, code),
-        sealed: isSignUp ? ctx.keys.server.seal(`sign-up/${id}`, addressee.signUp) : null,
-        tries: 0,
-        created_at: ctx.clock.now(),
-      })
-      .execute();
+): Promise<string> =>
+  transact(ctx.db, async (trx) => {
+    const isSignUp = 'signUp' in addressee;
+    const { id, code } = await storeCode(ctx, trx, email, purpose, isSignUp ? addressee.signUp : undefined);
     const occasion =
       purpose === 'reset' ? purpose : purpose !== 'sign-in' ? 'address' : isSignUp ? 'sign-up' : purpose;
     await queueMail(
@@ -63,8 +68,20 @@ export async function mailCode(
       { to: email, code, occasion },
       { ownerId: isSignUp ? null : addressee.ownerId },
     );
+    return id;
   });
-  return id;
+
+/**
+ * An address that has an account gets no code. Its sign-up is kept all the same, with no tries left,
+ * or signing in with that sign-up's password would show a stranger whether there is an account.
+ */
+export async function mailSignUp(ctx: Context, email: string, signUp: SignUp): Promise<string> {
+  const ownerId = await findOwnerId(ctx, ctx.db, email);
+  if (!ownerId) return mailCode(ctx, email, 'sign-in', { signUp });
+  return transact(ctx.db, async (trx) => {
+    await queueMail(ctx, trx, alreadySignedUpMail, { to: email }, { ownerId });
+    return (await storeCode(ctx, trx, email, 'sign-in', signUp, MAX_TRIES)).id;
+  });
 }
 
 /**

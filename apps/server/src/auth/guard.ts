@@ -1,7 +1,7 @@
 import { MINUTE } from '@organizer/core/dates/instant';
 import type { Context } from '../platform/context';
 import type { App } from '../platform/http/app-type';
-import { ApiError } from '../platform/http/errors';
+import { ApiError, routeOf } from '../platform/http/errors';
 import { readAccessToken } from './access-token';
 import { signInTimeOf } from './sessions';
 
@@ -27,9 +27,11 @@ export function guardRoutes(app: App, ctx: Context): void {
     const bearer = await readAccessToken(ctx, token);
     const signedInAt = bearer && (await signInTimeOf(ctx, bearer));
     if (!bearer || !signedInAt) throw signedOut();
-    if (needsRecentSignIn && ctx.clock.now() - signedInAt > RECENT)
-      throw new ApiError(403, 'confirm_identity', 'Please confirm that it is you first.');
     request.ownerId = bearer.ownerId;
     request.sessionId = bearer.sessionId;
+    if (!needsRecentSignIn) return;
+    if (ctx.clock.now() - signedInAt > RECENT)
+      throw new ApiError(403, 'confirm_identity', 'Please confirm that it is you first.');
+    ctx.log.info({ route: routeOf(request), ownerId: bearer.ownerId }, 'allowed');
   });
 }

@@ -1,11 +1,11 @@
 import { HOUR, MINUTE } from '@organizer/core/dates/instant';
 import { findOwnerId } from '../account/owners';
 import type { Context } from '../platform/context';
-import { fieldError } from '../platform/http/errors';
+import { type ApiError, fieldError } from '../platform/http/errors';
 import { forgive, spend, type Throttle } from '../platform/throttle';
 import { checkSecondFactor } from '../security/authenticator';
 import { admitIf, type Proof, wrongPassword } from './admission';
-import { latestSignUp, mailCode, mailsToAddress } from './email-codes';
+import { latestSignUp, mailSignUp, mailsToAddress } from './email-codes';
 import { isPassword, loadPasswordHash } from './passwords';
 import type { TokenPair } from './sessions';
 
@@ -16,6 +16,15 @@ const passwordsForAddress: Throttle = { name: 'passwords for an address', max: 1
 const spendPasswordTry = (ctx: Context, email: string, client: string) =>
   spend(ctx, passwordsFromClient, `${email} ${client}`);
 
+/** Gives back the account whose password it is. */
+async function accountWith(ctx: Context, email: string, password: string, client: string) {
+  const ownerId = await findOwnerId(ctx, ctx.db, email);
+  const hash = ownerId && (await loadPasswordHash(ctx, ctx.db, ownerId));
+  if (!(await isPassword(password, hash)) || !ownerId) return null;
+  await forgive(ctx, passwordsFromClient, `${email} ${client}`);
+  return { ownerId, hash };
+}
+
 /** Counted for this sign-in alone, so that a stranger's guesses never hold back a device that is signed in. */
 export async function confirmPassword(
   ctx: Context,
@@ -24,17 +33,21 @@ export async function confirmPassword(
   sessionId: string,
 ): Promise<void> {
   await spendPasswordTry(ctx, email, sessionId);
-  await checkPassword(ctx, email, password, sessionId);
+  if (!(await accountWith(ctx, email, password, sessionId))) throw wrongPassword();
 }
 
-/** Gives back the account, or else the unfinished sign-up, whose password it is. */
-async function checkPassword(ctx: Context, email: string, password: string, client: string) {
-  const ownerId = await findOwnerId(ctx, ctx.db, email);
-  const signUp = ownerId ? undefined : await latestSignUp(ctx, email);
-  const hash = ownerId ? await loadPasswordHash(ctx, ctx.db, ownerId) : signUp?.passwordHash;
-  if (!(await isPassword(password, hash))) throw wrongPassword();
-  await forgive(ctx, passwordsFromClient, `${email} ${client}`);
-  return { ownerId, signUp, hash };
+/** Anyone can begin a sign-up and so know its password, which therefore forgives no guesses. */
+async function refusalOf(ctx: Context, email: string, password: string): Promise<ApiError> {
+  const signUp = await latestSignUp(ctx, email);
+  if (!signUp?.passwordHash || !(await isPassword(password, signUp.passwordHash))) return wrongPassword();
+  await spend(ctx, mailsToAddress, email);
+  await mailSignUp(ctx, email, signUp);
+  return fieldError(
+    403,
+    'unverified',
+    'email',
+    'This address is not confirmed yet. We have sent it a new code.',
+  );
 }
 
 export async function signInWithPassword(
@@ -44,18 +57,10 @@ export async function signInWithPassword(
 ): Promise<TokenPair> {
   await spendPasswordTry(ctx, email, client);
   await spend(ctx, passwordsForAddress, email);
-  const { ownerId, signUp, hash } = await checkPassword(ctx, email, password, client);
+  const account = await accountWith(ctx, email, password, client);
+  if (!account) throw await refusalOf(ctx, email, password);
+  const { ownerId, hash } = account;
   await forgive(ctx, passwordsForAddress, email);
-  if (ownerId) {
-    await checkSecondFactor(ctx, ownerId, secondFactor);
-    return admitIf(ctx, ownerId, device, async (trx) => (await loadPasswordHash(ctx, trx, ownerId)) === hash);
-  }
-  await spend(ctx, mailsToAddress, email);
-  if (signUp) await mailCode(ctx, email, 'sign-in', { signUp });
-  throw fieldError(
-    403,
-    'unverified',
-    'email',
-    'This address is not confirmed yet. We have sent it a new code.',
-  );
+  await checkSecondFactor(ctx, ownerId, secondFactor);
+  return admitIf(ctx, ownerId, device, async (trx) => (await loadPasswordHash(ctx, trx, ownerId)) === hash);
 }

@@ -1,16 +1,13 @@
 import { PREFERENCES_ID } from '@organizer/core/register/preferences';
-import { v7 as orderedId } from 'uuid';
 import { createOwner, findOwnerId } from '../account/owners';
 import type { Context } from '../platform/context';
 import { type Db, transact } from '../platform/db/database';
 import { fieldError } from '../platform/http/errors';
-import { queueMail } from '../platform/mail/outbox';
 import { spend } from '../platform/throttle';
 import { checkSecondFactor } from '../security/authenticator';
 import { writeRegister } from '../sync/register-writer';
 import { admit, type Proof } from './admission';
-import { latestSignUp, mailCode, mailsToAddress, redeemCode, type SignUp } from './email-codes';
-import { alreadySignedUpMail } from './mails';
+import { latestSignUp, mailCode, mailSignUp, mailsToAddress, redeemCode, type SignUp } from './email-codes';
 import { checkStrength, hashPassword, replacePassword, storePasswordHash } from './passwords';
 import type { TokenPair } from './sessions';
 
@@ -60,11 +57,7 @@ export async function beginSignUp(
   }
   await checkStrength(password, { email, name: profile.name });
   await spend(ctx, mailsToAddress, email);
-  const passwordHash = await hashPassword(password);
-  const ownerId = await findOwnerId(ctx, ctx.db, email);
-  if (!ownerId) return mailCode(ctx, email, 'sign-in', { signUp: { ...profile, passwordHash } });
-  await queueMail(ctx, ctx.db, alreadySignedUpMail, { to: email }, { ownerId });
-  return orderedId();
+  return mailSignUp(ctx, email, { ...profile, passwordHash: await hashPassword(password) });
 }
 
 export async function sendCode(ctx: Context, email: string, purpose: 'sign-in' | 'reset'): Promise<void> {

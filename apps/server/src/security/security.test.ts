@@ -90,7 +90,7 @@ test('a new device is announced and listed, and can be signed out at once', asyn
   expect((await other('GET', '/plan')).statusCode).toBe(401);
 });
 
-test('exporting, deleting and adding a contact need a recent sign-in, and checking in never does', async () => {
+test('exporting, deleting, signing a device out and adding a contact need a recent sign-in, and checking in never does', async () => {
   const { server, post, as, first, subjects } = await start();
   server.clock.advance(16 * MINUTE);
   const call = as(await post('/auth/refresh', { refreshToken: first.json().refreshToken }));
@@ -98,6 +98,7 @@ test('exporting, deleting and adding a contact need a recent sign-in, and checki
   for (const answer of [
     await call('GET', '/export'),
     await call('DELETE', '/account', { email }),
+    await call('DELETE', `/security/devices/${(await call('GET', '/security')).json().devices[0].id}`),
     await addContact(),
   ])
     expect(answer.json().code).toBe('confirm_identity');

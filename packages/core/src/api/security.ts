@@ -28,6 +28,7 @@ export const getSecurity = endpoint({
 export const signOutDevice = endpoint({
   method: 'DELETE',
   url: '/security/devices/:id',
+  config,
   schema: { summary: 'Sign a device out, at once', params, response: done },
 });
 

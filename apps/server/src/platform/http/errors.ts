@@ -39,10 +39,23 @@ export function invalidInput(issues: readonly { path: readonly PropertyKey[]; me
   };
 }
 
+/** The route's pattern. The URL itself may hold a token. */
+export const routeOf = ({ method, routeOptions }: FastifyRequest): string => `${method} ${routeOptions.url}`;
+
+/** An access token runs out four times an hour, and a flood of requests must not become one of log lines. */
+const isWorthLogging = ({ status, code }: ApiError) =>
+  [401, 403, 429].includes(status) && !['signed_out', 'too_many_requests'].includes(code);
+
 /** The answer to give for any error. Reports those that are our own fault. */
 export function answerTo(ctx: Context, error: FastifyError, request: FastifyRequest): [number, Problem] {
-  if (error instanceof ApiError)
+  if (error instanceof ApiError) {
+    if (isWorthLogging(error))
+      ctx.log.info(
+        { route: routeOf(request), code: error.code, ownerId: request.ownerId || undefined },
+        'refused',
+      );
     return [error.status, { code: error.code, message: error.message, fields: error.fields }];
+  }
   const { statusCode = 500, code, message } = error;
   if (hasZodFastifySchemaValidationErrors(error)) {
     const issues = error.validation.map(({ instancePath, message }) => ({
@@ -56,7 +69,7 @@ export function answerTo(ctx: Context, error: FastifyError, request: FastifyRequ
     return [413, { code: 'too_large', message: `This request is too large. The limit is ${limit}.` }];
   }
   if (statusCode < 500) return [statusCode, { code: 'bad_request', message }];
-  ctx.report(error, `${request.method} ${request.routeOptions.url}`);
+  ctx.report(error, routeOf(request));
   if (['ENOSPC', 'EDQUOT', 'SQLITE_FULL'].includes(code))
     return [
       507,

@@ -8,10 +8,13 @@ import { ApiError } from './errors';
 export async function limitRequestRate(app: App, config: Config): Promise<void> {
   if (config.isLocal) return;
   await app.register(import('@fastify/rate-limit'), {
+    global: false,
     max: 3_000,
     keyGenerator: clientOf,
     timeWindow: MINUTE,
     errorResponseBuilder: () =>
       new ApiError(429, 'too_many_requests', 'Too many requests. Please wait a minute.'),
   });
+  // The plugin's own hooks run after the guard's, and so would never count a wrong token.
+  app.addHook('onRequest', app.rateLimit());
 }
