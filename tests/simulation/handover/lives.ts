@@ -3,12 +3,24 @@ import { startSession } from '../../../apps/server/src/auth/sessions';
 import { type Message, NoSuchMailbox } from '../../../apps/server/src/platform/mail/mailer';
 import { pathIn } from '../../../apps/server/src/testing/household';
 import { codeIn } from '../../support/client';
-import { faultOfRelease, type Heir, type Life, witnessVisit } from './witness';
+import {
+  faultOfRelease,
+  type Heir,
+  isPromisedOpen,
+  type Life,
+  witnessNewMailer,
+  witnessOwnerTold,
+  witnessRestore,
+  witnessVisit,
+} from './witness';
 import { startWorld } from './world';
 
 const TROUBLED_DAYS = 730;
 /** Long enough for the longest period, its notice and every hold. */
 const CALM_DAYS = 450;
+/** The longest wait, every hold, and room for refused mail. */
+const MOST_DAYS_ASKING = 80;
+const MOST_DAYS_TRYING = 25;
 
 function seeded(seed: number) {
   let state = seed * 2654435761;
@@ -24,7 +36,7 @@ function seeded(seed: number) {
   };
 }
 
-/** Lives on one troubled server. In the end every owner is gone, and every heir must have opened their package. */
+/** Lives on one troubled server. In the end every owner is gone, and every heir must have been served. */
 export async function simulate(seed: number, count: number) {
   const { below, chance, pick } = seeded(seed);
   const world = await startWorld();
@@ -38,38 +50,47 @@ export async function simulate(seed: number, count: number) {
     crashes: 0,
     restores: 0,
     closedMailboxes: 0,
+    lateContacts: 0,
+    revocations: 0,
+    secondAddresses: 0,
   };
   const latestMail = new Map<string, Message>();
   const closed = new Set<string>();
   let lives: Life[] = [];
   let backup: Life[] | undefined;
-  let [restoredAt, mailDownUntil, isCalm] = [0, 0, false];
+  let [mailDownUntil, isCalm] = [0, false];
+  const isMailUp = () => isCalm || clock.now() >= mailDownUntil;
+  const blame = (fault: string, { email }: Heir) => faults.push(`${fault}: seed ${seed}, ${email}`);
 
   function witness(message: Message, isDelivered: boolean): void {
     const [, index, heirIndex] = /(\d+)(?:-(\d))?@/.exec(message.to) ?? [];
     const life = lives[Number(index)];
     const heir = life?.heirs[Number(heirIndex)];
+    if (!life) return;
     if (isDelivered) latestMail.set(message.to, message);
-    if (life && /^Please sign in/.test(message.subject)) life.warnedAt ??= clock.now();
-    if (life && isDelivered && message.text.includes('/check-in/')) life.checkInLink = pathIn(message);
-    const asker = life?.heirs[Number(/^Heir (\d) has asked/.exec(message.subject)?.[1])];
-    if (asker) asker.requestToldAt ??= clock.now();
-    if (heir && /has named you/.test(message.subject)) heir.invitation = pathIn(message);
-    if (!life || !heir || !/share something/.test(message.subject)) return;
-    const fault = faultOfRelease(life, heir, pathIn(message), clock.now(), restoredAt);
-    if (fault) faults.push(`${fault}: seed ${seed}, ${message.to}`);
-    if (heir.links.length === 0) seen.releases++;
-    heir.links.push(pathIn(message));
+    if (!heir) {
+      if (isDelivered || message.to === life.email) witnessOwnerTold(life, message, clock.now());
+      if (isDelivered && message.text.includes('/check-in/')) life.checkInLink = pathIn(message);
+      if (isDelivered && message.text.includes('/second-address/')) life.secondAddressLink = pathIn(message);
+      return;
+    }
+    if (/has named you/.test(message.subject)) heir.invitation = pathIn(message);
+    if (/request has ended|share something/.test(message.subject)) heir.daysAsking = undefined;
+    if (!/share something/.test(message.subject)) return;
+    const fault = faultOfRelease(life, heir, message, clock.now());
+    if (fault) blame(fault, heir);
+    if (!heir.latestRelease) seen.releases++;
+    heir.servedAt ??= clock.now();
     heir.latestRelease = message.text;
   }
 
   mailer.send = async (message) => {
-    if (!isCalm && (clock.now() < mailDownUntil || chance(0.05))) throw new Error('Try later');
+    if (!isMailUp() || (!isCalm && chance(0.05))) throw new Error('Try later');
     witness(message, !closed.has(message.to));
     if (closed.has(message.to)) throw new NoSuchMailbox();
   };
 
-  async function act(life: Life, method: 'POST' | 'PUT', url: string, body?: object) {
+  async function act(life: Life, method: 'POST' | 'PUT' | 'DELETE', url: string, body?: object) {
     const { ctx, call } = world.server;
     const { accessToken } = await startSession(ctx, ctx.db, life.ownerId, 'A test');
     const response = await call(method, url, body, { authorization: `Bearer ${accessToken}` });
@@ -79,25 +100,64 @@ export async function simulate(seed: number, count: number) {
     return response.json();
   }
 
-  async function answerMail(heir: Heir): Promise<void> {
-    const { submit } = world.server;
-    if (!heir.isConfirmed && heir.invitation && chance(0.2))
-      heir.isConfirmed = (await submit(heir.invitation)).statusCode === 200;
-    const text = heir.latestRelease;
-    if (text && !heir.hasOpened && (isCalm || chance(0.1)))
-      heir.hasOpened = (await submit(pathIn({ text }), { code: codeIn({ text }) })).statusCode === 303;
+  /** Waits for the mail that it causes. */
+  async function submit(path: string, fields?: Record<string, string>) {
+    const response = await world.server.submit(path, fields);
+    await world.server.ctx.courier.idle();
+    return response;
   }
 
-  async function askEarly({ email }: Heir): Promise<void> {
-    await world.server.submit('/ask', { email });
-    await world.server.ctx.courier.idle();
-    const answer = await world.server.submit('/ask/code', { email, code: codeIn(latestMail.get(email)) });
-    if (answer.statusCode === 200) seen.earlyRequests++;
+  const opens = async (text: string) =>
+    (await submit(pathIn({ text }), { code: codeIn({ text }) })).statusCode === 303;
+  const renews = async (text: string) => (await submit(`${pathIn({ text })}/new-code`)).statusCode < 400;
+
+  async function answerMail(life: Life, heir: Heir): Promise<void> {
+    if (!heir.isConfirmed && heir.invitation && (!heir.isSlow || life.warnedAt) && chance(0.2)) {
+      const { invitation } = heir;
+      // Set first, as the owner's mail arrives before the answer does.
+      Object.assign(heir, { invitation: undefined, notBefore: life.warnedAt ? Infinity : 0 });
+      heir.isConfirmed = (await submit(invitation)).statusCode === 200;
+      if (heir.isConfirmed && life.warnedAt) seen.lateContacts++;
+    }
+    const { latestRelease, revokedRelease } = heir;
+    if (latestRelease && !heir.hasOpened && (heir.daysTrying > 0 || chance(0.1))) {
+      heir.hasOpened = await opens(latestRelease);
+      if (!heir.hasOpened) await renews(latestRelease);
+      if (isMailUp() && isPromisedOpen(life, heir, clock.now()) && ++heir.daysTrying === MOST_DAYS_TRYING)
+        blame('lost release: it does not open', heir);
+    }
+    if (revokedRelease && chance(0.5)) {
+      if ((await opens(revokedRelease)) || (await renews(revokedRelease))) blame('revoked, but open', heir);
+      heir.revokedRelease = undefined;
+    }
+  }
+
+  async function askEarly(heir: Heir): Promise<void> {
+    const { email } = heir;
+    await submit('/ask', { email });
+    const answer = await submit('/ask/code', { email, code: codeIn(latestMail.get(email)) });
+    if (answer.statusCode >= 400) return;
+    seen.earlyRequests++;
+    heir.daysAsking ??= 0;
+  }
+
+  async function revoke(life: Life, served: Heir[]): Promise<void> {
+    const one = chance(0.5) ? pick(served) : undefined;
+    seen.revocations++;
+    for (const heir of one ? [one] : served) heir.revokedRelease = heir.latestRelease;
+    await act(life, 'DELETE', one ? `/contacts/${one.id}/grant` : '/plan/grants');
   }
 
   async function liveOneDay(life: Life, isAlive: boolean): Promise<void> {
-    if (isAlive && life.checkInLink && chance(0.03)) {
-      if ((await world.server.submit(life.checkInLink)).statusCode === 200) witnessVisit(life, clock.now());
+    const served = life.heirs.filter(({ latestRelease }) => latestRelease);
+    if (life.secondAddressLink) {
+      if ((await submit(life.secondAddressLink)).statusCode === 200) seen.secondAddresses++;
+      life.secondAddressLink = undefined;
+    }
+    if (chance(0.002)) closed.add(life.secondEmail);
+    if (isAlive && served.length > 0 && chance(0.1)) await revoke(life, served);
+    else if (isAlive && life.checkInLink && chance(0.03)) {
+      if ((await submit(life.checkInLink)).statusCode === 200) witnessVisit(life, clock.now());
     } else if (
       isAlive &&
       life.warnedAt &&
@@ -117,10 +177,11 @@ export async function simulate(seed: number, count: number) {
       closed.add(life.email);
     }
     for (const heir of life.heirs) {
-      await answerMail(heir);
-      if (!isCalm && chance(0.002)) await askEarly(heir);
+      await answerMail(life, heir);
+      if (!isCalm && chance(life.warnedAt && !heir.isConfirmed ? 0.02 : 0.002)) await askEarly(heir);
+      if (heir.daysAsking !== undefined && isMailUp() && ++heir.daysAsking === MOST_DAYS_ASKING)
+        blame('lost request', heir);
     }
-    await world.server.ctx.courier.idle();
   }
 
   async function runTroubledJob(): Promise<void> {
@@ -135,7 +196,10 @@ export async function simulate(seed: number, count: number) {
     } else if (backup && chance(0.006)) {
       // What happened after the backup is lost to the server, so the witness forgets it too.
       seen.restores++;
-      [lives, restoredAt] = [structuredClone(backup), clock.now()];
+      lives = structuredClone(backup);
+      lives.forEach(witnessRestore);
+      // A server that was rebuilt in haste often cannot send mail at first.
+      if (chance(0.5)) mailDownUntil = clock.now() + below(20) * DAY;
       await world.restore();
     }
     const { ctx, runJob } = world.server;
@@ -153,14 +217,22 @@ export async function simulate(seed: number, count: number) {
     } else await runJob();
   }
 
+  async function moveToSmtp(): Promise<void> {
+    [...lives, ...(backup ?? [])].forEach(witnessNewMailer);
+    mailer.transport = 'smtp';
+    await world.server.runJob();
+  }
+
   for (let index = 0; index < count; index++) {
     const { id, email } = await world.server.addOwner({ email: `owner${index}@example.com` });
     const life: Life = {
       ownerId: id,
       email,
+      secondEmail: `second${index}@example.com`,
       periodMonths: pick([6, 8, 12]),
       isOn: true,
       lastActiveAt: 0,
+      notBefore: 0,
       heirs: [],
     };
     lives.push(life);
@@ -174,32 +246,33 @@ export async function simulate(seed: number, count: number) {
         ...person,
         id: '',
         waitDays: pick([null, 7, 14, 30]),
+        isSlow: chance(0.15),
         isConfirmed: false,
-        links: [],
+        notBefore: 0,
         hasOpened: false,
+        daysTrying: 0,
       };
       life.heirs.push(heir);
       heir.id = (await act(life, 'POST', '/contacts', person)).id;
       await act(life, 'PUT', `/contacts/${heir.id}/access`, { requestWaitDays: heir.waitDays });
     }
+    if (chance(0.3)) await act(life, 'PUT', '/plan/second-address', { email: life.secondEmail });
     await act(life, 'PUT', '/plan', { status: 'active', periodMonths: life.periodMonths });
   }
 
   const lastDays = lives.map(() => below(TROUBLED_DAYS * 1.5));
+  const firstDayOfSmtp = below(TROUBLED_DAYS);
   for (let day = 0; day < TROUBLED_DAYS + CALM_DAYS; day++) {
     isCalm = day >= TROUBLED_DAYS;
     clock.advance(DAY + (below(13) - 6) * HOUR);
+    if (day === firstDayOfSmtp) await moveToSmtp();
     await (isCalm ? world.server.runJob() : runTroubledJob());
     for (const [index, life] of lives.entries())
       await liveOneDay(life, !isCalm && day < (lastDays[index] ?? 0));
   }
 
-  for (const { isOn, heirs } of lives) {
-    for (const heir of heirs.filter(({ isConfirmed, hasOpened }) => isOn && isConfirmed && !hasOpened)) {
-      // An heir who slept through every reminder was still served.
-      if (heir.links.length < 2) faults.push(`lost release: seed ${seed}, ${heir.email}`);
-    }
-  }
+  for (const heir of lives.flatMap(({ isOn, heirs }) => (isOn ? heirs : [])))
+    if (heir.isConfirmed && !heir.latestRelease) blame('lost release', heir);
   await world.server.close();
   return { faults, seen };
 }

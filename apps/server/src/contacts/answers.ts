@@ -1,7 +1,6 @@
 import { isUnderWay } from '@organizer/core/handover/plan';
-import { lateContactMail } from '../handover/mails';
-import { mailOwner } from '../handover/owner-mail';
 import { lockPlan, savePlan } from '../handover/plans';
+import { announceLateContact } from '../handover/steps';
 import { recordEvent } from '../history/events';
 import type { Context } from '../platform/context';
 import { transact } from '../platform/db/database';
@@ -33,9 +32,8 @@ export const takeAnswer = (
 
     await updateContact(trx, id, { doubt: null, ...nextCheckAfter(now) });
     if (contact.verifiedAt) return;
-    // Someone who confirms after the warning was not named in it, so the owner is told before they can be served.
-    const isLate = isUnderWay(plan.status);
-    await updateContact(trx, id, { verified_at: now, ready_at: isLate ? null : now });
-    if (isLate) await mailOwner(ctx, trx, lateContactMail, { ownerId, contactId: id }, id);
+    await updateContact(trx, id, { verified_at: now, ready_at: now });
+    // Someone who confirms after the warning was not named in it.
+    if (isUnderWay(plan.status)) await announceLateContact(ctx, trx, ownerId, id);
     await savePlan(ctx, trx, ownerId, plan);
   });

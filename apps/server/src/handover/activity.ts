@@ -51,7 +51,9 @@ export async function changePlan(ctx: Context, trx: Db, ownerId: string, choice:
   const plan = await lockPlan(ctx, trx, ownerId);
   const from = await whatWasUnderWay(trx, ownerId, plan);
   if (from) await welcomeBack(ctx, trx, ownerId, from);
-  await savePlan(ctx, trx, ownerId, afterActivity({ ...plan, ...choice }, ctx.clock.now()));
+  const now = ctx.clock.now();
+  // The visit comes first, so that a pause inherits nothing from the warning that it ends.
+  await savePlan(ctx, trx, ownerId, afterActivity({ ...afterActivity(plan, now), ...choice }, now));
 }
 
 /** Recorded at most once an hour, unless it ends a warning, a release or a request. */

@@ -10,8 +10,8 @@ import { releaseMail } from '../release/mails';
 import { holdRequests } from '../requests/steps';
 import { mailOwner } from './owner-mail';
 import { restoredMail } from './plan-mails';
-import { lockPlan, savePlan } from './plans';
-import { warnOwner } from './steps';
+import { lockPlan, recipientsOf, savePlan } from './plans';
+import { announceLateContact, warnOwner } from './steps';
 
 const OUTAGE = 48 * HOUR;
 
@@ -61,9 +61,14 @@ async function hold(ctx: Context, trx: Db, cause: Interruption): Promise<void> {
   await forReadableOwners(ctx, trx, underWay, async (ownerId) => {
     const held = afterInterruption(await lockPlan(ctx, trx, ownerId), cause, ctx.clock.now());
     if (!held) return;
-    // After a release there is no warning to wait for, so the days run from now.
-    await savePlan(ctx, trx, ownerId, held.status === 'warning' ? held : { ...held, noticeOwedDays: 0 });
-    if (held.status === 'warning') await warnOwner(ctx, trx, ownerId);
+    if (held.status === 'warning') {
+      await savePlan(ctx, trx, ownerId, held);
+      return warnOwner(ctx, trx, ownerId);
+    }
+    // After a release there is no warning to wait for. Whoever is still to be served waits for a mail of their own.
+    for (const { id, servedAt } of await recipientsOf(trx, ownerId))
+      if (servedAt === null) await announceLateContact(ctx, trx, ownerId, id);
+    await savePlan(ctx, trx, ownerId, { ...held, noticeOwedDays: 0 });
   });
   const asked = await trx.selectFrom('requests').select('owner_id').distinct().execute();
   await forReadableOwners(ctx, trx, asked, (ownerId) => holdRequests(ctx, trx, ownerId, cause));

@@ -47,10 +47,9 @@ export const lockPlan = (ctx: Context, trx: Db, ownerId: string): Promise<Plan> 
 export const recipientsOf = (db: Db, ownerId: string) =>
   db
     .selectFrom('contacts')
-    .select(['ready_at as readyAt', 'served_at as servedAt'])
+    .select(['id', 'ready_at as readyAt', 'served_at as servedAt'])
     .where('owner_id', '=', ownerId)
     .where('verified_at', 'is not', null)
-
     .execute();
 
 /** Also works out when the job must next look, so call it after any change to who can be served. */

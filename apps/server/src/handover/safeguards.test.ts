@@ -67,6 +67,15 @@ test('a pause reminds even an owner who visits, and ends on its date with a whol
   expect(await plan()).toMatchObject({ pausedUntil: null, deadline: '2028-01-01T09:00:00.000Z' });
 });
 
+test('a pause that ends a warning has its first reminder after 90 days, like any other', async () => {
+  const { owner, mails, passDays, passUntil } = await startHousehold();
+  await passUntil('warning');
+  await passDays(10);
+  await owner.call('PUT', '/plan', { status: 'paused' });
+  await passDays(89);
+  expect(await mails(owner.email, /still paused/)).toEqual([]);
+});
+
 test('a restore suspends open grants until 7 days after the owner is told', async () => {
   const { server, owner, anna, mails, open, contacts, passDays, passUntil } = await startHousehold();
   await passUntil('released');
@@ -85,6 +94,24 @@ test('a restore suspends open grants until 7 days after the owner is told', asyn
   expect(await mails(owner.email, /check your trusted contacts/)).toHaveLength(1);
   await passDays(1);
   expect((await (await open(release)).get()).body).toContain('Savings');
+});
+
+test('after a restore, a contact who confirmed late waits until 7 days after the owner is told again', async () => {
+  const { server, addContact, mails, passDays, passUntil } = await startHousehold();
+  const ben = await addContact('Ben', { confirmed: false });
+  await passUntil('released');
+  await server.submit('/ask', { email: ben.email });
+  await server.submit(pathIn((await mails(ben.email, /has named you/)).at(-1)));
+  await passDays(1);
+  server.mailer.refuse = () => new Error('Try later');
+  await markRestored(server.ctx.db);
+  await settleRestore(server.ctx);
+  await passDays(10);
+  server.mailer.refuse = undefined;
+  await passDays(7);
+  expect(await ben.releases()).toEqual([]);
+  await passDays(1);
+  expect(await ben.releases()).toHaveLength(1);
 });
 
 test('a release that only the local mailer saw is taken back when real mail begins', async () => {

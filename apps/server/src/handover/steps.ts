@@ -5,7 +5,7 @@ import type { Context } from '../platform/context';
 import type { Db } from '../platform/db/database';
 import { cancelMail, queueMail } from '../platform/mail/outbox';
 import { serveAgain, serveContact } from '../release/grants';
-import { releasedMail, reminderMail, warningMail } from './mails';
+import { lateContactMail, releasedMail, reminderMail, warningMail } from './mails';
 import { mailOwner } from './owner-mail';
 import { pausedMail, resumedMail } from './plan-mails';
 
@@ -13,6 +13,18 @@ import { pausedMail, resumedMail } from './plan-mails';
 export async function warnOwner(ctx: Context, trx: Db, ownerId: string): Promise<void> {
   await cancelMail(ctx, trx, { ownerId, kinds: [warningMail, reminderMail] });
   await mailOwner(ctx, trx, warningMail, { ownerId });
+}
+
+/** The contact cannot be served until this mail has gone out, and the owner has had time to answer it. */
+export async function announceLateContact(
+  ctx: Context,
+  trx: Db,
+  ownerId: string,
+  contactId: string,
+): Promise<void> {
+  await updateContact(trx, contactId, { ready_at: null });
+  await cancelMail(ctx, trx, { ownerId, topic: contactId, kinds: [lateContactMail] });
+  await mailOwner(ctx, trx, lateContactMail, { ownerId, contactId }, contactId);
 }
 
 /** Each does its step's work inside the plan's transaction, and gives back the plan as it then stands. */

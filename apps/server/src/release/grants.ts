@@ -133,6 +133,8 @@ export const isOpen = (ctx: Context, grant: Grant): boolean => isLive(ctx, grant
 /** Only while the owner has not come back, which clears `served_at`. */
 export async function isRenewable(ctx: Context, db: Db, grant: Grant): Promise<boolean> {
   if (grant.rehearsal || grant.revoked_at || isSuspended(ctx, grant)) return false;
+  // The year starts with the first mail that goes out.
+  if (!grant.code_digest) return true;
   const contact = await db
     .selectFrom('contacts')
     .select('served_at')

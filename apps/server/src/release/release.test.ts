@@ -3,6 +3,7 @@ import { assetEdit, newAsset } from '@organizer/core/testing/changes';
 import { expect, test } from 'vitest';
 import { codeIn } from '../../../../tests/support/client';
 import { NoSuchMailbox } from '../platform/mail/mailer';
+import { markRestored, settleRestore } from '../platform/restored';
 import { PDF, pathIn, startHousehold, upload } from '../testing/household';
 
 async function release({ server, owner, anna }) {
@@ -119,6 +120,19 @@ test.each([new Error('Try later'), new NoSuchMailbox()])(
     expect((await browser.get()).body).toContain('Your code has expired');
   },
 );
+
+test('a release that was refused for over a year is still tried after a restore', async () => {
+  const household = await startHousehold();
+  const { server, anna, passDays } = household;
+  server.mailer.refuse = ({ to }) => (to === anna.email ? new NoSuchMailbox() : undefined);
+  await release(household);
+  server.clock.advance(400 * DAY);
+  await markRestored(server.ctx.db);
+  await settleRestore(server.ctx);
+  server.mailer.refuse = undefined;
+  await passDays(8);
+  expect(await anna.releases()).toHaveLength(1);
+});
 
 test('a slow reader, or one who guessed too often, gets a fresh code, until the owner returns', async () => {
   const household = await startHousehold();
