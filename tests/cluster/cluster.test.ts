@@ -34,7 +34,7 @@ async function startNode(settings) {
 
 async function startPair(more = {}) {
   const settings = { ...(await sharedSettings()), ...more };
-  const nodes = [await startNode(settings), await startNode(settings)];
+  const nodes = await Promise.all([startNode(settings), startNode(settings)]);
   const db = new pg.Client(settings.DATABASE_URL);
   await db.connect();
   onTestFinished(() => db.end());
@@ -223,4 +223,21 @@ test('an installation moves across whole, and the doctor and key rotation work t
   expect((await run('restored')).status).toBe(0);
   await run('job');
   await expect(moved.pull()).rejects.toThrow('signed_out');
+});
+
+test('the files can follow the database later, and a mistyped place for either is refused', async () => {
+  const { S3_URL, ...shared } = await sharedSettings();
+  const { server, client } = await startNode({ MASTER_KEY_FILE: shared.MASTER_KEY_FILE });
+  await (await client.signUp('ruth@example.com')).upload({ title: 'Deed' }, Buffer.from('%PDF-1.4'));
+  await server.halt();
+  const outputOf = async (command, settings = {}) =>
+    (await runCommand({ ...server.env, ...shared, ...settings }, command)).output;
+
+  expect(await outputOf('restored', { DATA_DIR: scratchFolder() })).toContain('names an empty database');
+  expect(await outputOf('move')).toContain('you can delete organizer.db.moved in');
+  expect(await outputOf('job', { DATA_DIR: scratchFolder() })).toContain('The stored files are not in');
+  expect(await outputOf('move', { S3_URL })).toContain('you can delete storage/ in');
+  expect(await outputOf('job', { S3_URL: `${S3_URL}-typo` })).toContain('The stored files are not in');
+  expect(await outputOf('doctor', { S3_URL, AWS_SECRET_ACCESS_KEY: 'wrong' })).toContain('signature');
+  expect(await outputOf('doctor', { S3_URL })).toMatch(/ok +Files/);
 });

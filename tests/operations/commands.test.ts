@@ -1,4 +1,15 @@
-import { existsSync, readdirSync, readFileSync, rmSync, statSync, writeFileSync } from 'node:fs';
+import { once } from 'node:events';
+import {
+  existsSync,
+  readdirSync,
+  readFileSync,
+  renameSync,
+  rmSync,
+  statSync,
+  symlinkSync,
+  writeFileSync,
+} from 'node:fs';
+import { connect } from 'node:net';
 import { join } from 'node:path';
 import { deletionOf } from '@organizer/core/testing/changes';
 import Sqlite from 'better-sqlite3';
@@ -62,13 +73,43 @@ test('a backup taken under load holds no secret, adds only what is new, and rest
   ).toContain('no master key');
   expect((await runCommand(elsewhere, 'restore', backup)).status).toBe(0);
 
-  const restored = await start(elsewhere);
+  const restored = await start({ ...elsewhere, BACKUP_DIR: join(DATA_DIR, 'backups') });
   await expect(restored.client.ownerWith(owner.email, owner).pull()).rejects.toThrow('signed_out');
   const again = await restored.client.signIn(owner.email);
   await expectAllThere(again, { ...before, files: new Map([...before.files, [deleted, PDF]]) });
   expect((await again.call('GET', '/assets')).epoch).not.toBe(epoch);
   expect(await restored.client.mailTo(owner.email, 'restored')).toHaveLength(1);
-  expect((await restored.run('doctor')).output).toMatch(/ok +Files/);
+  expect((await restored.run('doctor')).output).toMatch(/ok +Backup.*ok +Files/s);
+});
+
+test('a backup that a wrong clock dated in the future does not pass for the newest', async () => {
+  const { server, run } = await start();
+  const backups = join(server.env.DATA_DIR, 'backups');
+  renameSync(
+    (await run('backup')).output.trim().split(' to ').at(-1),
+    join(backups, '2199-01-01T00-00-00-000Z'),
+  );
+  expect((await run('doctor')).output).toMatch(/FAIL +Backup/);
+  await run('backup');
+  expect(
+    (await runCommand({ ...server.env, DATA_DIR: scratchFolder() }, 'restore', backups)).output,
+  ).toContain('dated in the future');
+});
+
+test('a stop finishes the request in hand, and does not wait for a connection that says nothing', async () => {
+  const { server } = await start();
+  const [silent, slow] = [1, 2].map(() => connect(server.env.PORT, '127.0.0.1'));
+  slow.write(
+    'POST /auth/sign-out HTTP/1.1\r\nHost: a\r\nContent-Type: application/json\r\nContent-Length: 2\r\nExpect: 100-continue\r\n\r\n',
+  );
+  await once(slow, 'data');
+  const stopped = server.halt();
+  await once(silent, 'close');
+  slow.write('{}');
+  expect([String((await once(slow, 'data'))[0]), await stopped]).toEqual([
+    expect.stringContaining('200 OK'),
+    0,
+  ]);
 });
 
 test('the doctor names what is missing, and a damaged file fails both it and the backup', async () => {
@@ -111,11 +152,15 @@ test('the key rotates beside a running server, a cut rotation is finished, and t
   onTestFinished(() => void db.close());
   const notYetRewrapped = db.prepare('select * from data_keys where owner_id is not null').get();
 
-  await run('key', 'rotate');
+  const link = join(server.folder, 'link-to-key');
+  symlinkSync(MASTER_KEY_FILE, link);
+  await runCommand({ ...server.env, MASTER_KEY_FILE: link }, 'key', 'rotate');
   db.prepare('update data_keys set master_version = :master_version, wrapped = :wrapped where id = :id').run(
     notYetRewrapped,
   );
   await client.signUp('new@example.com');
+  expect((await run('doctor')).output).toContain('A rotation was cut short');
+  expect((await run('key', 'export', join(DATA_DIR, 'key'))).output).toContain('outside DATA_DIR');
   expect((await run('key', 'rotate')).output).toContain(
     'Master key 2 now wraps everything (1 key rewrapped)',
   );
@@ -124,7 +169,7 @@ test('the key rotates beside a running server, a cut rotation is finished, and t
   await server.resume();
   expect(await (await client.signIn('ruth@example.com')).download(id)).toEqual(PDF);
   rmSync(MASTER_KEY_FILE);
-  writeFileSync(MASTER_KEY_FILE, oldKey);
+  writeFileSync(MASTER_KEY_FILE, `\ufeff${oldKey}`);
   expect((await run('job')).output).toContain('not the one that this data was sealed with');
   db.prepare("insert into kysely_migration values ('999-future', '')").run();
   expect((await run('job')).output).toContain('written by a newer version');

@@ -23,6 +23,12 @@ function copyOf(version) {
   return folder;
 }
 
+function schemaIn(folder) {
+  const db = new Sqlite(join(folder, 'data/organizer.db'));
+  onTestFinished(() => void db.close());
+  return db.prepare('select sql from sqlite_schema').pluck().all();
+}
+
 /** Starts an hour after the fixture was made, whatever today is. */
 async function startOn(folder) {
   const db = new Sqlite(join(folder, 'data/organizer.db'));
@@ -89,7 +95,7 @@ describe.each(readdirSync(FIXTURES))('what %s stored', (version) => {
   });
 
   if (!has('backups')) {
-    test('is backed up before it is migrated, and that backup restores', async () => {
+    test('is backed up before it is migrated, and that backup restores as its own version knows it', async () => {
       const folder = copyOf(version);
       await (await startOn(folder)).close();
       const elsewhere = scratchFolder();
@@ -99,6 +105,7 @@ describe.each(readdirSync(FIXTURES))('what %s stored', (version) => {
         'restore',
         join(folder, 'data/backups'),
       );
+      expect(schemaIn(elsewhere)).toEqual(schemaIn(copyOf(version)));
       await expectHousehold(await startOn(elsewhere));
     });
     return;

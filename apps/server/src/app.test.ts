@@ -117,6 +117,15 @@ test('a server that others can reach needs real mail and a sign-up rule, and lim
   ]);
 });
 
+test.each([
+  ['TRUST_PROXY', 'loopback, 10.0.0.0/8, fd00::1', '10.0.0.0/88'],
+  ['S3_URL', 's3://bucket', 'https://store.example.com/'],
+  ['S3_URL', 'https://store.example.com/bucket/prefix', 'https://id:secret@store.example.com/bucket'],
+])('%s takes %s, and says what is wrong with %s', (name, good, bad) => {
+  expect(readConfig({ [name]: good })[name]).toBe(good);
+  expect(() => readConfig({ [name]: bad })).toThrow(`${name}: must be`);
+});
+
 test('nothing private is stored in clear, and a missing or wrong key stops the start', async () => {
   const { server, owner, passUntil } = await startHousehold({ mailer: createTestMailer('smtp') });
   await passUntil('released');

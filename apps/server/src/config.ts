@@ -8,8 +8,11 @@ const folders = envPaths('asset-organizer', { suffix: '' });
 const path = z.string().transform((value) => resolve(value));
 
 const isProxy = (entry: string) =>
-  ['loopback', 'linklocal', 'uniquelocal'].includes(entry.trim()) ||
-  ipaddr.isValid(entry.trim().replace(/\/.*/, ''));
+  ['loopback', 'linklocal', 'uniquelocal'].includes(entry) ||
+  ipaddr.isValid(entry) ||
+  (ipaddr.isValidCIDR(entry) && !entry.endsWith('/0'));
+
+const S3_FORM = 'must be s3://bucket or https://host/bucket, with no credentials in it';
 
 const settingsSchema = z.object({
   HOST: z.string().default('127.0.0.1'),
@@ -32,7 +35,8 @@ const settingsSchema = z.object({
   BACKUP_DAYS: z.coerce.number('must be a number of days').int().min(0).default(30),
   DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/, error: 'must start with postgres://' }).optional(),
   S3_URL: z
-    .url({ protocol: /^(s3|https?)$/, error: 'must be s3://bucket or https://host/bucket' })
+    .url({ error: S3_FORM, abort: true })
+    .regex(/^(s3:\/|https?:\/\/[^/@]+)\/[^/@]+(\/|$)/, S3_FORM)
     .optional(),
   OPERATOR_EMAIL: z.email('must be an e-mail address').optional(),
   HEARTBEAT_URL: z
@@ -43,7 +47,10 @@ const settingsSchema = z.object({
   ALLOWED_SIGN_UPS: z.string().optional(),
   TRUST_PROXY: z
     .string()
-    .refine((list) => list.split(',').every(isProxy), 'must be addresses or ranges, such as 10.0.0.0/8')
+    .refine(
+      (list) => list.split(',').every((entry) => isProxy(entry.trim())),
+      'must be addresses or ranges, such as 10.0.0.0/8',
+    )
     .default('loopback'),
   ADMIN_TOKEN: z.string().optional(),
   SENTRY_DSN: z
@@ -69,7 +76,7 @@ export type Config = ReturnType<typeof readConfig>;
 
 export const isLoopback = (host: string): boolean => /^(localhost|127(\.\d+){3}|::1|\[::1\])$/.test(host);
 
-function isInside(folder: string, file: string): boolean {
+export function isInside(folder: string, file: string): boolean {
   const route = relative(folder, file);
   return !route.startsWith('..') && !isAbsolute(route);
 }

@@ -3,6 +3,7 @@ import type { Config } from './config';
 import { features } from './features';
 import { systemClock } from './platform/clock';
 import { type Context, type ContextParts, openContext } from './platform/context';
+import { closerOf } from './platform/http/closing';
 import { OperatorError } from './platform/operator-error';
 import { checkReach } from './platform/reach';
 import { startSchedule } from './platform/schedule';
@@ -16,6 +17,7 @@ export async function startServer(config: Config, parts: Partial<ContextParts> =
   const ctx = await openContext(config, { clock: systemClock, features, ...parts });
   await checkReach(ctx).catch((error) => ctx.close().then(() => Promise.reject(error)));
   const app = await buildApp(ctx);
+  const closeApp = closerOf(app);
   await app.listen({ host: config.HOST, port: config.PORT }).catch(async (error) => {
     await ctx.close();
     if (error.code !== 'EADDRINUSE') throw error;
@@ -28,9 +30,7 @@ export async function startServer(config: Config, parts: Partial<ContextParts> =
   return {
     ctx,
     async stop() {
-      // A connection that is busy now would otherwise be kept alive, and hold up the stop for over a minute.
-      const closing = setInterval(() => app.server.closeIdleConnections(), 50);
-      await app.close().finally(() => clearInterval(closing));
+      await closeApp();
       await stopSchedule();
       await ctx.close();
     },

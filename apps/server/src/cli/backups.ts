@@ -41,6 +41,6 @@ export async function restoreBackup(config: Config, source: string): Promise<voi
 }
 
 export async function noteRestored(config: Config): Promise<void> {
-  await withContext(config, ({ db }) => markRestored(db));
+  await withContext(config, ({ db }) => markRestored(db, config));
   console.log(AFTERWARDS);
 }

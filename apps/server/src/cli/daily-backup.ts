@@ -1,6 +1,6 @@
 import { type ChildProcess, spawn } from 'node:child_process';
 import { DAY, HOUR, MINUTE } from '@organizer/core/dates/instant';
-import { newestBackupAt } from '../platform/backup/layout';
+import { newestManifest } from '../platform/backup/layout';
 import type { Context } from '../platform/context';
 import { readInstant } from '../platform/db/server-state';
 
@@ -12,8 +12,9 @@ export function startDailyBackup({ config, db, clock, log, report }: Context): (
   let running: ChildProcess | undefined;
 
   async function backUpIfDue(): Promise<void> {
-    if (running || clock.now() - (await readInstant(db, 'backup_tried_at')) < HOUR) return;
-    if (clock.now() - (await newestBackupAt(config.BACKUP_DIR)) < DAY - HOUR / 2) return;
+    const now = clock.now();
+    if (running || Math.abs(now - (await readInstant(db, 'backup_tried_at'))) < HOUR) return;
+    if (now - ((await newestManifest(config.BACKUP_DIR, now))?.createdAt ?? 0) < DAY - HOUR / 2) return;
     running = spawn(process.execPath, [...process.execArgv, process.argv[1] ?? '', 'backup'], {
       stdio: ['ignore', 'ignore', 'inherit'],
     });

@@ -4,6 +4,7 @@ import { verifiedReaderOf } from '../documents/download';
 import { jobTrouble, mailTrouble } from '../health/troubles';
 import { backupTrouble, diskTrouble, keyTrouble, ratesTrouble } from '../health/upkeep';
 import type { Context } from '../platform/context';
+import { storeTrouble } from '../platform/files/right-store';
 import { withContext } from './with-context';
 
 async function filesTrouble(ctx: Context): Promise<string | undefined> {
@@ -32,7 +33,7 @@ const checks = {
   Mail: mailTrouble,
   Disk: diskTrouble,
   Rates: ratesTrouble,
-  Files: filesTrouble,
+  Files: async (ctx: Context) => (await storeTrouble(ctx.files)) ?? filesTrouble(ctx),
 };
 
 export const doctor = (config: Config): Promise<void> =>

@@ -1,6 +1,6 @@
 import { readFile, writeFile } from 'node:fs/promises';
 import { countOf } from '@organizer/core/text/count';
-import type { Config } from '../config';
+import { type Config, isInside } from '../config';
 import { writeState } from '../platform/db/server-state';
 import { currentKeyVersion } from '../platform/keys/master-key';
 import { rotateMasterKey } from '../platform/keys/rotation';
@@ -9,6 +9,10 @@ import { withContext } from './with-context';
 
 export const exportKey = (config: Config, path?: string): Promise<void> =>
   withContext(config, async ({ db }) => {
+    if (path && [config.DATA_DIR, config.BACKUP_DIR].some((folder) => isInside(folder, path)))
+      throw new OperatorError(
+        'Name a file outside DATA_DIR and BACKUP_DIR, so that a copy of the data does not hold its key.',
+      );
     const key = await readFile(config.MASTER_KEY_FILE);
     if (path)
       await writeFile(path, key, { mode: 0o600, flag: 'wx' }).catch((error) =>

@@ -14,7 +14,7 @@ import { DATABASE_FILE } from '../platform/db/sqlite';
 import type { Tables } from '../platform/db/tables/all';
 import { createDiskStore } from '../platform/files/disk-store';
 import { openFileStore } from '../platform/files/file-store';
-import { noteStoreKind, storeKindOf } from '../platform/files/store-kind';
+import { noteStore, storeKindOf, storeTrouble } from '../platform/files/right-store';
 import { OperatorError } from '../platform/operator-error';
 
 const BATCH = 200;
@@ -53,6 +53,8 @@ async function fingerprintOf(batches: AsyncIterable<Row[]>): Promise<bigint> {
 
 async function moveFiles(source: Db, config: Config): Promise<void> {
   const [from, to] = [createDiskStore(config.DATA_DIR), await openFileStore(config)];
+  const trouble = await storeTrouble(to);
+  if (trouble) throw new OperatorError(trouble);
   const files = await source
     .selectFrom('files')
     .select(['owner_id', 'document_id'])
@@ -91,27 +93,36 @@ const moveRows = (source: Db, target: Db) =>
     console.log(`Copied and verified ${countOf(tables.size, 'table')}.`);
   });
 
+/** Fails while a server has the database open, and keeps one from opening it meanwhile. */
+async function lockSqlite(db: Db): Promise<void> {
+  await sql`pragma locking_mode = exclusive`.execute(db);
+  await transact(db, async () => {}).catch(() => Promise.reject(new OperatorError('Stop the server first.')));
+}
+
 export async function move(config: Config): Promise<void> {
   const { DATA_DIR, DATABASE_URL, S3_URL } = config;
-  if (!DATABASE_URL && !S3_URL)
-    throw new OperatorError('Set DATABASE_URL, S3_URL or both to where the data should go.');
-  if (!existsSync(join(DATA_DIR, DATABASE_FILE)))
-    throw new OperatorError(`There is no SQLite database in ${DATA_DIR}.`);
-  const source = await openDatabase({ ...config, DATABASE_URL: undefined, S3_URL: undefined });
-  const target = DATABASE_URL ? openPostgres(DATABASE_URL) : undefined;
+  const isOnSqlite = existsSync(join(DATA_DIR, DATABASE_FILE));
+  const source = await openDatabase(isOnSqlite ? { ...config, DATABASE_URL: undefined } : config, {
+    mayCreate: false,
+  });
+  const target = isOnSqlite && DATABASE_URL ? openPostgres(DATABASE_URL) : undefined;
+  const movesFiles = Boolean(S3_URL) && (await storeKindOf(source)) === 'disk';
   try {
-    // Fails while a server has the database open, and keeps one from opening it meanwhile.
-    await sql`pragma locking_mode = exclusive`.execute(source);
-    await transact(source, async () => {}).catch(() =>
-      Promise.reject(new OperatorError('Stop the server first.')),
-    );
-    if (S3_URL && (await storeKindOf(source)) === 'disk') await moveFiles(source, config);
+    if (!target && !movesFiles)
+      throw new OperatorError(
+        'There is nothing to move. Set DATABASE_URL, S3_URL or both to where the data in DATA_DIR should go.',
+      );
+    if (isOnSqlite) await lockSqlite(source);
+    if (movesFiles) await moveFiles(source, config);
     if (target) await migrate(target).then(() => moveRows(source, target));
-    if (S3_URL) await noteStoreKind(target ?? source, config);
+    if (movesFiles) await noteStore(target ?? source, config);
   } finally {
     await Promise.all([source.destroy(), target?.destroy()]);
   }
   // Renamed, so that nobody starts a second server on it by mistake, which would release on its own.
   if (target) await rename(join(DATA_DIR, DATABASE_FILE), join(DATA_DIR, MOVED_FILE));
-  console.log(`Start the server with these settings. The old copy stays in ${DATA_DIR} until you delete it.`);
+  const unused = [target && MOVED_FILE, movesFiles && 'storage/'].filter(Boolean).join(' and ');
+  console.log(
+    `Start the server with these settings. Once all is well, you can delete ${unused} in ${DATA_DIR}. Keep the rest.`,
+  );
 }

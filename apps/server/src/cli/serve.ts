@@ -1,4 +1,5 @@
 import { crashOf } from '@organizer/core/text/crash';
+import { version } from '../../../../package.json';
 import type { Config } from '../config';
 import { recordCrash } from '../platform/monitoring';
 import { startServer } from '../server';
@@ -19,6 +20,7 @@ export async function serve(config: Config): Promise<void> {
     });
   }
 
+  ctx.log.info({ version }, 'started');
   console.log(`Personal Asset Organizer is running at ${config.PUBLIC_URL}`);
   console.log(`  Data: ${config.DATABASE_URL ? 'PostgreSQL' : config.DATA_DIR}`);
   console.log(`  Key:  ${config.MASTER_KEY_FILE} (keep a copy: nothing can be read without it)`);

@@ -1,10 +1,12 @@
 import { statfs } from 'node:fs/promises';
 import { DAY, SECOND, toIso } from '@organizer/core/dates/instant';
+import { countOf } from '@organizer/core/text/count';
 import { formatFileSize } from '@organizer/core/text/file-size';
-import { newestBackupAt } from '../platform/backup/layout';
+import { newestManifest } from '../platform/backup/layout';
 import type { Context } from '../platform/context';
-import { readInstant, readState } from '../platform/db/server-state';
+import { readState } from '../platform/db/server-state';
 import { currentKeyVersion } from '../platform/keys/master-key';
+import { isRotationCut } from '../platform/keys/rotation';
 import { currentRates } from '../rates/sources';
 
 const LITTLE_ROOM = 2 ** 30;
@@ -12,18 +14,20 @@ const OLD_RATES = 90 * DAY;
 
 // Each gives what is wrong, if anything is.
 
-export const keyTrouble = async ({ db, config }: Context): Promise<string | undefined> =>
-  (await readState(db, 'exported_key_version')) === String(currentKeyVersion(config.MASTER_KEY_FILE))
-    ? undefined
-    : 'No copy of the current master key was made. Run: asset-organizer key export FILE';
+export async function keyTrouble({ db, config }: Context): Promise<string | undefined> {
+  if (await isRotationCut(db, config.MASTER_KEY_FILE))
+    return 'A rotation was cut short. To finish it, run: asset-organizer key rotate';
+  if ((await readState(db, 'exported_key_version')) !== String(currentKeyVersion(config.MASTER_KEY_FILE)))
+    return 'No copy of the current master key was made. Run: asset-organizer key export FILE';
+}
 
-export async function backupTrouble({ db, config, clock }: Context): Promise<string | undefined> {
+export async function backupTrouble({ config, clock }: Context): Promise<string | undefined> {
   if (config.DATABASE_URL || config.BACKUP_DAYS === 0) return undefined;
-  const last = Math.min(await readInstant(db, 'backed_up_at'), await newestBackupAt(config.BACKUP_DIR));
-  if (clock.now() - last <= 2 * DAY) return undefined;
-  return last
-    ? `The last whole backup was made at ${toIso(last)}.`
-    : `There is no backup in ${config.BACKUP_DIR}. Run: asset-organizer backup`;
+  const last = await newestManifest(config.BACKUP_DIR, clock.now());
+  if (!last) return `There is no backup in ${config.BACKUP_DIR}. Run: asset-organizer backup`;
+  if (clock.now() - last.createdAt > 2 * DAY) return `The last backup was made at ${toIso(last.createdAt)}.`;
+  if (last.lacking.length > 0)
+    return `The last backup lacks ${countOf(last.lacking.length, 'damaged or missing file')}.`;
 }
 
 export async function diskTrouble({ config }: Context): Promise<string | undefined> {

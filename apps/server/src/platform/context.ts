@@ -5,7 +5,7 @@ import type { Db } from './db/database';
 import { openDatabase } from './db/open';
 import type { Feature } from './feature';
 import { type FileStore, openFileStore } from './files/file-store';
-import { checkStoreKind } from './files/store-kind';
+import { checkStoreKind } from './files/right-store';
 import { type Keys, openKeys } from './keys/keys';
 import { createLog, type Log } from './log';
 import { type Courier, createCourier } from './mail/courier';
@@ -31,9 +31,13 @@ export interface Context {
 export type ContextParts = Pick<Context, 'clock' | 'features'> &
   Partial<Pick<Context, 'mailer' | 'log' | 'report'>>;
 
-export async function openContext(config: Config, parts: ContextParts): Promise<Context> {
+export async function openContext(
+  config: Config,
+  parts: ContextParts,
+  { mayCreate = true } = {},
+): Promise<Context> {
   const log = parts.log ?? createLog(config);
-  const db = await openDatabase(config);
+  const db = await openDatabase(config, { mayCreate });
   try {
     await checkStoreKind(db, config);
     const ctx: Context = {

@@ -20,6 +20,7 @@ import {
   MANIFEST,
   type Manifest,
   nameOfBackup,
+  newestManifest,
   pooledPath,
   readManifest,
 } from './layout';
@@ -71,12 +72,8 @@ async function copyFile(
 
 async function copyFiles(copy: Db, config: Config, draft: string, now: number) {
   const { BACKUP_DIR } = config;
-  const [keys, store, latest] = [
-    await openKeys(copy, config.MASTER_KEY_FILE),
-    await openFileStore(config),
-    (await listBackups(BACKUP_DIR)).at(-1),
-  ];
-  const earlier = latest ? (await readManifest(latest).catch(() => null))?.files : undefined;
+  const [keys, store] = [await openKeys(copy, config.MASTER_KEY_FILE), await openFileStore(config)];
+  const earlier = (await newestManifest(BACKUP_DIR, now))?.files;
   const isStillGood = async (hash: string) =>
     Number.parseInt(hash.slice(0, 6), 16) % RECHECK_EVERY === Math.floor(now / DAY) % RECHECK_EVERY
       ? (await hashOfFile(pooledPath(BACKUP_DIR, hash))) === hash
@@ -144,7 +141,6 @@ export const backUp = (db: Db, config: Config, now: number) =>
     await writeFile(join(draft, MANIFEST), JSON.stringify(manifest));
     await Promise.all([database, join(draft, MANIFEST)].map((path) => flushFile(path)));
     await moveDurably(draft, folder);
-    if (files.lacking.length === 0) await writeState(db, 'backed_up_at', String(now));
     await prune(config, now);
     return { folder, copied, manifest };
   });

@@ -34,10 +34,14 @@ export const listBackups = async (backupDir: string): Promise<string[]> =>
     .sort()
     .map((name) => join(backupDir, name));
 
-/** Zero if there is none that can be read. */
-export async function newestBackupAt(backupDir: string): Promise<number> {
-  const newest = (await listBackups(backupDir)).at(-1);
-  return (newest && (await readManifest(newest).catch(() => null))?.createdAt) || 0;
+/** One that a wrong clock dated in the future is passed over, or no other would be due until then. */
+export const newestBackup = async (backupDir: string, now: number): Promise<string | undefined> =>
+  (await listBackups(backupDir)).findLast((backup) => backup <= join(backupDir, nameOfBackup(now)));
+
+/** Undefined if there is none, or it cannot be read. */
+export async function newestManifest(backupDir: string, now: number): Promise<Manifest | undefined> {
+  const newest = await newestBackup(backupDir, now);
+  return newest ? readManifest(newest).catch(() => undefined) : undefined;
 }
 
 export const readManifest = (backup: string): Promise<Manifest> =>

@@ -2,16 +2,29 @@ import { createReadStream, existsSync, statSync } from 'node:fs';
 import { copyFile, rm } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import type { Config } from '../../config';
-import { migrate } from '../db/database';
+import { checkIsNotNewer } from '../db/database';
+import { writeState } from '../db/server-state';
 import { DATABASE_FILE, openSqlite } from '../db/sqlite';
 import { flushFile, makeFolder, moveDurably } from '../files/durable';
 import { openFileStore } from '../files/file-store';
-import { noteStoreKind } from '../files/store-kind';
 import { openKeys } from '../keys/keys';
 import { OperatorError } from '../operator-error';
 import { markRestored } from '../restored';
-import { hashOfFile, listBackups, MANIFEST, pooledPath, readManifest } from './layout';
+import { hashOfFile, listBackups, MANIFEST, newestBackup, pooledPath, readManifest } from './layout';
 import { endLease } from './lease';
+
+async function newestIn(folder: string): Promise<string> {
+  const [newest, newestSoFar = newest] = [
+    (await listBackups(folder)).at(-1),
+    await newestBackup(folder, Date.now()),
+  ];
+  if (!newest) throw new OperatorError(`There is no backup in ${folder}.`);
+  if (newest !== newestSoFar)
+    throw new OperatorError(
+      `${newest} is dated in the future, so a clock was wrong. Name the backup that you want.`,
+    );
+  return newest;
+}
 
 /** `source` is one backup, or a folder of them, of which the newest is taken. The database arrives last, so a cut restore can be run again. */
 export async function restore(config: Config, source: string) {
@@ -20,8 +33,7 @@ export async function restore(config: Config, source: string) {
     throw new OperatorError(
       `${config.DATA_DIR} already holds data. Stop the server and move that folder aside, or set DATA_DIR to an empty one.`,
     );
-  const backup = existsSync(join(source, MANIFEST)) ? source : (await listBackups(source)).at(-1);
-  if (!backup) throw new OperatorError(`There is no backup in ${source}.`);
+  const backup = existsSync(join(source, MANIFEST)) ? source : await newestIn(source);
   const manifest = await readManifest(backup);
   const pool = pooledPath(dirname(backup), '');
   if (Object.keys(manifest.files).length > 0 && !existsSync(pool))
@@ -38,11 +50,12 @@ export async function restore(config: Config, source: string) {
     throw new OperatorError(`The database in ${backup} is damaged. Name an earlier backup.`);
   const db = openSqlite(database);
   try {
+    // It is not migrated here, so that the version which made the backup can start on it too.
+    await checkIsNotNewer(db);
     await openKeys(db, config.MASTER_KEY_FILE);
-    await migrate(db);
     await endLease(db);
-    await noteStoreKind(db, config);
-    await markRestored(db);
+    await writeState(db, 'backup_tried_at', '0');
+    await markRestored(db, config);
   } finally {
     await db.destroy();
   }

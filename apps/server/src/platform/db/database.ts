@@ -6,8 +6,8 @@ import type { Tables } from './tables/all';
 /** The database, or a transaction on it. */
 export type Db = Kysely<Tables>;
 
-/** `beforeChanging` runs first if there is data that a migration is about to change. */
-export async function migrate(db: Db, beforeChanging?: () => Promise<unknown>): Promise<void> {
+/** Gives the number of migrations that the data has had. */
+export async function checkIsNotNewer(db: Db): Promise<number> {
   const hasHistory = (await db.introspection.getTables({ withInternalKyselyTables: true })).some(
     ({ name }) => name === DEFAULT_MIGRATION_TABLE,
   );
@@ -18,8 +18,14 @@ export async function migrate(db: Db, beforeChanging?: () => Promise<unknown>): 
     throw new OperatorError(
       'This data was written by a newer version. Install that version, or restore a backup from before it.',
     );
-  if (done.length === Object.keys(migrations).length) return;
-  if (done.length > 0) await beforeChanging?.();
+  return done.length;
+}
+
+/** `beforeChanging` runs first if there is data that a migration is about to change. */
+export async function migrate(db: Db, beforeChanging?: () => Promise<unknown>): Promise<void> {
+  const done = await checkIsNotNewer(db);
+  if (done === Object.keys(migrations).length) return;
+  if (done > 0) await beforeChanging?.();
   const { error } = await new Migrator({
     db,
     provider: { getMigrations: async () => migrations },

@@ -5,14 +5,14 @@ import { checkDataFolder, checkIsNotNew } from './data-folder';
 import { type Db, migrate } from './database';
 import { DATABASE_FILE, openSqlite } from './sqlite';
 
-export async function openDatabase(config: Config): Promise<Db> {
-  await checkDataFolder(config);
+export async function openDatabase(config: Config, { mayCreate }: { mayCreate: boolean }): Promise<Db> {
+  await checkDataFolder(config, mayCreate);
   const { DATABASE_URL, DATA_DIR } = config;
   const db = DATABASE_URL
     ? (await import('./postgres')).openPostgres(DATABASE_URL)
     : openSqlite(join(DATA_DIR, DATABASE_FILE));
   try {
-    if (DATABASE_URL) await checkIsNotNew(db, config);
+    if (DATABASE_URL) await checkIsNotNew(db, config, mayCreate);
     await migrate(
       db,
       DATABASE_URL

@@ -1,16 +1,18 @@
 import { randomBytes } from 'node:crypto';
 import { closeSync, existsSync, fsyncSync, mkdirSync, openSync, readFileSync, writeFileSync } from 'node:fs';
-import { writeFile } from 'node:fs/promises';
+import { realpath, writeFile } from 'node:fs/promises';
 import { dirname } from 'node:path';
 import { z } from 'zod';
 import { flushFile, moveDurably } from '../files/durable';
 import { OperatorError } from '../operator-error';
 import { KEY_BYTES, Sealer } from './sealer';
 
-const keyFileSchema = z.object({
-  current: z.int(),
-  keys: z.record(z.string(), z.base64().length(44)),
-});
+const keyFileSchema = z
+  .object({
+    current: z.int(),
+    keys: z.record(z.string(), z.base64().length(44)),
+  })
+  .refine(({ current, keys }) => current in keys);
 type KeyFile = z.infer<typeof keyFileSchema>;
 
 export interface WrappedKey {
@@ -40,7 +42,7 @@ function readKeyFile(file: string): KeyFile {
       `There is no master key at ${file}, and the data cannot be read without it. Put the key there, or set MASTER_KEY_FILE.`,
     );
   }
-  const text = readFileSync(file, 'utf8');
+  const text = new TextDecoder().decode(readFileSync(file));
   try {
     return keyFileSchema.parse(JSON.parse(text));
   } catch {
@@ -51,7 +53,9 @@ function readKeyFile(file: string): KeyFile {
 export const currentKeyVersion = (file: string): number => readKeyFile(file).current;
 
 /** Earlier keys stay, for the rows that are not rewrapped yet and for old backups. */
-export async function addMasterKey(file: string): Promise<number> {
+export async function addMasterKey(path: string): Promise<number> {
+  // Replacing a link would leave the file that other processes read without the new key.
+  const file = await realpath(path);
   const { keys } = readKeyFile(file);
   const current = Math.max(...Object.keys(keys).map(Number)) + 1;
   const content: KeyFile = {
