@@ -41,9 +41,14 @@ function startingOver(stored: Stored, epoch: string): Writes {
     if (record.type === 'document') delete record.file;
     return record;
   });
+  // Waiting edits go behind those, since the server refuses an edit to a record that it has never seen.
+  const waiting = [...stored.changes].filter(([, { refusal }]) => !refusal);
   return {
     records: records.map((record) => [keyOf(record), undefined]),
-    changes: queueing(stored, records),
+    changes: [
+      ...waiting.map(([id]): [string, undefined] => [id, undefined]),
+      ...queueing(stored, [...records, ...waiting.map(([, { change }]) => change)]),
+    ],
     settings: [['sync', { ...syncPositionOf(stored), epoch, cursor: 0 }]],
   };
 }
