@@ -3,12 +3,7 @@ import { folded } from '../text/folded';
 import { type CalendarDate, calendarDateSchema } from './calendar-date';
 
 const format = (locale: string, options: Intl.DateTimeFormatOptions, instant: number) =>
-  new Intl.DateTimeFormat(locale, {
-    timeZone: 'UTC',
-    calendar: 'gregory',
-    numberingSystem: 'latn',
-    ...options,
-  }).format(instant);
+  new Intl.DateTimeFormat(locale, { timeZone: 'UTC', calendar: 'gregory', ...options }).format(instant);
 
 export const orderOf = onceFor((locale: string): 'ymd' | 'dmy' | 'mdy' => {
   const sample = format(
@@ -16,7 +11,9 @@ export const orderOf = onceFor((locale: string): 'ymd' | 'dmy' | 'mdy' => {
     { year: 'numeric', month: 'numeric', day: 'numeric' },
     Date.UTC(2033, 10, 22),
   );
-  return sample.startsWith('2033') ? 'ymd' : sample.indexOf('22') < sample.indexOf('11') ? 'dmy' : 'mdy';
+  // In the locale's own digits, since an iPhone cannot be asked for others.
+  const placeOf = (part: number) => sample.indexOf(part.toLocaleString(locale));
+  return placeOf(33) < placeOf(22) ? 'ymd' : placeOf(22) < placeOf(11) ? 'dmy' : 'mdy';
 });
 
 const monthNamesIn = onceFor((language: string) =>

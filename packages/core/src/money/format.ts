@@ -21,8 +21,10 @@ function styleOf(locale: string, currency: string): NumberStyle {
     new Intl.NumberFormat(locale, { numberingSystem: 'latn', ...options }).format(value);
   const [, groupMark = ',', middleGroup = '', decimalMark = '.'] =
     /\d(\D)(\d+)\D\d{3}(\D)5/.exec(sample(1234567.5, {})) ?? [];
+  const one = sample(1, { style: 'currency', currency, minimumFractionDigits: 0, maximumFractionDigits: 0 });
   const style = {
-    template: sample(1, { style: 'currency', currency, minimumFractionDigits: 0, maximumFractionDigits: 0 }),
+    // An iPhone ignores `numberingSystem`, and may write the 1 in Arabic or Bengali.
+    template: one.replace(/\p{Nd}/u, '1'),
     groupMark,
     decimalMark,
     groupBoundary: middleGroup.length === 2 ? /\B(?=(\d{2})*\d{3}$)/g : /\B(?=(\d{3})+$)/g,

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { bundledRates } from './bundled-rates';
 import { converterTo } from './convert';
 import { toDecimal, toDecimalText } from './decimal';
@@ -17,6 +17,17 @@ test.each([
   ['1.005', 'USD', 'en-US', '$1.01'],
 ])('%s %s in %s reads %s', (amount, currency, locale, text) => {
   expect(formatMoney(toDecimal(amount), currency, locale).replace(/\s/g, ' ')).toBe(text);
+});
+
+test('an amount is right where Intl insists on the locale’s own digits, as on an iPhone', () => {
+  class OwnDigits extends Intl.NumberFormat {
+    constructor(locale, options) {
+      super(locale, { ...options, numberingSystem: undefined });
+    }
+  }
+  vi.stubGlobal('Intl', { NumberFormat: OwnDigits });
+  onTestFinished(() => void vi.unstubAllGlobals());
+  expect(formatMoney(toDecimal('1234.5'), 'USD', 'ar-EG')).toContain('1,234.50');
 });
 
 test('an amount survives being read and written', () => {
