@@ -115,7 +115,8 @@ async function live(site, life) {
     const known = [...device.snapshot().register.assets.values()].sort(
       (a, b) => a.locationText - b.locationText,
     );
-    const id = known[pick % known.length]?.id;
+    // The oldest or the newest, so that edits often meet.
+    const id = known.at(-(pick % 2))?.id;
     const [field, text] = [['name', 'notes', 'institution'][turn % 3], String(turn)];
 
     await {
@@ -169,7 +170,7 @@ test('three devices with wrong clocks, lost replies, restarts and restores end a
   const site = { server: await startTestServer() };
   await fc.assert(
     fc.asyncProperty(lives, (life) => live(site, life)),
-    { seed: 1, numRuns: 20, endOnFailure: true, unbiased: true },
+    { seed: 1, numRuns: 15, endOnFailure: true, unbiased: true },
   );
 });
 

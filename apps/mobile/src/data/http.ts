@@ -1,11 +1,13 @@
 import type { AnswerOf, Endpoint, InputOf } from '@organizer/core/api/endpoint';
 import { type Problem, problemSchema } from '@organizer/core/api/problem';
 import { COOKIE_SESSION_HEADER } from '@organizer/core/api/sessions';
-import { SECOND } from '@organizer/core/dates/instant';
+import { MINUTE, SECOND } from '@organizer/core/dates/instant';
 import { connection } from '../platform/connection';
 import { serverUrl } from './server-address';
 
 const TIMEOUT = 30 * SECOND;
+/** Generous, for a large page on a slow line. With none, an answer that stalls halfway would stop sync for good. */
+const BODY_TIMEOUT = 5 * MINUTE;
 
 /** The server answered, and said no. */
 export class Refused extends Error {
@@ -55,7 +57,7 @@ export function send<E extends Endpoint>(
 ): Promise<AnswerOf<E>> {
   const parts = (input ?? {}) as Parts;
   const abort = new AbortController();
-  const timer = setTimeout(() => abort.abort(), TIMEOUT);
+  let timer = setTimeout(() => abort.abort(), TIMEOUT);
   const request = fetch(urlOf(endpoint, parts), {
     method: endpoint.method,
     signal: abort.signal,
@@ -65,8 +67,12 @@ export function send<E extends Endpoint>(
       ...(parts.body !== undefined && { 'content-type': 'application/json' }),
       ...(connection.usesCookie && { [COOKIE_SESSION_HEADER]: '1' }),
     },
+  }).then((response) => {
+    clearTimeout(timer);
+    timer = setTimeout(() => abort.abort(), BODY_TIMEOUT);
+    return response;
   });
-  return answerOf(request.finally(() => clearTimeout(timer)));
+  return answerOf<AnswerOf<E>>(request).finally(() => clearTimeout(timer));
 }
 
 export const messageOf = (error: unknown): string =>
