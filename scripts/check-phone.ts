@@ -30,7 +30,7 @@ for (const platform of ['ios', 'android']) {
 }
 
 // In a copy, because prebuild rewrites package.json.
-for (const name of ['app.json', 'package.json', 'assets'])
+for (const name of ['app.json', 'package.json', 'assets', 'plugins'])
   cpSync(join(root, 'apps/mobile', name), join(scratch, name), { recursive: true });
 symlinkSync(join(root, 'node_modules'), join(scratch, 'node_modules'), 'junction');
 // Expo takes a relative path for the name of a repository.
@@ -41,17 +41,34 @@ run(`npx expo prebuild --no-install --template "${template}"`, {
 });
 
 const manifest = read('android/app/src/main/AndroidManifest.xml');
-const permissions = [
-  ...manifest.matchAll(/<uses-permission android:name="android\.permission\.(\w+)"([^>]*)>/g),
-];
-assert.deepEqual(
-  permissions
-    .filter(([, , rest]) => !rest?.includes('"remove"'))
-    .map(([, name]) => name)
-    .sort(),
-  ['INTERNET', 'USE_BIOMETRIC', 'USE_FINGERPRINT'],
-);
+// The build adds each library's permissions to the app's, unless the app's manifest removes them.
+const libraryManifests = Object.keys(
+  JSON.parse(readFileSync(join(root, 'package-lock.json'), 'utf8')).packages,
+)
+  .map((library) => join(root, library, 'android/src/main/AndroidManifest.xml'))
+  .filter((path) => existsSync(path))
+  .map((path) => readFileSync(path, 'utf8'));
+const permissions = new Set<string>();
+for (const [tag, name = ''] of [...libraryManifests, manifest]
+  .join()
+  .matchAll(/<uses-permission[^>]*android:name="[\w.]+\.(\w+)"[^>]*>/g)) {
+  if (tag.includes('"remove"')) permissions.delete(name);
+  else permissions.add(name);
+}
+assert.deepEqual([...permissions].sort(), [
+  'ACCESS_NETWORK_STATE',
+  'CAMERA',
+  // expo-screen-capture, which hides the app in the switcher, uses it as soon as it is loaded.
+  'DETECT_SCREEN_CAPTURE',
+  'INTERNET',
+  'POST_NOTIFICATIONS',
+  'RECEIVE_BOOT_COMPLETED',
+  'USE_BIOMETRIC',
+  'USE_FINGERPRINT',
+]);
 assert.match(manifest, /android:allowBackup="false"/);
+// From Android 12, a move to a new phone ignores allowBackup. These rules leave out all files and the keys.
+assert.match(manifest, /android:dataExtractionRules="@xml\/secure_store_data_extraction_rules"/);
 assert.match(manifest, /android:scheme="assetorganizer"/);
 assert.match(read('android/gradle.properties'), /expo\.sqlite\.useSQLCipher=true/);
 for (const picture of [
@@ -68,6 +85,8 @@ assert.deepEqual(
     ?.sort(),
   ['NSCameraUsageDescription', 'NSFaceIDUsageDescription', 'NSPhotoLibraryUsageDescription'],
 );
+assert.match(read(app, 'AppDelegate.swift'), /isExcludedFromBackup = true/);
+assert.doesNotMatch(read(app, 'PersonalAssetOrganizer.entitlements'), /<key>/);
 assert.equal(JSON.parse(read('ios/Podfile.properties.json'))['expo.sqlite.useSQLCipher'], 'true');
 assert.match(read(`${app}.xcodeproj/project.pbxproj`), /TARGETED_DEVICE_FAMILY = "1,2"/);
 for (const pictures of ['AppIcon.appiconset', 'SplashScreenLogo.imageset']) {
