@@ -1,5 +1,6 @@
 import type { AnswerOf, Endpoint } from '@organizer/core/api/endpoint';
 import { refreshSession, signOut, type Tokens } from '@organizer/core/api/sessions';
+import { databaseAccess } from '../platform/database-access';
 import { deviceStorage } from '../platform/device-storage';
 import { type Input, Refused, type RequestHeaders, refusedFor, send } from './http';
 import { observable } from './observable';
@@ -23,6 +24,8 @@ const isSignedOut = (error: unknown) => refusedFor(error, 'signed_out');
 
 export async function restoreSession(): Promise<void> {
   await restoreServerAddress();
+  // iOS keeps the keychain of a deleted app, so installing it again would be a way past the app lock.
+  if (databaseAccess.isNewInstall()) await deviceStorage.remove(SAVED);
   const saved = await readSaved();
   session.set(saved ? { status: 'signed-in', ownerId: saved.ownerId } : { status: 'signed-out' });
 }

@@ -18,8 +18,8 @@ import { sendUploads } from './uploads';
 
 async function openDatabase(ownerId: string) {
   await databaseAccess.exclusively();
-  const db = await openDatabaseAsync(`owner-${ownerId}.db`);
   const key = await databaseAccess.key();
+  const db = await openDatabaseAsync(`owner-${ownerId}.db`);
   if (key) await db.execAsync(`pragma key = "x'${key}'"`);
   return databaseOn(db);
 }

@@ -5,6 +5,8 @@ let held: Promise<void> | undefined;
 
 export const databaseAccess: DatabaseAccess = {
   key: async () => null,
+  // A browser clears a site's sign-in together with its files.
+  isNewInstall: () => false,
   exclusively() {
     held ??= new Promise((granted) =>
       navigator.locks.request('database', () => {

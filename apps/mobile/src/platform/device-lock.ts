@@ -6,16 +6,19 @@ import {
   preventScreenCaptureAsync,
 } from 'expo-screen-capture';
 import { Platform } from 'react-native';
+import { asErrand } from './errands';
 import type { DeviceLock } from './types';
 
 export const deviceLock: DeviceLock | null = {
   async ask() {
     if ((await getEnrolledLevelAsync()) === SecurityLevel.NONE) return 'no-passcode';
     // The system falls back to the passcode when biometrics are missing or fail.
-    const { success } = await authenticateAsync({
-      promptMessage: 'Unlock Personal Asset Organizer',
-      disableDeviceFallback: false,
-    });
+    const { success } = await asErrand(() =>
+      authenticateAsync({
+        promptMessage: 'Unlock Personal Asset Organizer',
+        disableDeviceFallback: false,
+      }),
+    );
     return success ? 'passed' : 'failed';
   },
   hideInSwitcher(isHidden) {

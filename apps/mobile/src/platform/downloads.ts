@@ -1,15 +1,19 @@
 import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
+import { asErrand } from './errands';
 import { temporaryFolder } from './temporary-folder';
 import type { Downloads } from './types';
+
+/** Android's file addresses refuse brackets, bars and carets, and a name has 255 bytes at most. */
+const asFileName = (name: string) => name.replace(/[\\/[\]|^]/g, '-').replace(/^(.{60}).+(\.\w+)$/u, '$1$2');
 
 async function shareCopy(name: string, fill: (file: File) => unknown, mimeType?: string): Promise<void> {
   const outgoing = temporaryFolder('outgoing');
   outgoing.clear();
-  const file = new File(outgoing.make(), name.replace(/[\\/]/g, '-'));
+  const file = new File(outgoing.make(), asFileName(name));
   await fill(file);
-  await shareAsync(file.uri, { mimeType });
+  await asErrand(() => shareAsync(file.uri, { mimeType }));
   // Android's share sheet returns before the other app has read the file, so there it stays until the next copy or start.
   if (Platform.OS === 'ios') outgoing.clear();
 }

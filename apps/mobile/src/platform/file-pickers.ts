@@ -9,6 +9,7 @@ import {
 } from 'expo-image-picker';
 import { Linking, Platform } from 'react-native';
 import { senderOf, waitingFile } from './device-files';
+import { asErrand } from './errands';
 import { temporaryFolder } from './temporary-folder';
 import type { FilePickers, PickedFile } from './types';
 
@@ -34,7 +35,8 @@ export const filePickers: FilePickers = {
       // iOS names types by UTI.
       const type = mimeTypes && (Platform.OS === 'ios' ? ['com.adobe.pdf', 'public.image'] : mimeTypes);
       const picked: PickedFile[] = [];
-      for (const { uri, name } of await pick({ allowMultiSelection: multiple, ...(type && { type }) })) {
+      const chosen = await asErrand(() => pick({ allowMultiSelection: multiple, ...(type && { type }) }));
+      for (const { uri, name } of chosen) {
         const [copy] = await keepLocalCopy({
           files: [{ uri, fileName: 'picked' }],
           destination: 'cachesDirectory',
@@ -50,13 +52,14 @@ export const filePickers: FilePickers = {
   },
 
   async camera() {
-    if (!(await requestCameraPermissionsAsync()).granted) throw new Error('The camera is not allowed');
-    return adoptPhotos(await launchCameraAsync({ quality: 0.8 }));
+    if (!(await asErrand(requestCameraPermissionsAsync)).granted)
+      throw new Error('The camera is not allowed');
+    return adoptPhotos(await asErrand(() => launchCameraAsync({ quality: 0.8 })));
   },
 
   // The system's own photo picker needs no permission.
   photos: async () =>
-    adoptPhotos(await launchImageLibraryAsync({ allowsMultipleSelection: true, quality: 1 })),
+    adoptPhotos(await asErrand(() => launchImageLibraryAsync({ allowsMultipleSelection: true, quality: 1 }))),
 
   openSettings: () => Linking.openSettings(),
 };

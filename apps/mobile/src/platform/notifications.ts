@@ -7,6 +7,7 @@ import {
   setNotificationChannelAsync,
 } from 'expo-notifications';
 import { Platform } from 'react-native';
+import { asErrand } from './errands';
 import type { Notifications } from './types';
 
 const channelId = 'handover';
@@ -20,7 +21,7 @@ export const notifications: Notifications | null = {
         name: 'Handover warnings',
         importance: AndroidImportance.HIGH,
       });
-    return (await requestPermissionsAsync()).granted;
+    return (await asErrand(requestPermissionsAsync)).granted;
   },
 
   replaceAll(dates, content) {
@@ -36,5 +37,5 @@ export const notifications: Notifications | null = {
     return turn;
   },
 
-  clear: cancelAllScheduledNotificationsAsync,
+  clear: () => lastTurn.then(cancelAllScheduledNotificationsAsync),
 };

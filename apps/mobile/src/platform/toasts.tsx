@@ -1,11 +1,12 @@
-import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Toaster, toast } from 'sonner-native';
 import type { Toasts } from './types';
 
 export const toasts: Toasts = {
-  Toaster: () => (
-    <GestureHandlerRootView style={StyleSheet.absoluteFill} pointerEvents="box-none">
+  // Around the screens, never over them: on Android this view ignores `pointerEvents`, and would take every touch.
+  Toaster: ({ children }) => (
+    <GestureHandlerRootView>
+      {children}
       <Toaster />
     </GestureHandlerRootView>
   ),

@@ -27,10 +27,12 @@ export interface DeviceStorage {
 export interface DatabaseAccess {
   /** The SQLCipher key, where the database can be encrypted. */
   key(): Promise<string | null>;
+  /** True if no database has been opened since the app was installed. */
+  isNewInstall(): boolean;
   /** Resolves once no other copy of the app has the database open. */
   exclusively(): Promise<void>;
-  /** Asks the other copy to let go. */
-  takeOver(): void;
+  /** Asks the other copy to let go, where there can be one. */
+  takeOver?(): void;
 }
 
 export interface PickedFile {
@@ -77,7 +79,8 @@ export interface DeviceFiles {
 export type OnKeyPress = (listener: () => void) => () => void;
 
 export interface Toasts {
-  Toaster: ComponentType;
+  /** Shows toasts over its children. */
+  Toaster: ComponentType<{ children: ReactNode }>;
   show(message: string): void;
 }
 

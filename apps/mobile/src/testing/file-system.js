@@ -18,21 +18,30 @@ export class File {
     return files.get(this.uri)?.length ?? 0;
   }
   bytes = async () => new Uint8Array(files.get(this.uri));
-  write = (bytes) => void files.set(this.uri, Buffer.from(bytes));
+  write(bytes) {
+    // The library leaves these unescaped, and on Android hands the address to java.net.URI.
+    if (/[[\]|^]/.test(this.name)) throw new Error('Illegal character in path');
+    if (Buffer.byteLength(this.name) > 255) throw new Error('File name too long');
+    files.set(this.uri, Buffer.from(bytes));
+  }
   delete() {
     if (!files.delete(this.uri)) throw new Error('The file does not exist');
   }
   async move({ uri }) {
+    if (files.has(uri)) throw new Error('The destination already exists');
     files.set(uri, files.get(this.uri));
     this.delete();
     this.uri = uri;
   }
-  async upload(url, { httpMethod, headers }) {
-    const response = await global.fetch(url, { method: httpMethod, headers, body: files.get(this.uri) });
+  async upload(url, { httpMethod: method, headers, signal, onProgress }) {
+    const response = await global.fetch(url, { method, headers, signal, body: files.get(this.uri) });
+    onProgress({ bytesSent: this.size, totalBytes: this.size });
     return { status: response.status, body: await response.text() };
   }
   static async downloadFileAsync(url, file) {
-    file.write(new Uint8Array(await (await global.fetch(url)).arrayBuffer()));
+    const response = await global.fetch(url);
+    if (!response.ok) throw new Error(`response has status: ${response.status}`);
+    file.write(new Uint8Array(await response.arrayBuffer()));
     return file;
   }
 }

@@ -8,16 +8,34 @@ global.Response = mockNode.Response;
 global.phone = {
   isOnline: true,
   networkListeners: new Set(),
+  appStateListeners: new Set(),
   keychain: new Map(),
-  databases: new Map(),
   files: new Map(),
+  channels: new Set(),
   scheduled: [],
   nodeFetch: mockNode.fetch,
+  moveApp(state) {
+    require('react-native').AppState.currentState = state;
+    require('@testing-library/react-native').act(() => {
+      for (const listener of [...global.phone.appStateListeners]) listener(state);
+    });
+  },
 };
 global.fetch = (...request) =>
   global.phone.isOnline
     ? mockNode.fetch(...request)
     : Promise.reject(new TypeError('Network request failed'));
+
+const mockIsAndroid = () => require('react-native').Platform.OS === 'android';
+
+/** Android pauses the app for a screen of the system's, and hands over the result just before it resumes it. */
+async function mockSystemScreen(resultOf) {
+  if (!mockIsAndroid()) return resultOf();
+  await new Promise((opened) => setTimeout(opened));
+  global.phone.moveApp('background');
+  setTimeout(() => global.phone.moveApp('active'));
+  return resultOf();
+}
 
 beforeAll(async () => {
   global.CanvasKit = await mockRequire('canvaskit-wasm/bin/full/canvaskit')({});
@@ -72,24 +90,29 @@ jest.mock('expo-crypto', () => {
 jest.mock('expo-notifications', () => ({
   AndroidImportance: { HIGH: 6 },
   SchedulableTriggerInputTypes: { DATE: 'date' },
-  setNotificationChannelAsync: async () => {},
-  requestPermissionsAsync: async () => ({ granted: global.phone.allows }),
+  setNotificationChannelAsync: async (id) => void global.phone.channels.add(id),
+  requestPermissionsAsync: () =>
+    mockSystemScreen(() => ({
+      granted: global.phone.allows && (!mockIsAndroid() || global.phone.channels.size > 0),
+    })),
   cancelAllScheduledNotificationsAsync: async () => void global.phone.scheduled.splice(0),
   scheduleNotificationAsync: async ({ trigger }) => String(global.phone.scheduled.push(trigger.date)),
 }));
 
 jest.mock('expo-sharing', () => ({
-  async shareAsync(uri) {
-    global.phone.shared = { name: uri.split('/').at(-1), bytes: Buffer.from(global.phone.files.get(uri)) };
-  },
+  shareAsync: (uri) =>
+    mockSystemScreen(() => {
+      global.phone.shared = { name: uri.split('/').at(-1), bytes: Buffer.from(global.phone.files.get(uri)) };
+    }),
 }));
 
 jest.mock('expo-image-picker', () => ({
-  requestCameraPermissionsAsync: async () => ({ granted: global.phone.allows }),
-  async launchCameraAsync() {
-    global.phone.files.set('cache/photo', global.phone.picked.bytes);
-    return { canceled: false, assets: [{ uri: 'cache/photo', fileName: null }] };
-  },
+  requestCameraPermissionsAsync: () => mockSystemScreen(() => ({ granted: global.phone.allows })),
+  launchCameraAsync: () =>
+    mockSystemScreen(() => {
+      global.phone.files.set('cache/photo', global.phone.takePhoto());
+      return { canceled: false, assets: [{ uri: 'cache/photo', fileName: null }] };
+    }),
 }));
 
 jest.mock('@react-native-community/datetimepicker', () => ({
@@ -113,20 +136,31 @@ jest.mock('expo-secure-store', () => ({
 
 jest.mock('expo-sqlite', () => ({
   async openDatabaseAsync(name) {
-    const db = global.phone.databases.get(name) ?? new (mockRequire('better-sqlite3'))(':memory:');
-    global.phone.databases.set(name, db);
-    return require('./sqlite').asExpoDatabase(db);
+    const uri = `documents/SQLite/${name}`;
+    const file = global.phone.files.get(uri) ?? { db: new (mockRequire('better-sqlite3'))(':memory:') };
+    global.phone.files.set(uri, file);
+    const db = require('./sqlite').asExpoDatabase(file.db);
+    return {
+      ...db,
+      // As under SQLCipher, a file opens only with the key that it was made with.
+      async execAsync(sql) {
+        if (!sql.startsWith('pragma key')) return db.execAsync(sql);
+        file.key ??= sql;
+        if (file.key !== sql) throw new Error('file is not a database');
+      },
+    };
   },
 }));
 
 jest.mock('@react-native-documents/picker', () => ({
   ...jest.requireActual('../../../../node_modules/@react-native-documents/picker/src/errors.ts'),
-  async pick() {
-    if (!global.phone.picked) throw Object.assign(new Error('Permission denied'), { code: 'EACCES' });
-    return [
-      { uri: 'content://picked', name: global.phone.picked.name, size: global.phone.picked.bytes.length },
-    ];
-  },
+  pick: () =>
+    mockSystemScreen(() => {
+      if (!global.phone.picked) throw Object.assign(new Error('Permission denied'), { code: 'EACCES' });
+      return [
+        { uri: 'content://picked', name: global.phone.picked.name, size: global.phone.picked.bytes.length },
+      ];
+    }),
   async keepLocalCopy({ files: [{ uri }] }) {
     global.phone.files.set('cache/picked', global.phone.picked.bytes);
     return [{ status: 'success', sourceUri: uri, localUri: 'cache/picked' }];
@@ -139,10 +173,13 @@ jest.mock('expo-local-authentication', () => ({
   SecurityLevel: { NONE: 0, SECRET: 1 },
   getEnrolledLevelAsync: async () => 1,
   // A phone with a passcode and no biometrics.
-  authenticateAsync: async ({ disableDeviceFallback }) =>
-    global.phone.knowsPasscode && !disableDeviceFallback
-      ? { success: true }
-      : { success: false, error: 'user_cancel' },
+  authenticateAsync: ({ disableDeviceFallback }) =>
+    mockSystemScreen(() => {
+      global.phone.timesAsked++;
+      return global.phone.knowsPasscode && !disableDeviceFallback
+        ? { success: true }
+        : { success: false, error: 'user_cancel' };
+    }),
 }));
 
 jest.mock('expo-screen-capture', () => {

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { join } from 'node:path';
 import { act, configure, fireEvent, render, screen } from '@testing-library/react-native';
 import { getMockContext } from 'expo-router/testing-library';
@@ -10,38 +11,42 @@ import { type LiveServer, startLiveServer } from '../../../../tests/support/live
 configure({ asyncUtilTimeout: 120_000 });
 
 export const { phone } = globalThis;
+export const { moveApp } = phone;
 export let client: Client;
-export let serverAddress: string;
 let server: LiveServer;
-const appStateListeners = new Set();
 const backListeners = new Set();
 
 beforeAll(async () => {
   server = await startLiveServer();
-  serverAddress = server.url;
   client = clientOf(server.url, phone.nodeFetch);
 });
 afterAll(() => server.stop());
 beforeEach(() => {
-  for (const store of [phone.keychain, phone.databases, phone.files]) store.clear();
-  Object.assign(phone, { isOnline: true, allows: false, picked: undefined, shared: undefined });
+  for (const store of [phone.keychain, phone.files, phone.channels]) store.clear();
+  Object.assign(phone, {
+    isOnline: true,
+    allows: true,
+    knowsPasscode: true,
+    timesAsked: 0,
+    picked: undefined,
+    shared: undefined,
+  });
   BackHandler.addEventListener = (_event, listener) => {
     backListeners.add(listener);
     return { remove: () => backListeners.delete(listener) };
   };
   AppState.currentState = 'active';
   AppState.addEventListener = (_event, listener) => {
-    appStateListeners.add(listener);
-    return { remove: () => appStateListeners.delete(listener) };
+    phone.appStateListeners.add(listener);
+    return { remove: () => phone.appStateListeners.delete(listener) };
   };
 });
 
-export function moveApp(state: 'active' | 'background') {
-  AppState.currentState = state;
-  act(() => {
-    for (const listener of [...appStateListeners]) listener(state);
-  });
-}
+/** Whatever the app has written beside its store, by the folder that it lies in. */
+export const looseFiles = () =>
+  [...phone.files]
+    .map(([uri, content]) => ({ folder: uri.split('/')[1], content }))
+    .filter(({ folder }) => folder !== 'SQLite');
 
 /** A finger landing on an element, as its ancestors hear of it before any press. */
 export function touch(element) {
@@ -64,15 +69,24 @@ export function launch(link = 'assetorganizer://') {
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
 }
 
-/** A phone crashes on text outside a Text, which a browser shows without complaint. */
-const strayTextIn = (node) =>
-  (node.children ?? []).flatMap((child) =>
-    typeof child !== 'string' ? strayTextIn(child) : node.type === 'Text' ? [] : [child],
+export function restart(link?: string) {
+  screen.unmount();
+  launch(link);
+}
+
+/** What a browser and this renderer let pass, and a phone does not. */
+function faultsIn({ type, props, children }) {
+  const faults = (children ?? []).flatMap((child) =>
+    typeof child !== 'string' ? faultsIn(child) : type === 'Text' ? [] : `“${child}” is outside a Text`,
   );
+  if (type === 'RNGestureHandlerRootView' && props.pointerEvents)
+    faults.push('This root view takes every touch, whatever its pointerEvents say');
+  return faults;
+}
 
 export async function press(name: string | RegExp, role = 'button') {
   const control = await screen.findByRole(role, { name });
-  expect(strayTextIn({ children: [screen.toJSON()].flat() })).toEqual([]);
+  expect(faultsIn({ children: [screen.toJSON()].flat() })).toEqual([]);
   fireEvent.press(control);
 }
 
@@ -100,12 +114,24 @@ export function setOnline(isOnline: boolean) {
   });
 }
 
-export async function signIn(email: string) {
+export async function signIn({ email }) {
   await press(/^Server/);
-  await type('Server address', serverAddress);
+  await type('Server address', server.url);
   await press('Use this server');
   await type('E-mail', email);
   await type('Password', PASSWORD);
   await press('Sign in');
   await see('Net worth');
+}
+
+/** Gives back the new owner, as another of their devices would reach the server. */
+export async function launchSignedIn({ hasHandover = false } = {}) {
+  const owner = await client.signUp(`${randomUUID()}@example.com`);
+  if (hasHandover) {
+    await owner.addContact({ name: 'Nora', email: `nora.${owner.email}` });
+    await owner.call('PUT', '/plan', { status: 'active' });
+  }
+  launch();
+  await signIn(owner);
+  return owner;
 }

@@ -27,7 +27,7 @@ export function Opening({ hasFailed }: { hasFailed: boolean }) {
           title="Your copy could not be opened"
           text="Nothing is lost. Close the app and open it again. In a browser, private windows cannot keep a copy."
         />
-      ) : isSlow ? (
+      ) : isSlow && databaseAccess.takeOver ? (
         <EmptyState
           icon="waiting"
           title="Is the app open in another tab?"

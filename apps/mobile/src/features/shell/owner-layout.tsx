@@ -30,9 +30,10 @@ function OwnerScreens({ ownerId }: { ownerId: string }) {
         <ScheduledWarnings />
         <AppLock>
           <Presence>
-            <Stack screenLayout={inSnapshotScope} screenOptions={{ headerShown: false }} />
+            <SyncToasts>
+              <Stack screenLayout={inSnapshotScope} screenOptions={{ headerShown: false }} />
+            </SyncToasts>
             <IdentityDialog />
-            <SyncToasts />
           </Presence>
         </AppLock>
       </SnapshotScope>

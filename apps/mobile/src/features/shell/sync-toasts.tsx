@@ -1,9 +1,9 @@
-import { useEffect } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { useVault } from '../../data/use-vault';
 import { toasts } from '../../platform/toasts';
 
 /** Tells of what ends in the background, wherever the owner is by then. */
-export function SyncToasts() {
+export function SyncToasts({ children }: { children: ReactNode }) {
   const { snapshot, isOffline } = useVault();
 
   useEffect(() => {
@@ -32,5 +32,5 @@ export function SyncToasts() {
     };
   }, [snapshot, isOffline]);
 
-  return <toasts.Toaster />;
+  return <toasts.Toaster>{children}</toasts.Toaster>;
 }
