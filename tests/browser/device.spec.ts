@@ -2,6 +2,7 @@ import { DAY } from '@organizer/core/dates/instant';
 import { assetEdit, newAsset } from '@organizer/core/testing/changes';
 import { expect } from '@playwright/test';
 import {
+  assetsOf,
   button,
   chooseFile,
   expectAccessible,
@@ -17,9 +18,6 @@ import {
 } from '../support/browser';
 import { codeIn, PASSWORD } from '../support/client';
 import { makePdf } from '../support/pdf';
-
-const assetsOf = async (owner) =>
-  (await owner.call('GET', '/assets')).records.filter(({ type }) => type === 'asset');
 
 test('sign-in names each problem in place, and a password can be reset', async ({
   page,

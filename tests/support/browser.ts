@@ -31,6 +31,9 @@ export const test = base.extend<{ client: Client; owner: ClientOwner }, { server
   },
 });
 
+export const assetsOf = async (owner: ClientOwner) =>
+  [...(await owner.pull()).values()].filter(({ type }) => type === 'asset');
+
 export const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
 export const field = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
 export const heading = (page: Page, name: string) => page.getByRole('heading', { name, exact: true });
