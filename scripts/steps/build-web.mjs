@@ -27,7 +27,7 @@ const precompress = () =>
     }),
   );
 
-/** A new version is stored whole before it is used, and takes over only once the old one's tabs are closed. */
+/** A new version is stored whole before it is used, and takes over only at a reload or once the old one's tabs are closed. */
 async function addServiceWorker() {
   appendFileSync(join(output, 'index.html'), '<script defer src="/app/offline.js"></script>');
   const { generateSW } = await import('workbox-build');

@@ -8,6 +8,7 @@ import { drawnColorAt } from '../testing/drawn-color';
 import {
   client,
   goBack,
+  launch,
   launchSignedIn,
   looseFiles,
   moveApp,
@@ -153,6 +154,17 @@ test('a copy that comes to a new phone without its key is fetched again, after a
   restart('assetorganizer://assets');
   await signIn(owner);
   await see('$5,000');
+});
+
+test('a start while the keychain is locked can be tried again', async () => {
+  const logged = jest.spyOn(console, 'error').mockImplementation(() => {});
+  phone.isKeychainLocked = true;
+  launch();
+  await see('Try again');
+  phone.isKeychainLocked = false;
+  logged.mockRestore();
+  await press('Try again');
+  await see('Forgot your password?');
 });
 
 describe('the app lock', () => {

@@ -129,7 +129,10 @@ jest.mock('expo-network', () => ({
 }));
 
 jest.mock('expo-secure-store', () => ({
-  getItemAsync: async (name) => global.phone.keychain.get(name) ?? null,
+  async getItemAsync(name) {
+    if (global.phone.isKeychainLocked) throw new Error('User interaction is not allowed.');
+    return global.phone.keychain.get(name) ?? null;
+  },
   setItemAsync: async (name, value) => void global.phone.keychain.set(name, value),
   deleteItemAsync: async (name) => void global.phone.keychain.delete(name),
 }));

@@ -38,6 +38,8 @@ export function Field({ label, hideLabel, hint, error, trailing, onBlur, ...inpu
           aria-label={label}
           aria-invalid={Boolean(error)}
           placeholderTextColor={colors.muted}
+          // iOS leaves a field that scrolls by itself under the keyboard. This one grows instead.
+          scrollEnabled={false}
           {...input}
           onFocus={() => setFocused(true)}
           onBlur={(event) => {

@@ -1,7 +1,7 @@
 import { SECOND } from '@organizer/core/dates/instant';
 import { Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { sendCrash } from '../../data/crashes';
 import { useObservable } from '../../data/observable';
 import { restoreSession, session } from '../../data/session';
@@ -12,10 +12,13 @@ import { ownerScreens } from './owner-screen';
 
 function RootScreens() {
   const { status } = useObservable(session);
-  useEffect(
-    () => void restoreSession().then(() => session.get().status === 'signed-in' && ownerScreens.fetchAhead()),
-    [],
-  );
+  const [failure, setFailure] = useState<unknown>();
+  useEffect(() => {
+    restoreSession().then(
+      () => session.get().status === 'signed-in' && ownerScreens.fetchAhead(),
+      setFailure,
+    );
+  }, []);
   useEffect(() => onUncaughtError(sendCrash), []);
   // While the owner types their password.
   useEffect(() => {
@@ -23,6 +26,8 @@ function RootScreens() {
     return () => clearTimeout(timer);
   }, []);
   const backgroundColor = useColors().bg;
+  // The keychain refuses while the phone is locked. The error screen offers another try.
+  if (failure) throw failure;
   if (status === 'loading') return null;
   return (
     <>

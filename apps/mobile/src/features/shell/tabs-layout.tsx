@@ -1,5 +1,5 @@
 import { type BottomTabBarProps, Tabs } from 'expo-router/js-tabs';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { Icon, IconTile } from '../../ui/icon';
 import { Text } from '../../ui/text';
 import { useColors, useLayout } from '../../ui/theme';
@@ -20,10 +20,13 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { hasRail } = useLayout();
   const shape = hasRail
     ? ({
-        width: size.rail,
+        width: size.rail + insets.left,
+        paddingLeft: insets.left,
+        flexGrow: 1,
         gap: space.lg,
         alignItems: 'center',
         paddingTop: insets.top + space.xl,
+        paddingBottom: insets.bottom + space.sm,
         borderRightWidth: 1,
       } as const)
     : ({
@@ -33,7 +36,7 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps) {
         borderTopWidth: 1,
       } as const);
 
-  return (
+  const bar = (
     <View role="tablist" style={{ ...shape, backgroundColor: colors.surface, borderColor: colors.line }}>
       {hasRail && <IconTile name="logo" tone="brand" />}
       {tabs.map(({ route, label, icon }) => {
@@ -65,6 +68,8 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps) {
       })}
     </View>
   );
+  // A phone on its side is wide enough for the rail, and not tall enough.
+  return hasRail ? <ScrollView style={{ flexGrow: 0, flexShrink: 0 }}>{bar}</ScrollView> : bar;
 }
 
 export function TabsLayout() {
