@@ -69,7 +69,13 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps) {
     </View>
   );
   // A phone on its side is wide enough for the rail, and not tall enough.
-  return hasRail ? <ScrollView style={{ flexGrow: 0, flexShrink: 0 }}>{bar}</ScrollView> : bar;
+  return hasRail ? (
+    <ScrollView style={{ flexGrow: 0, flexShrink: 0 }} contentContainerStyle={{ flexGrow: 1 }}>
+      {bar}
+    </ScrollView>
+  ) : (
+    bar
+  );
 }
 
 export function TabsLayout() {
