@@ -98,7 +98,12 @@ test('a shared flat shows its equity, and selling it keeps the past', async ({ p
   await expect(
     page.getByRole('img', { name: /^Net worth: from \$1\d\d,\d{3} .* to −\$1,266/ }),
   ).toBeVisible();
-  await expect(screen(page)).toContainText('the nearest are used');
+
+  await button(page, /^Down about \$1\d\d,\d{3} since/).click();
+  await page.getByRole('radio', { name: 'All' }).click();
+  await expect(screen(page)).toContainText('since Mar 4, 2020');
+  await expect(screen(page)).toContainText(/the nearest are used.*−\$1,266.*≈ \$1\d\d,\d{3}/);
+  await expectAccessible(page);
 });
 
 test('a value entered in UTC+10 counts at once, and has the same date in UTC−8', async ({

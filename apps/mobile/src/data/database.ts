@@ -23,6 +23,19 @@ export interface Database {
   wipe(): Promise<void>;
 }
 
+/** One statement for any number of rows: on the web each statement is a round trip to a worker. */
+const statementsFor = (table: Table, rows: [string, unknown][]) =>
+  [
+    {
+      sql: `delete from ${table} where key in (select value from json_each(?))`,
+      rows: rows.flatMap(([key, value]) => (value === undefined ? [key] : [])),
+    },
+    {
+      sql: `insert or replace into ${table} select value ->> 0, value -> 1 from json_each(?)`,
+      rows: rows.filter(([, value]) => value !== undefined),
+    },
+  ].filter((statement) => statement.rows.length > 0);
+
 /** Brings an opened SQLite file up to date. */
 export async function databaseOn(db: SQLiteDatabase): Promise<Database> {
   await db.execAsync('pragma secure_delete = on');
@@ -34,22 +47,6 @@ export async function databaseOn(db: SQLiteDatabase): Promise<Database> {
       await db.withTransactionAsync(() => db.execAsync(`${migration} pragma user_version = ${index + 1}`));
   }
 
-  async function writeTable(table: Table, rows: [string, unknown][]): Promise<void> {
-    // One statement for any number of rows: on the web each statement is a round trip to a worker.
-    const stored = rows.flatMap(([key, value]) => (value === undefined ? [] : [[key, value]]));
-    const deleted = rows.flatMap(([key, value]) => (value === undefined ? [key] : []));
-    if (deleted.length > 0)
-      await db.runAsync(
-        `delete from ${table} where key in (select value from json_each(?))`,
-        JSON.stringify(deleted),
-      );
-    if (stored.length > 0)
-      await db.runAsync(
-        `insert or replace into ${table} select value ->> 0, value -> 1 from json_each(?)`,
-        JSON.stringify(stored),
-      );
-  }
-
   return {
     async readAll(table) {
       const rows = await db.getAllAsync<{ key: string; json: string }>(
@@ -57,10 +54,14 @@ export async function databaseOn(db: SQLiteDatabase): Promise<Database> {
       );
       return new Map(rows.map(({ key, json }) => [key, JSON.parse(json)]));
     },
-    write: (writes) =>
-      db.withTransactionAsync(async () => {
-        for (const table of tables) await writeTable(table, writes[table] ?? []);
-      }),
+    write(writes) {
+      const statements = tables.flatMap((table) => statementsFor(table, writes[table] ?? []));
+      const runAll = async () => {
+        for (const { sql, rows } of statements) await db.runAsync(sql, JSON.stringify(rows));
+      };
+      // A lone statement is a transaction already.
+      return statements.length > 1 ? db.withTransactionAsync(runAll) : runAll();
+    },
     wipe: () => db.execAsync(`${tables.map((table) => `delete from ${table};`).join('')} vacuum;`),
   };
 }

@@ -197,6 +197,9 @@ jest.mock('expo-screen-capture', () => {
   };
 });
 
+// Nothing is laid out here, so every view is as wide as a phone's card.
+require('react-native').View.prototype.getBoundingClientRect = () => ({ width: 320 });
+
 // The chart library still uses path methods that this Skia only deprecates.
 const { warn } = console;
 console.warn = (message, ...rest) =>

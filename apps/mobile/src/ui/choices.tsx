@@ -45,19 +45,9 @@ export const ChipField = <Value,>(props: ChoiceProps<Value>) => (
   </Column>
 );
 
-export function Segmented<Value>({
-  label,
-  options,
-  nameOf,
-  value,
-  onChange,
-  isOnHero,
-}: ChoiceProps<Value> & { isOnHero?: boolean }) {
+export function Segmented<Value>({ label, options, nameOf, value, onChange }: ChoiceProps<Value>) {
   const colors = useColors();
-  const chosen = isOnHero
-    ? { borderColor: colors.onHeroMuted }
-    : { backgroundColor: colors.surface, borderColor: colors.control };
-  const [chosenInk, ink] = isOnHero ? (['onHero', 'onHeroMuted'] as const) : (['text', 'muted'] as const);
+  const chosen = { backgroundColor: colors.surface, borderColor: colors.control };
   return (
     <Line
       role="radiogroup"
@@ -66,7 +56,7 @@ export function Segmented<Value>({
       style={{
         padding: 2,
         borderRadius: radius.control,
-        backgroundColor: colors[isOnHero ? 'hero' : 'sunken'],
+        backgroundColor: colors.sunken,
       }}
     >
       {options.map((option) => (
@@ -86,7 +76,7 @@ export function Segmented<Value>({
             option === value && chosen,
           ]}
         >
-          <Text variant="label" color={option === value ? chosenInk : ink} style={{ textAlign: 'center' }}>
+          <Text variant="label" color={option === value ? 'text' : 'muted'} style={{ textAlign: 'center' }}>
             {nameOf(option)}
           </Text>
         </Touchable>

@@ -3,7 +3,8 @@ import { type CalendarDate, startOf } from './calendar-date';
 const dateStyles = {
   /** Nov 12, 2026 */
   medium: { year: 'numeric', month: 'short', day: 'numeric' },
-
+  /** Nov 2026 */
+  month: { year: 'numeric', month: 'short' },
   /** Thursday, November 12, 2026 */
   full: { weekday: 'long', year: 'numeric', month: 'long', day: 'numeric' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;

@@ -14,7 +14,7 @@ const valued = (fields, values, currency = 'USD') => ({
 });
 const line = (assets, dates, tables = []) =>
   netWorthOverTime(assets, dates, ratesOver(tables, 'USD')).map(
-    ({ net, isEstimate }) => `${isEstimate ? '~' : ''}${toFixed(net, 0)}`,
+    ({ amount, isEstimate }) => `${isEstimate ? '~' : ''}${toFixed(amount, 0)}`,
   );
 
 test('moving money to another account and closing the first leaves a flat line', () => {

@@ -6,7 +6,7 @@ import { type Asset, countedAmount } from './asset';
 
 export interface NetWorthPoint {
   date: CalendarDate;
-  net: Decimal;
+  amount: Decimal;
   /** Something was converted at another day's rates, or left out for want of any. */
   isEstimate: boolean;
 }
@@ -59,7 +59,7 @@ export function netWorthOverTime(
     const converted = [...byCurrency].map(([currency, amount]) => ratesOn(date)(amount, currency));
     return {
       date,
-      net: converted.reduce((sum, { amount }) => sum + (amount ?? 0n), 0n),
+      amount: converted.reduce((sum, { amount }) => sum + (amount ?? 0n), 0n),
       isEstimate: converted.some(({ isOfThatDay }) => !isOfThatDay),
     };
   });

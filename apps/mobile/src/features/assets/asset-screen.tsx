@@ -23,6 +23,7 @@ import { useMoney } from '../shell/use-money';
 import { Ownership } from './ownership';
 import { useRoutedAsset } from './routed-asset';
 import { ValueChart, ValueHistory } from './value-history';
+import { UpdateValueButton } from './value-sheet';
 import { useWorth } from './worth';
 
 function Facts({ asset }: { asset: Asset }) {
@@ -71,7 +72,7 @@ export function AssetDetail({ asset, isPane }: { asset: Asset; isPane?: boolean 
       onPress={() => edits.saveAsset({ closedOn: null }, undefined, asset.id)}
     />
   ) : (
-    <Button label="Update value" onPress={open('value')} />
+    <UpdateValueButton asset={asset} />
   );
   return (
     <Screen

@@ -1,5 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { type Asset, isOwnedWhole, signedAmount, type ValuePoint } from '@organizer/core/register/asset';
+import { useMemo } from 'react';
 import { useForm } from 'react-hook-form';
 import { useSnapshot, useToday } from '../../data/use-vault';
 import { FormField } from '../../ui/form-field';
@@ -14,7 +15,7 @@ export function useValueForm({ current, isLiability }: Asset, point?: ValuePoint
   const { baseCurrency } = useSnapshot().register.preferences;
   const currency = (point ?? current)?.currency ?? baseCurrency;
   return useForm({
-    resolver: zodResolver(valueFormSchema(today)),
+    resolver: useMemo(() => zodResolver(valueFormSchema(today)), [today]),
     defaultValues: {
       amount: asTypedAmount(point?.amount),
       currency,
@@ -28,6 +29,7 @@ interface Props {
   asset: Asset;
   form: ReturnType<typeof useValueForm>;
   label?: string;
+  autoFocus?: boolean;
   onSubmit(): void;
 }
 
@@ -35,6 +37,7 @@ export function AmountField({
   asset,
   form,
   label = asset.isLiability ? 'What is owed now?' : 'What is it worth now?',
+  autoFocus,
   onSubmit,
 }: Props) {
   const money = useMoney();
@@ -50,6 +53,7 @@ export function AmountField({
         label={label}
         hint={isOwnedWhole(asset) ? undefined : 'Enter the whole, not just your share.'}
         trailing={<Text variant="secondary">{form.getValues('currency')}</Text>}
+        autoFocus={autoFocus}
         onSubmitEditing={onSubmit}
         {...amountInput}
       />

@@ -1,7 +1,5 @@
-import { startOf } from '@organizer/core/dates/calendar-date';
 import { toDecimal } from '@organizer/core/money/decimal';
-import { type Asset, isOwnedWhole, signedAmount } from '@organizer/core/register/asset';
-import { router } from 'expo-router';
+import { type Asset, isOwnedWhole, signedAmount, type ValuePoint } from '@organizer/core/register/asset';
 import { useMemo, useState } from 'react';
 import { Button } from '../../ui/button';
 import { Rows, Section } from '../../ui/card';
@@ -10,6 +8,7 @@ import { Row } from '../../ui/row';
 import { Amount, Text } from '../../ui/text';
 import { date } from '../shell/formats';
 import { useMoney } from '../shell/use-money';
+import { ValueSheet } from './value-sheet';
 
 const FIRST_ROWS = 5;
 
@@ -23,22 +22,17 @@ export function ValueChart({ asset }: { asset: Asset }) {
         .filter(
           (point, index) => point.currency === current?.currency && point.date !== history[index + 1]?.date,
         )
-        .map((point) => ({
-          x: startOf(point.date),
-          y: Number(point.amount),
-          xText: date(point.date),
-          yText: money(toDecimal(point.amount), point.currency, 0),
-        })),
-    [history, current, money],
+        .map(({ date, amount }) => ({ date, amount: toDecimal(amount) })),
+    [history, current],
   );
-  if (points.length < 2) return null;
+  if (!current || points.length < 2) return null;
   const label = `${asset.isLiability ? 'Owed' : 'Value'} over time${isOwnedWhole(asset) ? '' : ', for the whole'}`;
   return (
     <>
       <Text variant="caption" color="muted">
         {label}
       </Text>
-      <LineChart label={label} points={points} />
+      <LineChart label={label} points={points} format={(amount) => money(amount, current.currency, 0)} />
     </>
   );
 }
@@ -46,6 +40,7 @@ export function ValueChart({ asset }: { asset: Asset }) {
 export function ValueHistory({ asset }: { asset: Asset }) {
   const money = useMoney();
   const [count, setCount] = useState(FIRST_ROWS);
+  const [correcting, correct] = useState<ValuePoint>();
   const more = asset.history.length > count && (
     <Button variant="text" label="Show older" onPress={() => setCount(count * 5)} />
   );
@@ -55,15 +50,16 @@ export function ValueHistory({ asset }: { asset: Asset }) {
         {asset.history
           .slice(-count)
           .reverse()
-          .map(({ id, date: day, amount, currency }) => (
+          .map((point) => (
             <Row
-              key={id}
-              title={date(day)}
-              trailing={<Amount value={money(signedAmount(asset, amount), currency)} />}
-              onPress={() => router.push(`/asset/${asset.id}/value?point=${id}`)}
+              key={point.id}
+              title={date(point.date)}
+              trailing={<Amount value={money(signedAmount(asset, point.amount), point.currency)} />}
+              onPress={() => correct(point)}
             />
           ))}
       </Rows>
+      {correcting && <ValueSheet asset={asset} point={correcting} onClose={() => correct(undefined)} />}
     </Section>
   );
 }

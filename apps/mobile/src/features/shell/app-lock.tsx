@@ -5,6 +5,7 @@ import { useDeviceSwitch } from '../../data/device-switches';
 import { deviceLock } from '../../platform/device-lock';
 import { isAwayOnErrand } from '../../platform/errands';
 import { Button } from '../../ui/button';
+import { IsLocked } from '../../ui/dialog';
 import { EmptyState } from '../../ui/placeholders';
 import { Screen } from '../../ui/screen';
 
@@ -77,7 +78,7 @@ export function AppLock({ children }: { children: ReactNode }) {
   return (
     <>
       <View collapsable={false} aria-hidden={locking !== null} style={{ flex: 1, opacity: locking ? 0 : 1 }}>
-        {children}
+        <IsLocked value={locking !== null}>{children}</IsLocked>
       </View>
       {locking && <LockScreen {...locking} onOpen={open} />}
     </>

@@ -3,9 +3,9 @@ import { type NavigationAction, usePreventRemove } from 'expo-router/react-navig
 import { type ReactNode, useState } from 'react';
 import type { FieldValues, FormState } from 'react-hook-form';
 import { Button } from '../../ui/button';
-import { ConfirmDialog } from '../../ui/confirm-dialog';
 import { Screen, type ScreenProps } from '../../ui/screen';
 import { ErrorNote } from '../../ui/status';
+import { LeaveDialog } from './leave-dialog';
 
 interface Props<Values extends FieldValues> extends ScreenProps {
   state: FormState<Values>;
@@ -40,14 +40,7 @@ export function FormScreen<Values extends FieldValues>({
     <Screen {...screen} footer={footer}>
       {children}
       {leaving && (
-        <ConfirmDialog
-          title="Leave without saving?"
-          text="What you changed here will be lost."
-          cancelLabel="Keep editing"
-          confirmLabel="Leave"
-          onCancel={() => setLeaving(undefined)}
-          onConfirm={() => navigation.dispatch(leaving)}
-        />
+        <LeaveDialog onStay={() => setLeaving(undefined)} onLeave={() => navigation.dispatch(leaving)} />
       )}
     </Screen>
   );

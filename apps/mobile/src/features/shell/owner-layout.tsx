@@ -12,7 +12,7 @@ import { IdentityDialog } from '../security/identity-dialog';
 import { AppLock } from './app-lock';
 import { Opening } from './opening';
 import { Presence } from './presence';
-import { inSnapshotScope, SnapshotScope } from './snapshot-scope';
+import { inSnapshotScope } from './snapshot-scope';
 import { SyncToasts } from './sync-toasts';
 
 function OwnerScreens({ ownerId }: { ownerId: string }) {
@@ -26,17 +26,15 @@ function OwnerScreens({ ownerId }: { ownerId: string }) {
   if (typeof vault !== 'object') return <Opening hasFailed={vault === 'failed'} />;
   return (
     <VaultContext value={vault}>
-      <SnapshotScope>
-        <ScheduledWarnings />
-        <AppLock>
-          <Presence>
-            <SyncToasts>
-              <Stack screenLayout={inSnapshotScope} screenOptions={{ headerShown: false }} />
-            </SyncToasts>
-            <IdentityDialog />
-          </Presence>
-        </AppLock>
-      </SnapshotScope>
+      <ScheduledWarnings />
+      <AppLock>
+        <Presence>
+          <SyncToasts>
+            <Stack screenLayout={inSnapshotScope} screenOptions={{ headerShown: false }} />
+          </SyncToasts>
+          <IdentityDialog />
+        </Presence>
+      </AppLock>
     </VaultContext>
   );
 }

@@ -1,4 +1,4 @@
-import { type EChartsCoreOption, init, use as register } from 'echarts/core';
+import { type EChartsCoreOption, type EChartsType, init, use as register } from 'echarts/core';
 import { install as lineChart } from 'echarts/lib/chart/line/install.js';
 import { install as pieChart } from 'echarts/lib/chart/pie/install.js';
 import { install as grid } from 'echarts/lib/component/grid/installSimple.js';
@@ -15,15 +15,20 @@ export interface ChartProps {
   onPress?(index: number): void;
 }
 
+/** For one size. A new option is merged into the last, which is far quicker than starting again. */
 export function ChartCanvas({ option, width, height, onPress }: ChartProps) {
   const surface = useRef<HTMLElement>(null);
+  const chart = useRef<EChartsType>(null);
 
   useEffect(() => {
-    const chart = init(surface.current, 'light', { renderer: name as 'svg', width, height });
-    chart.setOption({ animation: false, ...option });
-    chart.on('click', ({ dataIndex }) => onPress?.(dataIndex));
-    return () => chart.dispose();
-  }, [option, width, height, onPress]);
+    chart.current = init(surface.current, 'light', { renderer: name as 'svg', width, height });
+    return () => chart.current?.dispose();
+  }, [width, height]);
+  useEffect(() => chart.current?.setOption({ animation: false, ...option }), [option]);
+  useEffect(() => {
+    chart.current?.off('click');
+    chart.current?.on('click', ({ dataIndex }) => onPress?.(dataIndex));
+  }, [onPress]);
 
   return <Surface ref={surface} />;
 }

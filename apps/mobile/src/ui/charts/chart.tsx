@@ -10,8 +10,8 @@ export function Chart(props: ChartProps) {
   const ChartCanvas = charts.useLoaded().module?.ChartCanvas;
   const option = useDeferredValue(props.option);
   return (
-    <View aria-hidden style={{ position: 'absolute' }}>
-      {ChartCanvas && <ChartCanvas {...props} option={option} />}
+    <View aria-hidden style={{ position: 'absolute', pointerEvents: props.onPress ? 'auto' : 'none' }}>
+      {ChartCanvas && <ChartCanvas key={`${props.width} ${props.height}`} {...props} option={option} />}
     </View>
   );
 }

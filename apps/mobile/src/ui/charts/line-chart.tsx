@@ -1,80 +1,119 @@
-import { useMemo, useState } from 'react';
-import { View } from 'react-native';
-import { Column, Line } from '../stack';
+import { type CalendarDate, startOf, utcDateOf } from '@organizer/core/dates/calendar-date';
+import { formatDate } from '@organizer/core/dates/format';
+import { DAY } from '@organizer/core/dates/instant';
+import { type Decimal, ONE, toDecimal } from '@organizer/core/money/decimal';
+import { useLayoutEffect, useMemo, useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { locale } from '../../platform/locale';
+import { Line } from '../stack';
 import { Text } from '../text';
 import { useColors } from '../theme';
+import { space, typeScale } from '../tokens';
 import { Chart } from './chart';
+import { scaleAround } from './scale';
 
 export interface LinePoint {
-  x: number;
-  y: number;
-  xText: string;
-  yText: string;
+  date: CalendarDate;
+  amount: Decimal;
 }
 
 interface Props {
   label: string;
-  /** At least two, from left to right. */
+  /** At least two, oldest first. */
   points: LinePoint[];
+  format(amount: Decimal): string;
   height?: number;
   isOnHero?: boolean;
 }
 
-export function LineChart({ label, points, height = 96, isOnHero }: Props) {
-  const color = useColors()[isOnHero ? 'onHero' : 'accent'];
-  const [width, setWidth] = useState(0);
-  const option = useMemo(() => {
-    const axis = { type: 'value', show: false, min: 'dataMin', max: 'dataMax' };
-    const line = {
-      type: 'line',
-      silent: true,
-      showSymbol: false,
-      clip: false,
-      lineStyle: { color, width: 2 },
-      areaStyle: { color, opacity: 0.08, origin: 'start' },
-    };
-    return {
-      grid: { left: 1, right: 1, top: 4, bottom: 4 },
-      xAxis: axis,
-      yAxis: axis,
-      series: [{ ...line, data: points.map(({ x, y }) => [x, y]) }],
-    };
-  }, [points, color]);
+/** Lower than this, a chart has no room for a scale. */
+const SCALED_HEIGHT = 96;
+/** Above and below the line, so that the scale's figures stand level with their rules. */
+const MARGIN = typeScale.caption.lineHeight / 2;
 
-  const [first, last] = [points[0], points.at(-1)];
-  if (!first || !last) return null;
-  const low = points.reduce((a, b) => (b.y < a.y ? b : a));
-  const high = points.reduce((a, b) => (b.y > a.y ? b : a));
-  const say = ({ xText, yText }: LinePoint) => `${yText} on ${xText}`;
-  const caption = (text: string) => (
-    <Text variant="caption" color={isOnHero ? 'onHeroMuted' : 'muted'}>
+const plotted = ({ amount }: LinePoint) => Number(amount) / Number(ONE);
+
+function dateLabels(first: CalendarDate, last: CalendarDate): string[] {
+  const [from, to] = [startOf(first), startOf(last)];
+  return to - from < 90 * DAY
+    ? [first, last].map((day) => formatDate(day, locale))
+    : [first, utcDateOf((from + to) / 2), last].map((day) => formatDate(day, locale, 'month'));
+}
+
+/** Known before the first frame. A hidden screen measures nothing, and keeps the width that it had. */
+function useWidth() {
+  const ref = useRef<View>(null);
+  const [width, setWidth] = useState(0);
+  const [onLayout] = useState(() => () => {
+    const measured = Math.floor(ref.current?.getBoundingClientRect().width ?? 0);
+    if (measured > 0) setWidth(measured);
+  });
+  useLayoutEffect(onLayout, [onLayout]);
+  return [width, { ref, onLayout }] as const;
+}
+
+export function LineChart({ label, points, format, height = SCALED_HEIGHT, isOnHero }: Props) {
+  const color = useColors()[isOnHero ? 'onHero' : 'accent'];
+  const [width, measured] = useWidth();
+  const low = points.reduce((a, b) => (b.amount < a.amount ? b : a));
+  const high = points.reduce((a, b) => (b.amount > a.amount ? b : a));
+  const scale = height >= SCALED_HEIGHT ? scaleAround(plotted(low), plotted(high)) : [];
+  const [max = 'dataMax', , min = 'dataMin'] = scale;
+
+  const option = useMemo(
+    () => ({
+      grid: { left: 1, right: space.xs, top: MARGIN, bottom: MARGIN, outerBoundsMode: 'none' },
+      xAxis: { type: 'value', show: false, min: 'dataMin', max: 'dataMax' },
+      yAxis: { type: 'value', show: false, min, max },
+      series: [
+        { points, showSymbol: false, areaStyle: { color, opacity: 0.08, origin: 'start' } },
+        { points: points.slice(-1), symbol: 'circle', symbolSize: space.sm },
+      ].map(({ points, ...style }) => ({
+        ...{ type: 'line', silent: true, clip: false, color, ...style },
+        data: points.map((point) => [startOf(point.date), plotted(point)]),
+      })),
+    }),
+    [points, color, min, max],
+  );
+
+  const [first = low, last = high] = [points[0], points.at(-1)];
+  const say = ({ date, amount }: LinePoint) => `${format(amount)} on ${formatDate(date, locale)}`;
+  const caption = (text: string, key: number) => (
+    <Text key={key} variant="caption" color={isOnHero ? 'onHeroMuted' : 'muted'}>
       {text}
     </Text>
   );
 
   return (
-    <Column
-      gap="xs"
+    <Line
       accessible
       role="img"
       aria-label={`${label}: from ${say(first)} to ${say(last)}. Lowest ${say(low)}, highest ${say(high)}.`}
+      style={styles.chart}
     >
-      <Line>
-        <View
-          style={{ flex: 1, height, overflow: 'hidden' }}
-          onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
-        >
-          {width > 0 && <Chart option={option} width={width} height={height} />}
+      <View {...measured} style={styles.plot}>
+        <View style={[styles.rules, { height }]}>
+          {scale.map((value) => (
+            <View key={value} style={[styles.rule, { backgroundColor: color }]} />
+          ))}
         </View>
-        <View style={{ height, justifyContent: 'space-between', alignItems: 'flex-end' }}>
-          {caption(high.yText)}
-          {low.y !== high.y && caption(low.yText)}
+        {width > 0 && <Chart option={option} width={width} height={height} />}
+        <Line style={styles.dates}>{dateLabels(first.date, last.date).map(caption)}</Line>
+      </View>
+      {scale.length > 0 && (
+        <View style={[styles.scale, { minHeight: height }]}>
+          {scale.map((value) => format(toDecimal(value))).map(caption)}
         </View>
-      </Line>
-      <Line style={{ width: width || undefined, justifyContent: 'space-between' }}>
-        {caption(first.xText)}
-        {caption(last.xText)}
-      </Line>
-    </Column>
+      )}
+    </Line>
   );
 }
+
+const styles = StyleSheet.create({
+  chart: { alignItems: 'flex-start' },
+  plot: { flex: 1, overflow: 'hidden' },
+  rules: { justifyContent: 'space-between', paddingVertical: MARGIN },
+  rule: { height: 1, opacity: 0.15 },
+  dates: { justifyContent: 'space-between' },
+  scale: { justifyContent: 'space-between', alignItems: 'flex-end' },
+});

@@ -1,3 +1,0 @@
-import { ownerScreen } from '../../../../features/shell/owner-screen';
-
-export default ownerScreen('ValueScreen');

@@ -1,0 +1,3 @@
+import { ownerScreen } from '../../features/shell/owner-screen';
+
+export default ownerScreen('NetWorthScreen');

@@ -1,0 +1,95 @@
+import type { Asset, ValuePoint } from '@organizer/core/register/asset';
+import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
+import { useFormState } from 'react-hook-form';
+import { messageOf } from '../../data/http';
+import { observable, useObservable } from '../../data/observable';
+import { useVault } from '../../data/use-vault';
+import { Button } from '../../ui/button';
+import { ConfirmDialog } from '../../ui/confirm-dialog';
+import { Dialog } from '../../ui/dialog';
+import { ErrorNote } from '../../ui/status';
+import { LeaveDialog } from '../shell/leave-dialog';
+import { submitting } from '../shell/submit';
+import { DateField } from './date-field';
+import { AmountField, useValueForm } from './value-form';
+
+interface Props {
+  asset: Asset;
+  /** The one to correct. Without it, a value is added. */
+  point?: ValuePoint;
+  onClose(): void;
+}
+
+function RemoveDialog({ asset, point, onClose, onCancel }: Required<Props> & { onCancel(): void }) {
+  const { edits } = useVault();
+  const removal = useMutation({
+    mutationFn: () => edits.removePoint(asset.id, point.id),
+    onSuccess: onClose,
+  });
+  return (
+    <ConfirmDialog
+      title="Remove this value?"
+      text="The rest of the history stays."
+      confirmLabel="Remove"
+      busy={removal.isPending}
+      error={removal.error ? messageOf(removal.error) : undefined}
+      onConfirm={removal.mutate}
+      onCancel={onCancel}
+    />
+  );
+}
+
+/** Apart from the form, so that a save does not wait for the fields to be drawn again. */
+function SaveButton({ form, onPress }: { form: ReturnType<typeof useValueForm>; onPress(): void }) {
+  const { isSubmitting, errors } = useFormState({ control: form.control });
+  return (
+    <>
+      <ErrorNote message={errors.root?.message} />
+      <Button label="Save" busy={isSubmitting} onPress={onPress} />
+    </>
+  );
+}
+
+export function ValueSheet({ asset, point, onClose }: Props) {
+  const { edits } = useVault();
+  const form = useValueForm(asset, point);
+  const [question, ask] = useState<'leave' | 'remove'>();
+  const submit = submitting(form, (valuation) =>
+    edits.saveAsset({}, { ...valuation, id: point?.id }, asset.id).then(onClose),
+  );
+  const leave = form.formState.isDirty ? () => ask('leave') : onClose;
+  const stay = () => ask(undefined);
+
+  if (question === 'leave') return <LeaveDialog onStay={stay} onLeave={onClose} />;
+  if (question === 'remove' && point)
+    return <RemoveDialog asset={asset} point={point} onClose={onClose} onCancel={stay} />;
+  return (
+    <Dialog isSheet title={asset.name} onDismiss={leave}>
+      <AmountField
+        autoFocus
+        asset={asset}
+        form={form}
+        label={point && 'Correct this value'}
+        onSubmit={submit}
+      />
+      <DateField control={form.control} name="date" label="Valuation date" />
+      <SaveButton form={form} onPress={submit} />
+      {point && asset.history.length > 1 && (
+        <Button variant="danger" icon="remove" label="Remove this value" onPress={() => ask('remove')} />
+      )}
+      <Button variant="text" label="Cancel" onPress={leave} />
+    </Dialog>
+  );
+}
+
+export function UpdateValueButton({ asset, compact }: { asset: Asset; compact?: boolean }) {
+  // Unlike React's own state, this closes the sheet in the very frame that shows the new value.
+  const [isOpen] = useState(() => observable(false));
+  return (
+    <>
+      <Button compact={compact} label="Update value" onPress={() => isOpen.set(true)} />
+      {useObservable(isOpen) && <ValueSheet asset={asset} onClose={() => isOpen.set(false)} />}
+    </>
+  );
+}
