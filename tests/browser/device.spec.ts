@@ -155,9 +155,16 @@ test('an upload that fails says why and can be retried, one can be canceled, and
   await expect(screen(page)).not.toContainText('Slow');
 });
 
-test('a second tab can take over, and signing out wipes the copy', async ({ page, context, owner }) => {
+test('the tab that asks takes over, also from one that waited longer, and signing out wipes the copy', async ({
+  page,
+  context,
+  owner,
+}) => {
   await owner.push(newAsset({ currency: 'USD' }));
   await signIn(page, owner);
+  const forgotten = await context.newPage();
+  await forgotten.goto('/');
+  await expect(heading(forgotten, 'Opening…')).toBeVisible();
   const second = await context.newPage();
   await second.goto('/');
   await button(second, 'Use it here').click();

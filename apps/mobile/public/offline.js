@@ -4,9 +4,11 @@ window.addEventListener('load', () =>
 );
 
 // Left to itself, a browser keeps the old version through any number of reloads, until its last tab is closed.
-if (performance.getEntriesByType('navigation')[0]?.type === 'reload')
+const [visit] = performance.getEntriesByType('navigation');
+if (visit?.type === 'reload')
   navigator.serviceWorker?.ready.then(({ waiting }) => {
     if (!waiting) return;
-    navigator.serviceWorker.addEventListener('controllerchange', () => location.reload());
+    // Not reload(): until the store is open, the router shows another screen's address.
+    navigator.serviceWorker.addEventListener('controllerchange', () => location.replace(visit.name));
     waiting.postMessage({ type: 'SKIP_WAITING' });
   });

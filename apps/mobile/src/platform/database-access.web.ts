@@ -8,10 +8,11 @@ export const databaseAccess: DatabaseAccess = {
   // A browser clears a site's sign-in together with its files.
   isNewInstall: () => false,
   exclusively() {
+    // SQLite keeps its files until the page goes, so the lock is held as long, and giving way means leaving.
+    // A tab that only waits leaves too, or it would be served before the one that asked.
+    tabs.onmessage = () => window.location.replace('/app/elsewhere.html');
     held ??= new Promise((granted) =>
       navigator.locks.request('database', () => {
-        // SQLite keeps its files until the page goes, so the lock is held as long, and giving way means leaving.
-        tabs.onmessage = () => window.location.replace('/app/elsewhere.html');
         granted();
         return new Promise(() => {});
       }),
