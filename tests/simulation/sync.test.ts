@@ -72,12 +72,12 @@ async function householdOn(site) {
       backup = await Promise.all(SYNCED_TABLES.map(rowsOf));
     },
     async restore() {
-      const { db } = site.server.ctx;
+      const { db, config } = site.server.ctx;
       for (const [index, table] of SYNCED_TABLES.entries()) {
         await db.deleteFrom(table).execute();
         for (const row of backup[index] ?? []) await db.insertInto(table).values(row).execute();
       }
-      await markRestored(db);
+      await markRestored(db, config);
       await site.server.close();
       site.server = await startTestServer(site.server);
     },
