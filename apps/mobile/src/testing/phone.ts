@@ -55,6 +55,7 @@ export function touch(element) {
 
 /** Starts the real app, with whatever the phone has stored, as a tap on its icon or on a link does. */
 export function launch(link = 'assetorganizer://') {
+  require('../data/session').session.set({ status: 'loading' });
   // The router asks the one on iOS and the other on Android.
   require('expo-linking').getLinkingURL = () => link;
   Linking.getInitialURL = async () => link;
@@ -91,10 +92,11 @@ export async function press(name: string | RegExp, role = 'button') {
 }
 
 /** With the system's own button, where there is one. */
-export const goBack = () =>
-  Platform.OS === 'android'
-    ? act(() => void [...backListeners].reverse().some((listener) => listener()))
-    : press('Back');
+export async function goBack() {
+  if (Platform.OS !== 'android') return press('Back');
+  act(() => void [...backListeners].reverse().some((listener) => listener()));
+}
+
 export const type = async (label: string, text: string) =>
   fireEvent.changeText(await screen.findByLabelText(label), text);
 export const see = (text: string | RegExp) => screen.findAllByText(text);
