@@ -60,7 +60,7 @@ export async function startWorld() {
     backUp: () => restartAfterCopy('out'),
     async restore() {
       await restartAfterCopy('back');
-      await markRestored(world.server.ctx.db);
+      await markRestored(world.server.ctx.db, world.server.ctx.config);
       await settleRestore(world.server.ctx);
     },
   };

@@ -82,7 +82,7 @@ test('a restore suspends open grants until 7 days after the owner is told', asyn
   const [release] = await anna.releases();
   const browser = await open(release);
   server.mailer.refuse = () => new Error('Try later');
-  await markRestored(server.ctx.db);
+  await markRestored(server.ctx.db, server.ctx.config);
   await settleRestore(server.ctx);
   await passDays(20);
   server.mailer.refuse = undefined;
@@ -104,7 +104,7 @@ test('after a restore, a contact who confirmed late waits until 7 days after the
   await server.submit(pathIn((await mails(ben.email, /has named you/)).at(-1)));
   await passDays(1);
   server.mailer.refuse = () => new Error('Try later');
-  await markRestored(server.ctx.db);
+  await markRestored(server.ctx.db, server.ctx.config);
   await settleRestore(server.ctx);
   await passDays(10);
   server.mailer.refuse = undefined;

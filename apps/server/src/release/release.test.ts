@@ -127,7 +127,7 @@ test('a release that was refused for over a year is still tried after a restore'
   server.mailer.refuse = ({ to }) => (to === anna.email ? new NoSuchMailbox() : undefined);
   await release(household);
   server.clock.advance(400 * DAY);
-  await markRestored(server.ctx.db);
+  await markRestored(server.ctx.db, server.ctx.config);
   await settleRestore(server.ctx);
   server.mailer.refuse = undefined;
   await passDays(8);
