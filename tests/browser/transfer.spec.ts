@@ -33,6 +33,9 @@ test('a spreadsheet is previewed, corrected, imported twice and undone, and an e
   await button(page, 'A comma, as in 1.234,50').click();
   await expect(screen(page)).toContainText(/\$3,500\.00.*Row 4Left out\. “lots” is not an amount/s);
   await button(page, /^Aunt May/).click();
+  await page.getByRole('radio', { name: 'Leave out' }).click();
+  await expect(screen(page)).toContainText(/after this import\$2,500\.00.*Left out by you1/s);
+  await button(page, /^Aunt May/).click();
   await expectAccessible(page);
   await page.getByRole('radio', { name: 'Loans' }).click();
   await expect(screen(page)).toContainText('after this import$1,500.00');

@@ -19,6 +19,7 @@ export const limits = {
   unpackedImportBytes: 100 * MEBIBYTE,
   importRows: 200_000,
   importColumns: 1_000,
+  workbookCells: 5_000_000,
   archiveBytes: 2560 * MEBIBYTE,
   changesPerPush: 500,
   pushBytes: 4 * MEBIBYTE,

@@ -63,8 +63,12 @@ export async function previewImport(
     today: localDateOf(Date.now()),
     ...(locale && conventionsIn(locale)),
   });
-  if (question)
-    throw new OperatorError(`${question.text} Say so with --locale, such as en-US, en-GB or de-DE.`);
+  if (question) {
+    const remedy = question.answers[0]?.choice.firstYear
+      ? 'Write the year beside each month.'
+      : 'Say so with --locale, such as en-US, en-GB or de-DE.';
+    throw new OperatorError(`${question.text} ${remedy}`);
+  }
   if (outcome.assets.length === 0)
     throw new OperatorError(['No asset could be read.', ...problems.slice(0, 10).map(inWords)].join('\n'));
 

@@ -1,41 +1,23 @@
 import { limits } from '../limits';
 import { onceFor } from '../once-for';
 import { formatCount } from '../text/count';
-import { folded } from '../text/folded';
 import type { Entry } from './lines';
-import { type Choices, groupChoiceKey, type ImportedAsset, type Problem, Unreadable } from './outcome';
+import { byAsset, type Entries } from './namesakes';
+import type { Choices, ImportedAsset, Problem } from './outcome';
 import { fieldsOfGroup } from './row-fields';
 import { groupNamedBy } from './vocabulary';
 
-type Entries = [Entry, ...Entry[]];
-
-/** One name with two values on one date is two assets: dropping either would make the total wrong. */
-function grouped(entries: Entry[], problems: Problem[]): Entries[] {
-  const [assets, onDate] = [new Map<string, Entries>(), new Map<string, number>()];
-  const plain = onceFor(folded);
-  // A row that names no kind belongs with the one before it of that name.
-  const lastKinds = new Map<string, string>();
-  const nameOf = ({ stated: { name, institution = '', referenceLast4, isLiability }, currency }: Entry) =>
-    [plain(name), plain(institution), referenceLast4, currency, isLiability === true].join('\n');
-  for (const entry of [...entries].reverse())
-    if (entry.kindText) lastKinds.set(nameOf(entry), plain(entry.kindText));
-  for (const entry of entries) {
-    const [{ name }, fullName] = [entry.stated, nameOf(entry)];
-    const kind = plain(entry.kindText) || lastKinds.get(fullName) || '';
-    const [identity, isOtherKind] = [`${fullName}\n${kind}`, kind !== (lastKinds.get(fullName) ?? '')];
-    lastKinds.set(fullName, kind);
-    const namesakes = onDate.get(`${identity}\n${entry.date}`) ?? 0;
-    onDate.set(`${identity}\n${entry.date}`, namesakes + 1);
-    const known = assets.get(`${identity}\n${namesakes}`);
-    if (known) known.push(entry);
-    else assets.set(`${identity}\n${namesakes}`, [entry]);
-    if (!known && (namesakes > 0 || isOtherKind))
-      problems.push({
-        row: entry.row,
-        message: `“${name}” appears more than once${isOtherKind ? ', with different kinds' : entry.date ? ' for one date' : ''}. Each counts as an asset of its own.`,
-      });
-  }
-  return [...assets.values()];
+/** An asset is owned or owed for its whole history, so the days on the other side cannot be kept. */
+function onOneSide(entries: Entry[], isNegative: boolean, problems: Problem[]): Entry[] {
+  const isOpposite = (entry: Entry) => entry.isNegative !== isNegative && Number(entry.amount) > 0;
+  const [first, ...more] = entries.filter(isOpposite);
+  if (!first) return entries;
+  const days = more.length > 0 ? `${first.date} and ${formatCount(more.length)} more` : first.date;
+  problems.push({
+    row: first.row,
+    message: `Left out. “${first.stated.name}” has the opposite sign to its latest value on ${days}.`,
+  });
+  return entries.filter((entry) => !isOpposite(entry));
 }
 
 function assetOf(
@@ -44,67 +26,78 @@ function assetOf(
   { groups, today }: Choices,
   problems: Problem[],
 ): ImportedAsset {
-  const { row, section } = entries[0];
-  const byDate = new Map(entries.map((entry) => [entry.date ?? today, entry]));
-  const dated = [...byDate].sort(([a], [b]) => (a < b ? -1 : 1));
-  const said: ImportedAsset['stated'] = Object.assign({}, ...dated.map(([, { stated }]) => stated));
-  const stated = { ...said, ...fieldsOfGroup(groups?.[groupChoiceKey({ row, stated: said })]) };
-  const isNegative = dated.filter(([, { amount }]) => Number(amount) > 0).at(-1)?.[1].isNegative ?? false;
+  const { row, column, section } = entries[0];
+  const dated = [...entries]
+    .sort((a, b) => ((a.date ?? today) < (b.date ?? today) ? -1 : 1))
+    // A column of current values may stand beside the one for this month.
+    .filter(({ date = today }, place, all) => date !== today || place === all.length - 1);
+  const said: ImportedAsset['stated'] = Object.assign(
+    {},
+    ...dated.map(({ stated }) => stated).filter((stated, place, all) => stated !== all[place - 1]),
+  );
+  const isNegative = [...dated].reverse().find(({ amount }) => Number(amount) > 0)?.isNegative ?? false;
+  const key = [row, column, section, said.name].join();
+  const chosen = groups?.[key];
+  const stated = { ...said, ...fieldsOfGroup(chosen) };
 
   // In a file that writes debts with a minus, a name alone does not make one.
   const named = groupNamedBy(stated.name);
-  const suggested = section ?? (named === 'liability' && signsShowDebts ? undefined : named);
+  const isOverruled =
+    named === 'liability' && signsShowDebts && !isNegative && Number(dated.at(-1)?.amount) > 0;
   const guessed = {
     kind: 'other' as const,
     isLiability: false,
-    ...fieldsOfGroup(suggested),
+    ...fieldsOfGroup(section ?? (isOverruled ? undefined : named)),
     ...(isNegative && { isLiability: true }),
   };
+  // A mortgage is often listed with its house.
+  if (named === 'liability' && section === 'property' && !isOverruled) guessed.isLiability = true;
   // An overdrawn account is owed, whatever its kind.
-
   if (isNegative && stated.isLiability === false) {
     stated.isLiability = true;
     problems.push({ row, message: `“${stated.name}” is below zero, so it counts as a debt.` });
   }
-
-  const isKnownDebt = said.isLiability || section === 'liability';
-  const history = dated.flatMap(([date, entry]) => {
-    if (isKnownDebt || entry.isNegative === isNegative || Number(entry.amount) === 0)
-      return [{ date, amount: entry.amount, currency: entry.currency }];
+  if (named === 'liability' && !chosen && !(stated.isLiability ?? guessed.isLiability))
     problems.push({
-      row: entry.row,
-      message: `Left out. “${stated.name}” has the opposite sign on ${date} to its latest value.`,
+      row,
+      message: `“${stated.name}” sounds like a debt, but the file does not mark it as one, so it counts as an asset.`,
     });
-    return [];
-  });
-  if (history.length > limits.valuePointsPerAsset)
-    throw new Unreadable(
-      `“${stated.name}” has more than ${formatCount(limits.valuePointsPerAsset)} values, which is the limit for one asset.`,
-    );
+
+  const kept = said.isLiability || section === 'liability' ? dated : onOneSide(dated, isNegative, problems);
   return {
+    key,
     row,
     stated,
     guessed,
-    history: history as ImportedAsset['history'],
+    history: kept.map(({ date = today, amount, currency }) => ({
+      date,
+      amount,
+      currency,
+    })) as ImportedAsset['history'],
     isOwed:
       stated.isLiability ??
       (isNegative ||
         section === 'liability' ||
-        (signsShowDebts || guessed.kind === 'bank' ? guessed.isLiability : undefined)),
+        ((signsShowDebts && !isOverruled) || guessed.kind === 'bank' ? guessed.isLiability : undefined)),
     isDated: entries.some(({ date }) => date),
   };
 }
 
-export function assetsOf(
-  entries: Entry[],
-  choices: Choices,
-): { assets: ImportedAsset[]; problems: Problem[] } {
-  const problems: Problem[] = [];
-  const groups = grouped(entries, problems);
+/** Past a limit there are no assets, and only that problem. Correcting a column may bring the file under it. */
+export function assetsOf(entries: Entry[], choices: Choices, problems: Problem[]): ImportedAsset[] | Problem {
+  const groups = byAsset(entries, problems);
   if (groups.length > limits.assets)
-    throw new Unreadable(
-      `This file has ${formatCount(groups.length)} assets, and an account can hold ${formatCount(limits.assets)}.`,
-    );
-  const signsShowDebts = entries.some(({ isNegative }) => isNegative);
-  return { assets: groups.map((group) => assetOf(group, signsShowDebts, choices, problems)), problems };
+    return {
+      message: `This file has ${formatCount(groups.length)} assets, and an account can hold ${formatCount(limits.assets)}.`,
+    };
+  const [longest] = groups.find(({ length }) => length > limits.valuePointsPerAsset) ?? [];
+  if (longest)
+    return {
+      message: `“${longest.stated.name}” has more than ${formatCount(limits.valuePointsPerAsset)} values, which is the limit for one asset.`,
+    };
+
+  // An overdrawn account has its minus in any file, and does not show how this one writes its loans.
+  const isAccount = onceFor(({ name, kind }: Entry['stated']) => (kind ?? groupNamedBy(name)) === 'bank');
+  const signsShowDebts = entries.some(({ isNegative, stated }) => isNegative && !isAccount(stated));
+  return groups.map((group) => assetOf(group, signsShowDebts, choices, problems));
 }

@@ -8,5 +8,11 @@ export interface Sheet {
   rows: Cell[][];
 }
 
+export interface NumberedRow {
+  cells: Cell[];
+  /** As a spreadsheet numbers it. */
+  row: number;
+}
+
 export const textOf = (cell: Cell | undefined): string =>
   typeof cell === 'object' ? ('number' in cell ? cell.number : cell.date) : (cell ?? '');

@@ -1,6 +1,6 @@
 import { isCurrency } from '../money/currencies';
-import { readTypedCurrency } from '../money/currency-search';
-import { onceFor } from '../once-for';
+import { currencyNames } from '../money/currency-search';
+import { folded } from '../text/folded';
 
 /** A hundredth of a pound, in which London quotes shares. */
 export const PENCE = 'GBp';
@@ -22,6 +22,14 @@ const bySign = new Map(
     '₱': 'PHP',
     '₴': 'UAH',
     '₦': 'NGN',
+    円: 'JPY',
+    元: 'CNY TWD',
+    원: 'KRW',
+    r: 'ZAR',
+    rm: 'MYR',
+    rp: 'IDR',
+    tl: 'TRY',
+    lei: 'RON MDL',
     us$: 'USD',
     c$: 'CAD',
     ca$: 'CAD',
@@ -46,7 +54,7 @@ const bySign = new Map(
   }).map(([sign, codes]) => [sign, codes.split(' ')]),
 );
 
-const codeNamedBy = onceFor(readTypedCurrency);
+const byName = new Map(Object.entries(currencyNames).map(([code, name]) => [folded(name), code]));
 
 /** A code in any case, a sign or a name. */
 export function currencyNamedBy(text: string, likely: string): string | undefined {
@@ -55,16 +63,5 @@ export function currencyNamedBy(text: string, likely: string): string | undefine
   const codes = bySign.get(text.toLowerCase().replace(/\.$/, ''));
   // Nothing but the owner's own currency tells the crowns apart.
   if (codes) return codes.includes(likely) ? likely : codes.includes('SEK') ? undefined : codes[0];
-  const code = codeNamedBy(text);
-  return isCurrency(code) ? code : undefined;
-}
-
-/** From a heading such as "Value (EUR)" or "Savings in £". */
-export function currencyInHeading(heading: string, likely: string): string | undefined {
-  const [, inBrackets, atEnd] =
-    /[([](?:in )?([A-Za-z]{3}|\S{0,2}\p{Sc})[)\]]|[ _]([A-Z]{3}|eur|usd|gbp|chf|\S{0,2}\p{Sc})$/u.exec(
-      heading,
-    ) ?? [];
-  const sign = inBrackets ?? atEnd;
-  return sign && !/^(all|top)$/i.test(sign) ? currencyNamedBy(sign, likely) : undefined;
+  return byName.get(folded(text));
 }

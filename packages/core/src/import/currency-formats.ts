@@ -1,4 +1,3 @@
-import { strFromU8, strToU8 } from 'fflate';
 import { currencyNamedBy } from './currencies';
 
 // A workbook keeps the £ of £1,200 in the cell's format, which the reading library does not hand out.
@@ -35,22 +34,15 @@ function signsIn(styles: string): (string | undefined)[] {
   return (cellStyles.match(/<(\w+:)?xf\b[^<]*/g) ?? []).map((tag) => formats.get(attribute(tag, 'numFmtId')));
 }
 
-/** Turns `1200` into `1200 £` in each of a workbook's parts. */
-export function withCurrenciesShown(parts: Record<string, Uint8Array>): Record<string, Uint8Array> {
-  const signs = signsIn(strFromU8(parts['xl/styles.xml'] ?? new Uint8Array()));
-  if (!signs.some(Boolean)) return parts;
-  const shown = (xml: string) =>
-    xml.replace(
-      /(<(?:\w+:)?c\s[^<>]*[^/<>])>(?:<(?:\w+:)?f\b[^<]*(?:<\/(?:\w+:)?f>)?)?<(?:\w+:)?v>[^<]+/g,
-      (cell, tag) => {
-        const sign = (attribute(tag, 't') ?? 'n') === 'n' && signs[Number(attribute(tag, 's') ?? 0)];
-        return sign ? `${cell} ${sign}` : cell;
-      },
-    );
-  return Object.fromEntries(
-    Object.entries(parts).map(([name, xml]) => [
-      name,
-      name.includes('/worksheets/') ? strToU8(shown(strFromU8(xml))) : xml,
-    ]),
-  );
+const CELL_UP_TO_VALUE =
+  /(<(?:\w+:)?c\s[^<>]*[^/<>])>(?:<(?:\w+:)?f\b[^<]*(?:<\/(?:\w+:)?f>)?)?<(?:\w+:)?v>[^<]+/g;
+
+/** Gives what turns `1200` into `1200 £` in a sheet's XML. */
+export function currenciesShownBy(styles: string): (xml: string) => string {
+  const signs = signsIn(styles);
+  const shown = (cell: string, tag: string) => {
+    const sign = !/\st="(?!n")/.test(tag) && signs[Number(/\ss="(\d+)"/.exec(tag)?.[1] ?? 0)];
+    return sign ? `${cell} ${sign}` : cell;
+  };
+  return (xml) => (signs.some(Boolean) ? xml.replace(CELL_UP_TO_VALUE, shown) : xml);
 }

@@ -19,7 +19,7 @@ const DAY_AND_MONTH = /^(\d{1,2}) ?([-/.]) ?(\d{1,2}) ?\2 ?(\d\d|\d{4})$/;
 const plainOf = (cell: Cell) =>
   folded(textOf(cell))
     .replace(
-      /^(current |market )?(value|balance|worth|wert|saldo)( (as of|as at|at|on|in|per))?\W+(.*?)\)?$/,
+      /^(current |market )?(value|balance|amount|worth|as of|as at|wert|saldo|stand|solde|valeur|valor)( (as of|as at|at|on|in|per|am|zum|au))?\W+(.*?)\)?$/,
       '$5',
     )
     .replace(TIME, '')
@@ -63,12 +63,18 @@ function periodEnd(
   return start && end && start <= today && today < end ? today : end;
 }
 
+/** From 1, for a word that is a month's name or the start of one. */
+export function monthCalled(text: string): number | undefined {
+  const [, word] = /^(\p{L}{3,})\.?$/u.exec(text) ?? [];
+  return word ? LANGUAGES.map((language) => monthNamed(folded(word), language)).find(Boolean) : undefined;
+}
+
 function readNamed(text: string, today: CalendarDate): CalendarDate | null {
   const words = (text.match(/\p{L}{3,}/gu) ?? []).filter(
     (word) => !/^((mon|tues?|wed(nes)?|thu(rs)?|fri|sat(ur)?|sun)(day)?|value|balance)$/.test(word),
   );
   const [word = ''] = words;
-  const month = words.length === 1 && LANGUAGES.map((language) => monthNamed(word, language)).find(Boolean);
+  const month = words.length === 1 && monthCalled(word);
   const [first, second, extra] = text.match(/\d+/g) ?? [];
   if (!month || !first || extra) return null;
   if (!second) return /^(\d\d|\d{4})$/.test(first) ? dateOf(today, first, month) : null;

@@ -1,22 +1,23 @@
 import Papa from 'papaparse';
 import { limits } from '../limits';
 import type { Cell } from './cells';
-import { findHeader, HEADER_WITHIN } from './columns';
+import { findHeader, HEADER_WITHIN } from './header';
 import { Unreadable } from './outcome';
 
-const DELIMITERS = [',', ';', '\t', '|'];
+// The comma comes last, as it loses a draw: it also stands in amounts.
+const DELIMITERS = ['\t', ';', '|', ','];
 
 // ="0042" and '0042 are how people make a spreadsheet keep text as it is.
-const tidy = (cell: string) =>
-  cell
-    .trim()
-    .replace(/^="(.*)"$/s, '$1')
-    .replace(/^'(?=[=+\-@\d])/, '');
+function tidy(cell: string): string {
+  const text = cell.trim();
+  return text[0] === '=' || text[0] === "'" ? text.replace(/^="(.*)"$|^'(?=[=+\-@\d])/s, '$1') : text;
+}
 
 function parse(text: string, delimiter: string, preview: number) {
   // A space between a separator and a quote would otherwise make the quote part of the text.
   const spaced = new RegExp(`(^|[${delimiter}]) +(?=")`, 'gm');
-  const { data, errors } = Papa.parse<string[]>(text.replace(spaced, '$1'), {
+  const tight = text.includes(' "') ? text.replace(spaced, '$1') : text;
+  const { data, errors } = Papa.parse<string[]>(tight, {
     delimiter,
     newline: '\n',
     preview,
@@ -27,12 +28,14 @@ function parse(text: string, delimiter: string, preview: number) {
 /** The separator is the one that gives the best heading row: counting them fails on titles and decimal commas. */
 export function readDelimited(source: string, today: string): Cell[][] {
   const text = source.replace(/\r\n?/g, '\n');
-  const scoreOf = (delimiter: string) =>
-    findHeader(parse(text.slice(0, 100_000), delimiter, HEADER_WITHIN).rows, today).score;
-  const scores = DELIMITERS.map(scoreOf);
+  const start = text.slice(0, 100_000);
+  const present = DELIMITERS.filter((delimiter) => start.includes(delimiter));
+  const scores = present.map(
+    (delimiter) => findHeader(parse(start, delimiter, HEADER_WITHIN).rows, today).score,
+  );
   const { rows, errors } = parse(
     text,
-    DELIMITERS[scores.indexOf(Math.max(...scores))] ?? ',',
+    present[scores.indexOf(Math.max(...scores))] ?? ',',
     limits.importRows + 2,
   );
   const open = errors.find(({ code }) => code === 'MissingQuotes');

@@ -1,32 +1,34 @@
 import { onceFor } from '../once-for';
 import { type Heading, headingIn } from './headings';
 import type { Entry, Line } from './lines';
-import { countAddingUpTo } from './sums';
+import { countAddingUpTo, isPrecise, SHORT_SHEET } from './sums';
 import { groupNamedBy, totalIn } from './vocabulary';
-
-const MAX_UNDER_A_HEADING = 200;
 
 /** Which rows are headings, and which only might be: one row that equals the next few is as likely chance. */
 export function headingRowsIn(lines: Line[]): { headings: Map<Line, Heading>; doubtful: Set<Line> } {
   const headingOf = onceFor(headingIn);
 
   function* below(place: number, { column }: Entry): Generator<Entry> {
-    for (const { label, entries } of lines.slice(place + 1, place + MAX_UNDER_A_HEADING))
+    for (const { label, entries } of lines.slice(place + 1, place + SHORT_SHEET))
       if (!headingOf(label)?.isSide && !totalIn(label))
         yield* entries.filter((entry) => entry.column === column);
   }
 
-  const found = lines.flatMap((line, place) => {
-    const [heading, [first]] = [!line.isSurelyTotal && headingOf(line.label), line.entries];
+  const found: { line: Line; heading: Heading; place: number }[] = [];
+  const isShort = lines.length <= SHORT_SHEET;
+  lines.forEach((line, place) => {
+    const first = line.entries[0];
     // In a history, every day has a row called "Savings".
-    if (!heading || (first?.date && lines.length > MAX_UNDER_A_HEADING)) return [];
-    return !first || countAddingUpTo(first, below(place, first)) > (heading.isSide ? 0 : 1)
-      ? [{ line, heading, place }]
-      : [];
+    if (line.isSurelyTotal || (first?.date && !isShort)) return;
+    const heading = headingOf(line.label) ?? (isShort && first && isPrecise(first) && { isSide: false });
+    if (heading && (!first || countAddingUpTo(first, below(place, first)) > (heading.isSide ? 0 : 1)))
+      found.push({ line, heading, place });
   });
 
-  const summed = found.filter(({ line, heading }) => !heading.isSide && line.entries.length > 0);
-  const doubtful = new Set(summed.length === 1 ? summed.map(({ line }) => line) : []);
+  const summed = found.flatMap(({ line, heading }) => (!heading.isSide && line.entries[0] ? [line] : []));
+  const doubtful = new Set(
+    summed.length === 1 ? summed.filter(({ entries }) => !entries.some(isPrecise)) : [],
+  );
   // In a list with no other heading, "Student loans" above "House" is a loan that was paid off.
   const isPaidOff = ({ heading, place }: (typeof found)[number]) =>
     found.length === 1 &&

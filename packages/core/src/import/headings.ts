@@ -9,9 +9,11 @@ export interface Heading {
 
 const sideCalled = (names: string) =>
   new RegExp(`^((my|our|current|fixed|liquid|other|personal|(short|long) term|non current) )*(${names})$`);
-const OWNED = sideCalled('assets?|what (i|we) own|aktiva|vermogen(swerte)?|actifs?|activos');
+const OWNED = sideCalled(
+  'assets?|what (i|we) own|aktiva|vermogen(swerte)?|actifs?|ac?tivos?|attivita|bezittingen',
+);
 const OWED = sideCalled(
-  'liabilit(y|ies)|debts?|what (i|we) owe|schulden|verbindlichkeiten|passiva|passifs?|dettes|deudas',
+  'liabilit(y|ies)|debts?|what (i|we) owe|schulden|verbindlichkeiten|passiva|passifs?|dettes|deudas|pass?ivos?|dividas|debiti|passivita',
 );
 const CATEGORY =
   /(^| )(loans|cards|mortgages|accounts|investments|stocks|bonds|funds|pensions|properties|policies|vehicles)$|^(bank|cash|property|real estate|insurance|retirement|savings|immobilien|versicherungen)$/;
@@ -23,6 +25,11 @@ export function headingIn(text: string): Heading | undefined {
   if (OWED.test(words)) return { isSide: true, group: 'liability' };
   return CATEGORY.test(words) ? { isSide: false, group: groupNamedBy(text) } : undefined;
 }
+
+/** Whether the names in a column under this heading are those of debts. */
+export const headsDebts = (text: string): boolean =>
+  headingIn(text)?.group === 'liability' ||
+  /^(debt|loan|liability|lender|creditor|credit card)s?( name)?$/.test(wordsOf(text));
 
 /** Follows the headings and totals of a sheet from top to bottom, and knows which group a row stands under. */
 export function followHeadings() {

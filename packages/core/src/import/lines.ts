@@ -1,16 +1,19 @@
 import type { CalendarDate } from '../dates/calendar-date';
-import { toDecimal } from '../money/decimal';
 import { onceFor } from '../once-for';
-import type { AssetFields } from '../register/asset';
 import type { AssetGroup } from '../register/kinds';
-import { readAmount, type SignedAmount, scaleInHeading } from './amounts';
-import { type Cell, textOf } from './cells';
-import { hasAmounts, isUsualHeading, type Role } from './columns';
+import { readAmount, type SignedAmount } from './amounts';
+import { type Cell, type NumberedRow, textOf } from './cells';
+import { hasAmounts, type Role } from './columns';
 import type { Conventions } from './conventions';
-import { currencyInHeading, currencyNamedBy } from './currencies';
+import { currencyNamedBy } from './currencies';
 import { readDate } from './dates';
+import { headingIn } from './headings';
 import type { Choices, ImportedAsset, Problem } from './outcome';
-import { describingRoles, fieldsIn, RowProblem } from './row-fields';
+import type { OwnTotal } from './own-total';
+import { detailsReader, RowProblem } from './row-fields';
+import type { Table } from './table';
+import { type Unit, unitInHeading, unitInName } from './units';
+import { isUsualHeading } from './usual-headings';
 import { totalIn } from './vocabulary';
 
 /** One value of one asset. Every layout of a sheet comes down to a list of these. */
@@ -34,26 +37,55 @@ export interface Line {
   entries: Entry[];
 }
 
+interface AmountColumn {
+  place: number;
+  role: Role;
+  heading: string;
+  unit: Unit;
+}
+
 const NO_VALUE = /^(n\/?a|null|none|\?)?$/i;
 
-export function lineReader(header: Cell[], roles: Role[], reading: Conventions & Choices) {
-  const [lines, problems] = [[] as Line[], [] as Problem[]];
-  const columns = header.flatMap((heading, place) => {
-    const [role, text] = [roles[place] ?? 'ignored', textOf(heading)];
-    // An asset's name is no unit, though "401(k)" looks like one.
-    const scale = role === 'asset' ? 1n : scaleInHeading(text);
-    const unit = { currency: currencyInHeading(text, reading.currency), scale };
-    return hasAmounts(role) ? [{ place, role, heading: text, ...unit }] : [];
-  });
-  type Filled = { column: (typeof columns)[number]; cell: Cell };
+export function lineReader(
+  { header, roles, unit: titled, debtColumns }: Table,
+  choices: Conventions & Choices,
+) {
+  const [lines, problems, totals] = [[] as Line[], [] as Problem[], [] as OwnTotal[]];
+  const reading = { ...choices, currency: titled?.currency ?? choices.currency };
+  function takeUnitsFrom(headings: Cell[], wanted: AmountColumn[]): void {
+    for (const column of wanted) {
+      const unitIn = column.role === 'asset' ? unitInName : unitInHeading;
+      column.unit = unitIn(textOf(headings[column.place]), reading.currency);
+    }
+  }
+  const allColumns = roles.map((role, place) => ({
+    place,
+    role,
+    heading: textOf(header.cells[place]),
+    unit: {},
+  }));
+  takeUnitsFrom(header.cells, allColumns);
+  const columns = allColumns.filter(({ role }) => hasAmounts(role));
+  const totalColumns = allColumns
+    .filter(({ role, heading }) => roles.includes('asset') && role === 'ignored' && totalIn(heading))
+    .map((column) => ({ column, total: { label: column.heading, amounts: [] } as OwnTotal }));
+  totals.push(...totalColumns.map(({ total }) => total));
+  const places = new Map(roles.map((role) => [role, roles.indexOf(role)]));
+  const textIn = (cells: Cell[], role: Role) => {
+    const place = places.get(role);
+    return place === undefined ? '' : textOf(cells[place]);
+  };
 
   // A file with a history says the same things about an asset in each of its rows.
-  const dateNamedBy = onceFor((text: string) => readDate(text, reading));
   const isSurelyTotal = onceFor((text: string) => totalIn(text) === 'surely');
-  const fieldsNamedBy = onceFor((texts: string) => {
-    const byRole = texts.split('\0');
-    return fieldsIn((role) => byRole[describingRoles.indexOf(role)] ?? '');
+  const dateNamedBy = onceFor((text: string) => readDate(text, reading));
+  const currencyIn = onceFor((text: string) => {
+    const currency = text && currencyNamedBy(text.normalize('NFKC').replace(/\.$/, ''), reading.currency);
+    if (text && !currency)
+      throw new RowProblem(`“${text}” is not a currency that we know. Use a code such as EUR.`);
+    return currency || undefined;
   });
+  const details = detailsReader(roles, reading.today, dateIn);
 
   function dateIn(text: string): CalendarDate | undefined {
     if (!text) return undefined;
@@ -61,13 +93,6 @@ export function lineReader(header: Cell[], roles: Role[], reading: Conventions &
     if (!date) throw new RowProblem(`“${text}” is not a date.`);
     if (date > reading.today) throw new RowProblem(`“${text}” is in the future.`);
     return date;
-  }
-
-  function currencyIn(text: string): string | undefined {
-    const currency = text && currencyNamedBy(text.normalize('NFKC').replace(/\.$/, ''), reading.currency);
-    if (text && !currency)
-      throw new RowProblem(`“${text}” is not a currency that we know. Use a code such as EUR.`);
-    return currency || undefined;
   }
 
   function noting<T>(row: number, read: () => T): T | undefined {
@@ -78,61 +103,82 @@ export function lineReader(header: Cell[], roles: Role[], reading: Conventions &
       problems.push({ row, message: `Left out. ${error.message}` });
     }
   }
+  // A fault in a heading is named once, and not for each row below it.
+  const periodOf = onceFor((heading: string) => noting(header.row, () => dateIn(heading || ' ')));
+
+  // A heading's currency wins, as "Value (USD)" beside a currency column is already converted.
+  const amountIn = (cells: Cell[], { place, unit }: AmountColumn, rowCurrency?: string) =>
+    readAmount(cells[place] ?? '', reading, {
+      currency: unit.currency ?? rowCurrency,
+      scale: unit.scale ?? titled?.scale,
+    });
+  const amountsIn = (cells: Cell[], wanted: AmountColumn[]) =>
+    wanted.map((column) => amountIn(cells, column)).filter((amount) => 'amount' in amount);
 
   /** In a sheet with a column for each side, the side that does not apply often holds a zero. */
-  const isUnusedSide = (role: Role, amount: string, filled: Filled[]) =>
-    filled.length > 1 &&
-    toDecimal(amount) === 0n &&
-    (role === 'owed' ||
-      (role === 'value' &&
-        filled.some(({ column, cell }) => column.role === 'owed' && /[1-9]/.test(textOf(cell)))));
+  const isUnusedSide = (cells: Cell[], role: Role) =>
+    role === 'owed' || (role === 'value' && /[1-9]/.test(textIn(cells, 'owed')));
 
-  function entriesIn(row: number, text: (role: Role) => string, filled: Filled[]): Entry[] {
-    const [closedOn, rowDate, rowCurrency] = [
-      dateIn(text('closedOn')),
-      dateIn(text('date')),
-      currencyIn(text('currency')),
-    ];
-    const fields: Partial<AssetFields> = {
-      ...fieldsNamedBy(describingRoles.map(text).join('\0')),
-      ...(closedOn && { closedOn }),
-    };
-    return filled.flatMap(
-      ({ cell, column: { place, role, heading, currency, scale } }) =>
-        noting(row, (): Entry[] => {
-          // A heading's currency wins, as "Value (USD)" beside a currency column is already converted.
-          const amount = readAmount(cell, reading, { stated: currency ?? rowCurrency, scale });
-          if ('problem' in amount) throw new RowProblem(amount.problem);
-          if (isUnusedSide(role, amount.amount, filled)) return [];
-          const own = role === 'asset' ? fieldsNamedBy(heading) : fields;
-          const stated = { name: '', ...own, ...(role === 'owed' && { isLiability: true }) };
-          const date = role === 'period' ? dateIn(heading) : rowDate;
-          return [{ ...amount, row, column: place, stated, kindText: text('kind'), date }];
-        }) ?? [],
-    );
+  function entriesIn({ cells, row }: NumberedRow, filled: AmountColumn[]): Entry[] {
+    const rowDate = dateIn(textIn(cells, 'date'));
+    const rowCurrency = currencyIn(textIn(cells, 'currency'));
+    const { owned, owed } = details.ofRow(cells);
+    const kindText = textIn(cells, 'kind');
+    const entries: Entry[] = [];
+    for (const column of filled)
+      noting(row, () => {
+        const { place, role, heading } = column;
+        const date = role === 'period' ? periodOf(heading) : rowDate;
+        if (role === 'period' && !date) return;
+        const found = amountIn(cells, column, rowCurrency);
+        if ('problem' in found) throw new RowProblem(found.problem);
+        const { amount, currency, isNegative } = found;
+        if (filled.length > 1 && Number(amount) === 0 && isUnusedSide(cells, role)) return;
+        const stated = role === 'asset' ? details.ofHeading(heading) : role === 'owed' ? owed : owned;
+        entries.push({
+          amount,
+          currency,
+          isNegative,
+          row,
+          column: place,
+          stated,
+          kindText,
+          date,
+          section: debtColumns[place] ? 'liability' : undefined,
+        });
+      });
+    return entries;
   }
 
-  function readRow(cells: Cell[], row: number): void {
-    const text = (role: Role) => textOf(cells[roles.indexOf(role)]);
-    const label = text('name') || textOf(cells.find(Boolean));
+  function readRow(numbered: NumberedRow): void {
+    const { cells, row } = numbered;
+    const label = textIn(cells, 'name') || textOf(cells.find(Boolean));
     if (!label) return void lines.push({ row, label, entries: [] });
-    if (cells.every((cell, place) => textOf(cell) === textOf(header[place]))) return;
-    if (isSurelyTotal(label) || isSurelyTotal(text('kind')))
+    if (cells.every((cell, place) => textOf(cell) === textOf(header.cells[place])))
+      return void takeUnitsFrom(cells, columns);
+    if (isSurelyTotal(label) || isSurelyTotal(textIn(cells, 'kind'))) {
+      const amounts = amountsIn(cells, columns);
+      // With a column for each side, neither total is the net worth.
+      totals.push({ row, label, amounts: places.has('owed') && amounts.length > 1 ? [] : amounts });
       return void lines.push({ row, label, isSurelyTotal: true, entries: [] });
+    }
 
-    const filled = columns
-      .map((column) => ({ column, cell: cells[column.place] ?? '' }))
-      .filter(({ cell }) => !NO_VALUE.test(textOf(cell)));
-    // The head of a second table has words where the amounts belong.
-    if (filled.every(({ cell }) => isUsualHeading(textOf(cell))))
-      return void lines.push({ row, label, entries: [] });
-    if (cells.slice(header.length).some(Boolean))
+    const filled = columns.filter(({ place }) => !NO_VALUE.test(textOf(cells[place])));
+    // The head of a second table has words where the amounts belong, and may name another currency.
+    if (filled.every(({ place }) => isUsualHeading(textOf(cells[place]), 'value', 'owed'))) {
+      takeUnitsFrom(cells, filled);
+      if (filled.length === 0 || headingIn(label) || !isUsualHeading(label, 'name'))
+        lines.push({ row, label, entries: [] });
+      return;
+    }
+    if (cells.length > roles.length && cells.slice(roles.length).some(Boolean))
       throw new RowProblem(
         'It has more cells than there are headings. A separator inside a name or an amount needs quotation marks around it.',
       );
-    const entries = entriesIn(row, text, filled);
+    const entries = entriesIn(numbered, filled);
     if (entries.length > 0) lines.push({ row, label, entries });
+    for (const { column, total } of totalColumns) total.amounts.push(...amountsIn(cells, [column]));
   }
 
-  return { lines, problems, read: (cells: Cell[], row: number) => noting(row, () => readRow(cells, row)) };
+  return { lines, problems, totals, read: (row: NumberedRow) => noting(row.row, () => readRow(row)) };
 }

@@ -7,6 +7,9 @@ import type { Role } from './columns';
 /** The whole file is refused. The message says why, and what to do. */
 export class Unreadable extends Error {}
 
+/** Is awaited now and then with the part that is done, so that a screen can stay responsive. */
+export type OnProgress = (fraction: number) => Promise<unknown>;
+
 export interface Problem {
   /** As a spreadsheet numbers it. Missing where it is about the whole file. */
   row?: number;
@@ -16,6 +19,8 @@ export interface Problem {
 export type DatedValue = Money & { date: CalendarDate };
 
 export interface ImportedAsset {
+  /** The same at each reading of the file. A house and its loan may share a row and a name. */
+  key: string;
   /** Where it first appears. */
   row: number;
   /** Only what the file says, or the owner chose. */
@@ -35,28 +40,27 @@ export interface Choices {
   sheet?: string;
   /** By the column's place. */
   roles?: Record<number, Role>;
-  /** By the asset's row and name. */
+  /** By the asset's key. */
   groups?: Record<string, AssetGroup>;
   decimalMark?: '.' | ',';
   dateOrder?: 'dmy' | 'mdy';
+  /** Of the first month, where the headings have no years. */
+  firstYear?: number;
   /** For amounts that name none. */
   currency: string;
   today: CalendarDate;
 }
 
-export const groupChoiceKey = ({ row, stated }: Pick<ImportedAsset, 'row' | 'stated'>): string =>
-  `${row} ${stated.name}`;
-
 /** Something that the file does not settle. Until it is answered there are no assets. */
 export interface Question {
   text: string;
-  answers: { label: string; choice: Pick<Choices, 'decimalMark' | 'dateOrder'> }[];
+  answers: { label: string; choice: Pick<Choices, 'decimalMark' | 'dateOrder' | 'firstYear'> }[];
 }
 
 export interface Outcome {
   sheets: string[];
   sheet?: string;
-  columns: { heading: string; role: Role }[];
+  columns: { heading: string; example: string; role: Role }[];
   question?: Question;
   assets: ImportedAsset[];
   /** What was left out for a fault, or needs a look. */

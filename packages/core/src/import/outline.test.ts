@@ -76,12 +76,60 @@ test.each([
     'Name,Type,Value/House,Home (no mortgage),1000/Sapphire,Credit,100',
     0,
   ],
+  ['a closing total in any words', 'Name,Value/Acme,200/Zenith,300/Piano,400/Yhteensä,900', 1],
+  ['the same by chance', 'Name,Value/Acme,200/Zenith,250/Piano,450', 1],
+  ['subtotals in any words', 'Name,Value/A,100.25/B,200.11/Liquid,300.36/C,599.64', 1],
+  ['subtotals above their parts', 'Name,Value/Alder,300.36/A,100.25/B,200.11/Birch,599.64/C,299.64/D,300', 0],
+  ['subtotals as columns', 'Date,A,B,Cash,C/2026-12-31,100.25,200.11,300.36,599.64', 0],
+  ['the equity in a home', 'Name,Value/House,2900/Mortgage,2000/Home equity,900', 0],
+  ['a net worth that differs from ours', 'Name,Value/House,800/Wells,100/Net worth,700', 1],
+  ['the same as a column', 'Date,House,Wells,Net worth/2026-12-31,800,100,700', 1],
+  ['a summary below the total', 'Name,Value/Acme,200/Zenith,250/Total,450//Shares,420/Gold,30', 1],
+  ['dashes for no cents', 'Name;Value/A;400,- $/B;300:-/C;200.–', 0],
+  ['brackets around a currency', 'Name,Value/A,400 (USD)/B,(USD) 600/C,$ (100)', 0],
+  ['thousands after a dollar sign', 'Name,Value/House,"$45,000"/Mortgage,"$44,100"', 0],
+  ['exponents and words for scales', 'Name,Value/A,1.000E+03/B,-0.0001 Mio USD', 0],
+  ['a scale in the title', 'Amounts in thousands/Name,Value/House,0.9', 1],
+  ['a scale joined to its currency', 'Name,Value in kUSD/House,0.9', 0],
+  ['people whose names are currency codes', 'Date,IRA (Bob),IRA (Ron)/2026-12-31,400,500', 0],
+  ['an overdraft beside a loan with no minus', 'Name,Value/Checking,-100/House,3000/Mortgage,2000', 0],
+  ['a card in credit', 'Name,Value/Visa,50/House,2850/Mortgage,-2000', 1],
+  ['funds that hold debts', 'Name,Value/Mortgage Backed Securities,400/Emerging debt ETF,500', 0],
+  ['a mortgage under its house', 'Name,Value/Real estate,/House,2900/Mortgage,2000', 0],
+  ['a mortgage in its house’s category', 'Name,Type,Value/House,Property,2900/Mortgage,Property,2000', 0],
+  ['a loan beside its house', 'Property,Current value,Loan balance,Equity/Elm Road,2900,2000,900', 0],
+  [
+    'sides in a second column of kinds',
+    'Name,Type,Category,Value/House,Home,Asset,1000/Wells,Home,Liability,100',
+    0,
+  ],
+  ['sides above the headings', ',Assets,,Debts,/Date,Checking,IRA,Wells,Bob/2026-12-31,400,600,60,40', 0],
+  ['a table of loans to the right', 'Name,Value,,Lender,Balance/House,1000,,Wells,100', 0],
+  ['shares of the total', 'Name,Value,Share/Acme,90,10%/Zenith,270,30%/House,540,60%', 0],
+  ['shares of each asset', 'Name,Value,Share/House,720,100%/Boat,360,50%', 0],
+  ['a share as an amount', 'Name,Value,My share/House,1000,500/Boat,400,400', 1],
+  ['closed accounts', 'Name,Status,Value/House,Open,900/Old,Closed,100', 0],
+  ['last year’s value first', 'Name,Value (last year),Value (now)/House,1,900', 0],
+  ['statistics beside the assets', 'Date,Age,Salary,Growth fund,Fixed income/2026-12-31,34,70,400,500', 2],
+  ['dates under an empty corner', ',Checking,IRA/2026-11-30,1,2/2026-12-31,400,500', 0],
+  ['a table away from the corner', '/,,Nov 2026,Dec 2026/,Checking,1,400/,IRA,2,500', 0],
+  ['a month that is not filled in yet', 'Name,Dec 2026,Jan 2027,Feb 2027/Checking,400,0,0/IRA,500,0,0', 2],
+  ['a row that ends early', 'Name,Nov 2026,Dec 2026/Checking,1,400/House,500,', 1],
+  ['months under a title’s year', 'Our money 2026/Name,Jan,Feb/House,1,900', 0],
+  ['months under their years', ',2025,,2026,/,Nov,Dec,Jan,Feb/House,1,2,3,900', 0],
+  [
+    'titles that look like headings',
+    'Name:,Jo,Date:,2026-12-31/Saved,2026-12-31/Account,Balance/House,900',
+    0,
+  ],
+  ['dates that look like headings', 'Libellé;Montant;Date/Livret;400,00;31.12.2026/Maison;500;31.12.2026', 0],
 ])('%s', async (_layout, rows, remarks) => {
   const file = await openImport(Buffer.from(rows.replaceAll('/', '\n')), today);
   const { assets, problems } = await readImport(file, { currency: 'USD', today });
-  const values = assets.map(
-    ({ stated, guessed, history }) =>
-      Number(history.at(-1).amount) * ({ ...guessed, ...stated }.isLiability ? -1 : 1),
-  );
+  const values = assets.map(({ stated, guessed, history }) => {
+    const { isLiability, sharePercent = 100, closedOn } = { ...guessed, ...stated };
+    const { amount, currency } = history.at(-1);
+    return closedOn || currency !== 'USD' ? 0 : (isLiability ? -amount : amount) * (sharePercent / 100);
+  });
   expect([values.reduce((sum, value) => sum + value, 0), problems.length]).toEqual([900, remarks]);
 });

@@ -5,8 +5,8 @@ import { headingRowsIn } from './heading-rows';
 import { followHeadings, headingIn } from './headings';
 import type { Entry, Line } from './lines';
 import type { Problem } from './outcome';
-import { runningSums } from './sums';
-import { groupNamedBy, totalIn } from './vocabulary';
+import { isPrecise, runningSums, SHORT_SHEET } from './sums';
+import { groupNamedBy, isStatistic, totalIn } from './vocabulary';
 
 interface Outline {
   entries: Entry[];
@@ -21,7 +21,9 @@ const doubtfulTotal = (label: string) =>
 function totalsAmong(entries: Entry[]): Entry[] {
   const [sums, totals] = [runningSums(), [] as Entry[]];
   for (const entry of entries) {
-    if (mayBeTotal(entry.stated.name) && sums.endIn(entry)) totals.push(entry);
+    const isTelling = entries.length <= SHORT_SHEET && isPrecise(entry);
+    const { parts } = sums.partsOf(entry);
+    if (mayBeTotal(entry.stated.name) ? parts > 0 : isTelling && parts > 1) totals.push(entry);
     else sums.add(entry);
   }
   return totals;
@@ -59,6 +61,7 @@ function downRows(lines: Line[], hasMergedKinds: boolean): Outline {
     heading: headingIn(label),
     isDoubtful: mayBeTotal(label),
     named: groupNamedBy(label),
+    isStatistic: isStatistic(label),
     isRemarked: false,
   }));
   let kindAbove: AssetGroup | undefined;
@@ -67,13 +70,14 @@ function downRows(lines: Line[], hasMergedKinds: boolean): Outline {
 
   function count({ row, label, entries: found }: Line, first: Entry): void {
     const meaning = meaningOf(label);
-    if (first.kindText && hasMergedKinds) kindAbove = groupNamedBy(first.kindText);
+    if (first.kindText && hasMergedKinds) kindAbove = meaningOf(first.kindText).named;
     const section = kindAbove ?? headings.group();
     const isDebtByPlace = section === 'liability' && !headings.isUnderDebts() && !first.kindText;
     const remark =
       isDebtByPlace && (meaning.named ?? (kindAbove ? 'other' : section)) !== 'liability'
         ? `“${label}” is taken as a debt, from what stands above it.`
-        : meaning.isDoubtful && !meaning.heading?.group && doubtfulTotal(label);
+        : (meaning.isDoubtful && !meaning.heading?.group && doubtfulTotal(label)) ||
+          (meaning.isStatistic && !first.kindText && `“${label}” may be no asset, but it is counted.`);
     if (remark && !meaning.isRemarked) problems.push({ row, message: remark });
     meaning.isRemarked ||= Boolean(remark);
     for (const entry of found) {
@@ -83,26 +87,37 @@ function downRows(lines: Line[], hasMergedKinds: boolean): Outline {
     }
   }
 
-  for (const [place, line] of lines.entries()) {
+  /** In any language, a total gives itself away by its amount. */
+  function isTotalByAmount({ row, label }: Line, first: Entry, place: number): boolean {
+    const { isDoubtful, named } = meaningOf(label);
+    if (isDoubtful || !first.stated.name) return sumsOf(first.column).partsOf(first).parts > 0;
+    if (lines.length > SHORT_SHEET) return false;
+    const { parts, isAll } = sumsOf(first.column).partsOf(first);
+    if (parts < 2) return false;
+    const isClosing = isAll && !lines.slice(place + 1).some((line) => line.entries[0] || line.isSurelyTotal);
+    const isTotal = isPrecise(first) || (isClosing && parts > 2 && !named);
+    if (isTotal || (isClosing && !named))
+      problems.push({
+        row,
+        message: `“${label}” is as much as the ${parts} rows above it together. ${isTotal ? 'It is left out as their total.' : 'It is counted, so leave it out if it is their total.'}`,
+      });
+    return isTotal;
+  }
+
+  lines.forEach((line, place) => {
     const { row, label } = line;
-    const [[first], { isDoubtful, named }, heading] = [
-      line.entries,
-      meaningOf(label),
-      headingRows.headings.get(line),
-    ];
+    const first = line.entries[0];
+    const heading = headingRows.headings.get(line);
     if (!label) {
       if (lines[place - 1]?.entries.length) headings.endCategory();
-      continue;
+      return;
     }
     if (headingRows.doubtful.has(line))
       problems.push({
         row,
-        message: `“${label}” is as much as the next rows together. It is counted, so take it out if it is their total.`,
+        message: `“${label}” is as much as the next rows together. It is counted, so leave it out if it is their total.`,
       });
-    if (
-      line.isSurelyTotal ||
-      (first && !heading && (isDoubtful || !first.stated.name) && sumsOf(first.column).endIn(first))
-    ) {
+    if (line.isSurelyTotal || (first && !heading && isTotalByAmount(line, first, place))) {
       skipped.push({ row, message: `“${label}” is a total.` });
       headings.close(label);
       kindAbove = undefined;
@@ -112,12 +127,13 @@ function downRows(lines: Line[], hasMergedKinds: boolean): Outline {
       kindAbove = undefined;
     } else if (!first) {
       // "Crypto" below a list of cards is no card.
+      const { named } = meaningOf(label);
       if (named && named !== 'liability') headings.endCategory();
       const after = headings.group() === 'liability' ? ' The rows below it still count as debts.' : '';
       problems.push({ row, message: `Left out. “${label}” has no value.${after}` });
     } else if (!first.stated.name) problems.push({ row, message: 'Left out. It has a value and no name.' });
     else count(line, first);
-  }
+  });
   return { entries, problems, skipped };
 }
 

@@ -1,5 +1,6 @@
 import { toDecimal } from '../money/decimal';
 import type { Money } from '../money/money';
+import { onceFor } from '../once-for';
 import { type Asset, type AssetEdit, type AssetFields, blankAsset, type ValuePoint } from '../register/asset';
 import { folded } from '../text/folded';
 import type { ImportedAsset } from './outcome';
@@ -16,7 +17,7 @@ export interface PlannedAsset {
 }
 
 const isSameMoney = (a: Money, b: Money) =>
-  a.currency === b.currency && toDecimal(a.amount) === toDecimal(b.amount);
+  a.currency === b.currency && (a.amount === b.amount || toDecimal(a.amount) === toDecimal(b.amount));
 
 /** How alike two of one name are, or -1 if they cannot be the same: a house is never updated with its mortgage. */
 function likeness({ stated, guessed, history, isOwed }: ImportedAsset, known: Asset): number {
@@ -39,17 +40,58 @@ function likeness({ stated, guessed, history, isOwed }: ImportedAsset, known: As
   );
 }
 
+/** Up to so many of one name are each compared with each. */
+const FEW_NAMESAKES = 50;
+
+function groupedBy<Item>(items: readonly Item[], keyOf: (item: Item) => string): (key: string) => Item[] {
+  const groupOf = onceFor((_key: string): Item[] => []);
+  for (const item of items) groupOf(keyOf(item)).push(item);
+  return groupOf;
+}
+
+/** Of many with one name, each is offered just one: with the same details and, if there is one, the same value. */
+function offersAmong(imported: ImportedAsset[], assets: readonly Asset[]): Map<ImportedAsset, Asset> {
+  const offers = new Map<ImportedAsset, Asset>();
+  for (const byValue of [true, false]) {
+    const keyOf = (
+      { name, institution = '', referenceLast4, isLiability }: ImportedAsset['stated'],
+      value?: Money | null,
+    ) =>
+      [
+        folded(name),
+        folded(institution),
+        referenceLast4,
+        isLiability,
+        value?.currency,
+        byValue && Number(value?.amount),
+      ].join('\n');
+    const offered = new Set(offers.values());
+    const alike = groupedBy(
+      assets.filter((asset) => !offered.has(asset)),
+      (asset) => keyOf(asset, asset.current),
+    );
+    for (const source of imported) {
+      const known =
+        offers.get(source) ??
+        alike(keyOf({ ...source.guessed, ...source.stated }, source.history.at(-1))).pop();
+      if (known) offers.set(source, known);
+    }
+  }
+  return offers;
+}
+
 /** The most alike are paired first, so that namesakes keep their own histories whatever the order of the rows. */
-function counterparts(imported: ImportedAsset[], assets: Iterable<Asset>): Map<ImportedAsset, Asset> {
-  const byName = new Map<string, Asset[]>();
-  for (const asset of assets)
-    byName.set(folded(asset.name), [...(byName.get(folded(asset.name)) ?? []), asset]);
+function counterparts(imported: ImportedAsset[], assets: readonly Asset[]): Map<ImportedAsset, Asset> {
+  const called = groupedBy(assets, ({ name }) => folded(name));
+  let offers: Map<ImportedAsset, Asset> | undefined;
+  function candidatesFor(source: ImportedAsset): Asset[] {
+    const namesakes = called(folded(source.stated.name));
+    if (namesakes.length <= FEW_NAMESAKES) return namesakes;
+    offers ??= offersAmong(imported, assets);
+    return [offers.get(source) ?? []].flat();
+  }
   const pairs = imported.flatMap((source) =>
-    (byName.get(folded(source.stated.name)) ?? []).map((known) => ({
-      source,
-      known,
-      score: likeness(source, known),
-    })),
+    candidatesFor(source).map((known) => ({ source, known, score: likeness(source, known) })),
   );
   const [matches, taken] = [new Map<ImportedAsset, Asset>(), new Set<Asset>()];
   for (const { source, known, score } of pairs.sort((a, b) => b.score - a.score)) {
@@ -61,6 +103,7 @@ function counterparts(imported: ImportedAsset[], assets: Iterable<Asset>): Map<I
 }
 
 function withPoints(asset: Asset, points: ValuePoint[]): Asset {
+  if (points.length === 0) return asset;
   const history = [...new Map([...asset.history, ...points].map((point) => [point.id, point])).values()].sort(
     (a, b) => (a.date < b.date ? -1 : Number(a.date > b.date)),
   );
@@ -69,7 +112,12 @@ function withPoints(asset: Asset, points: ValuePoint[]): Asset {
 
 function planNew(source: ImportedAsset, newId: () => string): PlannedAsset {
   const [id, fields] = [newId(), { ...source.guessed, ...source.stated }];
-  const points = source.history.map((value) => ({ id: newId(), ...value }));
+  const points = source.history.map(({ date, amount, currency }) => ({
+    id: newId(),
+    date,
+    amount,
+    currency,
+  }));
   const asset = { ...blankAsset, ...fields, id, history: points, current: points.at(-1) ?? null };
   return { source, asset, status: 'new', edit: { id, fields, points }, undo: { id, isDeleted: true } };
 }
@@ -110,12 +158,20 @@ function planUpdate(source: ImportedAsset, known: Asset, newId: () => string): P
   };
 }
 
+/** Counts up in the last digits of one random id, since drawing one for each value is slow. */
+function idsAfter(randomId: string): () => string {
+  const stem = randomId.slice(0, -7);
+  let count = 0x100_0000;
+  return () => stem + (count++).toString(16);
+}
+
 /** What importing would do to each asset, and what would take it back. */
 export function planImport(
   imported: ImportedAsset[],
   assets: readonly Asset[],
-  newId: () => string,
+  randomId: () => string,
 ): PlannedAsset[] {
+  const newId = idsAfter(randomId());
   const known = counterparts(imported, assets);
   const matched = new Set(known.values());
   const leftOver = new Set(

@@ -1,8 +1,11 @@
+import { randomUUID } from 'node:crypto';
+import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import { describe, expect, test } from 'vitest';
 import writeExcelFile from 'write-excel-file/node';
 import { limits } from '../limits';
 import { readRegister } from '../register/register';
 import { newAsset } from '../testing/changes';
+import { idSchema } from '../text/schemas';
 import { planImport } from './plan';
 import { openImport, readImport } from './read';
 
@@ -193,10 +196,19 @@ test.each([
 
 test('columns and kinds can be corrected', async () => {
   const file = 'Thing,Bucks\nPiano,40';
-  expect((await read(file)).problems[0].message).toContain('No column of names');
-  expect(
-    brief(await read(file, { roles: { 0: 'name', 1: 'value' }, groups: { '2 Piano': 'liability' } })),
-  ).toEqual(['Piano (USD 40.00)']);
+  expect((await read(file)).problems[0].message).toContain('No column of values');
+  const roles = { 0: 'name', 1: 'value' };
+  const [{ key }] = (await read(file, { roles })).assets;
+  expect(brief(await read(file, { roles, groups: { [key]: 'liability' } }))).toEqual(['Piano (USD 40.00)']);
+});
+
+test('correcting an asset’s kind leaves the loan in its row a loan', async () => {
+  const file = 'Name,Value,Owed\nElm Road,9,4';
+  const [{ key }] = (await read(file)).assets;
+  expect(brief(await read(file, { groups: { [key]: 'property' } }))).toEqual([
+    'Elm Road property USD 9.00',
+    'Elm Road (USD 4.00)',
+  ]);
 });
 
 test('importing again updates the right namesake, adds no value twice, and knows its way back', async () => {
@@ -207,13 +219,13 @@ test('importing again updates the right namesake, adds no value twice, and knows
   const { assets } = await read(
     'Name,Bank,Value,Notes\nsavings,South,5,\nSavings,North,1.00,\nSavings,East,9,',
   );
-  const plan = planImport(assets, [...readRegister(known).assets.values()], () => 'new');
+  const plan = planImport(assets, [...readRegister(known).assets.values()], randomUUID);
   expect(plan.map(({ status, asset }) => [status, asset.id, asset.notes, asset.history.length])).toEqual([
     ['updated', known[1].id, 'Mine', 2],
     ['unchanged', known[0].id, '', 1],
-    ['new', 'new', '', 1],
+    ['new', idSchema.parse(plan[2].edit.id), '', 1],
   ]);
-  expect([plan[0].undo.removedPointIds, plan[2].undo.isDeleted]).toEqual([['new'], true]);
+  expect([plan[0].undo.removedPointIds, plan[2].undo.isDeleted]).toEqual([[plan[0].edit.points[0].id], true]);
 });
 
 test.each([
@@ -222,7 +234,7 @@ test.each([
   ['an account that was overdrawn', { name: 'Checking', isLiability: true }, 'Name,Value\nChecking,8000'],
 ])('importing again never writes over a namesake: %s', async (_case, known, file) => {
   const register = readRegister([newAsset({ currency: 'USD', ...known })]);
-  expect(planImport((await read(file)).assets, [...register.assets.values()], () => 'new')).toMatchObject([
+  expect(planImport((await read(file)).assets, [...register.assets.values()], randomUUID)).toMatchObject([
     { status: 'new', hasNamesake: true },
   ]);
 });
@@ -254,4 +266,69 @@ test('a workbook’s currency formats are currencies', async () => {
     currency: 'CHF',
   });
   expect(assets.map(({ history }) => history[0].currency)).toEqual(['GBP', 'JPY', 'EUR', 'USD', 'CHF']);
+});
+
+test.each([
+  ['a title', 'All amounts in EUR\nName,Value\nA,1\nB,$2'],
+  ['each table’s heading', 'Name,Value (EUR)\nA,1\n\nName,Value (USD)\nB,2'],
+  ['a column that stands before a converted value', 'Name,Balance,Currency,Value\nA,1,EUR,9\nB,2,USD,2'],
+])('the currency can come from %s', async (_place, file) =>
+  expect(brief(await read(file))).toEqual(['A other EUR 1.00', 'B other USD 2.00']),
+);
+
+test('the year of bare months is asked, and runs on past December', async () => {
+  const file = 'Name,Dec,Jan\nPiano,1,2';
+  expect((await read(file)).question.text).toContain('“Dec”');
+  expect(brief(await read(file, { firstYear: 2025 }))).toEqual([
+    'Piano other USD 1.00 @2025-12-31, USD 2.00 @2026-01-31',
+  ]);
+});
+
+test('a row of amounts is never taken for the headings', async () => {
+  expect((await read('Account,Alex,Sam\nChecking,2000,2050\nPension,7,8')).assets).toEqual([]);
+  expect((await read('Piano,40\nBoat,50', { roles: { 0: 'name', 1: 'value' } })).assets).toHaveLength(2);
+});
+
+describe('a workbook', () => {
+  async function withRow(xml) {
+    const parts = unzipSync(
+      await writeExcelFile([
+        ['Name', 'Value'],
+        ['Piano', 40],
+      ]).toBuffer(),
+    );
+    const path = 'xl/worksheets/sheet1.xml';
+    return zipSync({ ...parts, [path]: strToU8(strFromU8(parts[path]).replace('</sheetData>', `${xml}$&`)) });
+  }
+
+  test('has a formula’s error named', async () => {
+    const file = await withRow(
+      '<row r="3"><c r="A3" t="str"><v>Stocks</v></c><c r="B3" t="e"><f>X</f><v>#REF!</v></c></row>',
+    );
+    expect((await read(file)).problems).toEqual([{ row: 3, message: expect.stringContaining('#REF!') }]);
+  });
+
+  test.each([
+    ['XFD', 3, '1,000 columns'],
+    ['A', 1_048_576, '200,000 rows'],
+    ['ZZ', 150_000, '5,000,000 cells'],
+  ])('with a stray cell at %s%i is refused before its grid is filled', async (column, row, limit) =>
+    expect(read(await withRow(`<row r="${row}"><c r="${column}${row}"><v>1</v></c></row>`))).rejects.toThrow(
+      limit,
+    ),
+  );
+
+  test('is not read from another sheet than the one that was named', async () =>
+    expect(read(await withRow(''), { sheet: 'Loans' })).rejects.toThrow('no sheet called “Loans”'));
+});
+
+test('thousands of one name each find their own when imported again', async () => {
+  const rows = Array.from({ length: 3000 }, (_, index) => `Coin,${index + 1}`);
+  const planFor = async (lines, known) =>
+    planImport((await read(['Name,Value', ...lines].join('\n'))).assets, known, randomUUID);
+  const known = (await planFor(rows, [])).map(({ asset }) => asset);
+  const again = await planFor([...rows.slice(1).reverse(), 'Coin,0.5'], known);
+  expect(again.filter(({ status }) => status !== 'unchanged')).toMatchObject([
+    { status: 'updated', asset: { id: known[0].id } },
+  ]);
 });

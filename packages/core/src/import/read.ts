@@ -1,18 +1,21 @@
 import { limits } from '../limits';
-import { formatCount } from '../text/count';
 import { decoded } from '../text/decoded';
 import { formatFileSize } from '../text/file-size';
 import { assetsOf } from './assets';
-import { type Cell, type Sheet, textOf } from './cells';
-import { findHeader, hasAmounts, isUsable, type Role } from './columns';
-import { conventionsOf } from './conventions';
+import { type Sheet, textOf } from './cells';
+import { hasAmounts, isUsable } from './columns';
+import { type Conventions, conventionsOf } from './conventions';
 import { readDelimited } from './delimited';
 import { readGhostfolio } from './ghostfolio';
-import { headingIn } from './headings';
+import { findHeader } from './header';
 import { lineReader } from './lines';
-import { type Choices, type Outcome, type Problem, Unreadable } from './outcome';
+import { type Choices, type OnProgress, type Outcome, type Problem, Unreadable } from './outcome';
 import { outlineOf } from './outline';
-import { stacked } from './side-by-side';
+import { checkAgainstOwnTotal } from './own-total';
+import { endedEarly, withoutUnfilledDates } from './series';
+import { checkSheetSize } from './sheet-size';
+import { type Table, tableIn } from './table';
+import { doubtsAbout } from './table-doubts';
 import { readWorkbook } from './workbook';
 
 const ROWS_AT_A_TIME = 250;
@@ -30,10 +33,14 @@ export function checkImportSize(bytes: number): void {
 }
 
 /** Goes by what is in the file, never by its name. */
-export async function openImport(bytes: Uint8Array, today: string): Promise<OpenedFile> {
+export async function openImport(
+  bytes: Uint8Array,
+  today: string,
+  onProgress?: OnProgress,
+): Promise<OpenedFile> {
   checkImportSize(bytes.length);
   const start = String.fromCharCode(...bytes.subarray(0, 4));
-  if (start === 'PK\x03\x04') return { sheets: await readWorkbook(bytes), problems: [] };
+  if (start === 'PK\x03\x04') return { sheets: await readWorkbook(bytes, onProgress), problems: [] };
   if (start === '\xd0\xcf\x11\xe0')
     throw new Unreadable(
       'This is an old or password-protected Excel file. Save it as XLSX without a password.',
@@ -51,98 +58,77 @@ export async function openImport(bytes: Uint8Array, today: string): Promise<Open
 }
 
 function chosenSheet(sheets: Sheet[], { sheet, today }: Choices): Sheet {
-  const chosen =
-    sheets.find(({ name }) => name === sheet) ??
-    sheets.find(({ rows }) => isUsable(findHeader(rows, today).roles)) ??
-    sheets[0];
-  if (!chosen?.rows.length) throw new Unreadable('This sheet is empty.');
-  if (chosen.rows.length > limits.importRows + 1)
-    throw new Unreadable(`An import can have ${formatCount(limits.importRows)} rows. Split this file.`);
-  if (chosen.rows.some((row) => row.length > limits.importColumns))
-    throw new Unreadable(`An import can have ${formatCount(limits.importColumns)} columns.`);
+  const chosen = sheet
+    ? sheets.find(({ name }) => name === sheet)
+    : (sheets.find(({ rows }) => isUsable(findHeader(rows, today).roles)) ??
+      sheets.find(({ rows }) => rows.length > 0));
+  if (!chosen)
+    throw new Unreadable(sheet ? `This file has no sheet called “${sheet}”.` : 'This file is empty.');
+  checkSheetSize(
+    chosen.rows.length,
+    chosen.rows.reduce((widest, { length }) => Math.max(widest, length), 0),
+  );
   return chosen;
 }
 
-/** Stores nothing. `onProgress` is awaited now and then, so that a screen can stay responsive. */
+async function readTable(table: Table, choices: Choices & Conventions, onProgress?: OnProgress) {
+  const { roles, body, debtTitles } = table;
+  const reader = lineReader(table, choices);
+  for (let start = 0; start < body.length; start += ROWS_AT_A_TIME) {
+    await onProgress?.((0.8 * start) / body.length);
+    body.slice(start, start + ROWS_AT_A_TIME).forEach(reader.read);
+  }
+  await onProgress?.(0.8);
+  const outline = outlineOf(
+    [...debtTitles.map((title) => ({ ...title, entries: [] })), ...reader.lines],
+    roles,
+  );
+  await onProgress?.(0.9);
+
+  const problems = [...doubtsAbout(table), ...reader.problems, ...outline.problems];
+  const isGrid = roles.includes('period') || roles.includes('asset');
+  const entries = isGrid ? withoutUnfilledDates(outline.entries, problems) : outline.entries;
+  const assets = assetsOf(entries, choices, problems);
+  if ('message' in assets) return { problems: [assets] };
+  await onProgress?.(1);
+
+  problems.push(...(isGrid ? endedEarly(assets) : []), ...checkAgainstOwnTotal(assets, reader.totals));
+  return { assets, problems, skipped: outline.skipped };
+}
+
+/** Stores nothing. */
 export async function readImport(
   file: OpenedFile,
   choices: Choices,
-  onProgress?: (fraction: number) => Promise<unknown>,
+  onProgress?: OnProgress,
 ): Promise<Outcome> {
-  const { name, rows: asSaved } = chosenSheet(file.sheets, choices);
-  const rows = stacked(asSaved.map((cells, index) => ({ cells, row: index + 1 })));
-  const found = findHeader(
-    rows.map(({ cells }) => cells),
-    choices.today,
-  );
-  const headerRow = rows[found.index] ?? { cells: [], row: 1 };
-  const header = headerRow.cells;
-  const chosenRoles: Role[] = Object.values(choices.roles ?? {}).filter(
-    (role) => role !== 'period' && role !== 'asset',
-  );
-  const roles = found.roles.map(
-    (role, place) => choices.roles?.[place] ?? (chosenRoles.includes(role) ? 'ignored' : role),
-  );
-  const sheets = file.sheets.map((sheet) => sheet.name);
-  const outcome: Outcome = {
-    sheets,
-    sheet: name,
-    columns: roles.map((role, place) => ({ heading: textOf(header[place]), role })),
-    assets: [],
-    skipped: [],
-    problems: [...file.problems],
-  };
-  if (sheets.length > 1)
-    outcome.problems.push({ message: `Only the sheet “${name}” is read. Import the others one at a time.` });
-  if (!isUsable(roles))
-    return {
-      ...outcome,
-      problems: [
-        {
-          message: `No column of ${roles.includes('name') ? 'values' : 'names'} was recognized. Name its heading “${roles.includes('name') ? 'Value' : 'Name'}”, or choose it under Columns.`,
-        },
-      ],
-    };
+  const sheet = chosenSheet(file.sheets, choices);
+  const sheets = file.sheets.map(({ name }) => name);
+  const problems = [...file.problems];
+  if (file.sheets.some((other) => other !== sheet && other.rows.length > 0))
+    problems.push({ message: `Only the sheet “${sheet.name}” is read. Import the others one at a time.` });
+  const outcome: Outcome = { sheets, sheet: sheet.name, columns: [], assets: [], skipped: [], problems };
 
-  const body = rows.slice(found.index + 1);
-  function* cellsOf(wanted: (role: Role) => boolean, of = body): Generator<[number, Cell]> {
-    const places = roles.flatMap((role, place) => (wanted(role) ? [place] : []));
-    for (const { cells, row } of of) for (const place of places) if (cells[place]) yield [row, cells[place]];
+  const table = tableIn(sheet, choices);
+  if ('answers' in table) return { ...outcome, question: table };
+  outcome.columns = table.roles.map((role, place) => ({
+    heading: textOf(table.header.cells[place]),
+    example: textOf(table.body.slice(0, 10).find(({ cells }) => cells[place])?.cells[place]).slice(0, 40),
+    role,
+  }));
+  if (!isUsable(table.roles)) {
+    const lacking = table.roles.some(hasAmounts) ? 'Name' : 'Value';
+    const message = `No column of ${lacking.toLowerCase()}s was recognized. Name its heading “${lacking}”, or choose it under Columns.`;
+    return { ...outcome, problems: [{ message }] };
   }
-  const dates = [
-    ...cellsOf((role) => role === 'period', [headerRow]),
-    ...cellsOf((role) => role === 'date' || role === 'closedOn'),
-  ];
-  const conventions = conventionsOf(cellsOf(hasAmounts), dates, choices);
+
+  await onProgress?.(0);
+  const conventions = conventionsOf(table, choices);
   if ('answers' in conventions) return { ...outcome, question: conventions };
-
-  const reader = lineReader(header, roles, { ...choices, ...conventions });
-  for (const [index, { cells, row }] of body.entries()) {
-    reader.read(cells, row);
-    if (index % ROWS_AT_A_TIME === 0) await onProgress?.(index / body.length);
-  }
-  // A sheet called "Debts", or with that word above its table, holds debts.
-  const titles = [{ row: 1, cells: [name] }, ...rows.slice(0, found.index)]
-    .map(({ row, cells }) => ({ row, label: textOf(cells.find(Boolean)), entries: [] }))
-    .filter(({ label }) => headingIn(label)?.group === 'liability');
-  const outline = outlineOf([...titles, ...reader.lines], roles);
-  await onProgress?.(1);
-  const { assets, problems } = assetsOf(outline.entries, choices);
-  // "Jan 15" could as well be a day.
-  const [month] = header.filter(
-    (cell, place) => roles[place] === 'period' && /^\p{L}+ ([01]\d|3[01])$/u.test(textOf(cell)),
-  );
-  if (month)
-    problems.push({
-      row: headerRow.row,
-      message: `“${textOf(month)}” is taken as a month and a year. If it is a day, add the year.`,
-    });
+  const read = await readTable(table, { ...choices, ...conventions }, onProgress);
   return {
     ...outcome,
-    assets,
-    skipped: outline.skipped,
-    problems: [...outcome.problems, ...reader.problems, ...outline.problems, ...problems].sort(
-      (a, b) => (a.row ?? 0) - (b.row ?? 0),
-    ),
+    ...read,
+    problems: [...problems, ...read.problems].sort((a, b) => (a.row ?? 0) - (b.row ?? 0)),
   };
 }

@@ -1,31 +1,44 @@
-import { type Cell, textOf } from './cells';
-import { HEADER_WITHIN } from './columns';
-import { headingIn } from './headings';
+import { isAmount } from './amounts';
+import { type NumberedRow, textOf } from './cells';
+import { HEADER_WITHIN } from './header';
+import { headingIn, headsDebts } from './headings';
+import { isUsualHeading } from './usual-headings';
 
-export interface NumberedRow {
-  cells: Cell[];
-  /** As a spreadsheet numbers it. */
-  row: number;
-}
-
-/** A balance sheet has its assets on the left and its debts on the right. This puts the debts below. */
+/** A balance sheet has its assets on the left and its debts on the right. This puts the right-hand table below. */
 export function stacked(rows: NumberedRow[]): NumberedRow[] {
   for (const [place, { cells, row }] of rows.slice(0, HEADER_WITHIN).entries()) {
-    const sides = cells.map((cell) => (cell ? headingIn(textOf(cell)) : undefined));
-    const left = sides.findIndex((heading) => heading?.isSide && !heading.group);
-    const right = sides.findIndex((heading) => heading?.isSide && heading.group);
-    if (left < 0 || right < left + 2) continue;
-    const below = rows.slice(place + 1);
+    const texts = cells.map(textOf);
+    const sample = (column: number) =>
+      rows.slice(place + 1, place + 5).flatMap(({ cells }) => cells[column] || []);
     const holdsNames = (column: number) =>
-      below.slice(0, 3).some(({ cells }) => /^\p{L}{2}\D*$/u.test(textOf(cells[column])));
-    if (!holdsNames(left) || !holdsNames(right)) continue;
-    const part = (start: number, end?: number) =>
-      below.map(({ cells, row }) => ({ row, cells: cells.slice(start, end) }));
+      sample(column).some((cell) => /^(?!(yes|no|true|false)$)\p{L}{2}/iu.test(textOf(cell))) &&
+      !sample(column).some(isAmount);
+
+    const left = texts.findIndex(
+      (text) =>
+        /^\D+$/.test(text) && !headsDebts(text) && (headingIn(text)?.isSide || isUsualHeading(text, 'name')),
+    );
+    const right =
+      left < 0
+        ? -1
+        : texts.findIndex(
+            (text, at) =>
+              at > left + 1 &&
+              (text === texts[left] || (headsDebts(text) && (headingIn(text) || !texts[at - 1]))),
+          );
+    if (right < 0 || !holdsNames(left) || !holdsNames(right)) continue;
     const headings = cells.slice(left + 1, right);
+    const hasAmountsAfter = (names: number) =>
+      headings.some((_, nth) => sample(names + nth + 1).some(isAmount));
+    if (!hasAmountsAfter(left) || !hasAmountsAfter(right)) continue;
+
+    const part = (start: number, end?: number) =>
+      rows.slice(place + 1).map(({ cells, row }) => ({ row, cells: cells.slice(start, end) }));
     return [
+      ...rows.slice(0, place),
       { row, cells: ['Name', ...(headings.some(Boolean) ? headings : ['Value', ...headings.slice(1)])] },
       ...part(left, right),
-      { row, cells: cells.slice(right, right + 1) },
+      { row, cells: headsDebts(texts[right] ?? '') ? ['Debts'] : [] },
       ...part(right),
     ];
   }

@@ -5,27 +5,35 @@ import { groupNamedBy } from './vocabulary';
 const isOwed = ({ isNegative, stated, section }: Entry) =>
   isNegative || (stated.isLiability ?? (section ?? groupNamedBy(stated.name)) === 'liability');
 
+/** Above this many rows, some row is the sum of its neighbors by chance. */
+export const SHORT_SHEET = 200;
+
+/** With five digits that count, being the sum of its neighbors is no chance. */
+export const isPrecise = ({ amount }: Entry): boolean => /[1-9]\d{3,}[1-9]/.test(amount.replace('.', ''));
+
 /** Keeps the sum at each step, so that the sum of any run up to here is one subtraction away. */
 export function runningSums() {
-  let [gross, net] = [0n, 0n];
-  const [grossSoFar, netSoFar] = [new Set<Decimal>([0n]), new Set<Decimal>([0n])];
+  let [gross, net, count] = [0n, 0n, 0];
+  const [grossAt, netAt] = [new Map<Decimal, number>([[0n, 0]]), new Map<Decimal, number>([[0n, 0]])];
   const waiting: Entry[] = [];
   return {
-    // Most sheets never ask, so nothing is added up until one does.
+    // Most long sheets never ask, so nothing is added up until one does.
     add: (entry: Entry) => void waiting.push(entry),
 
-    /** Whether it is the sum of the last few, with or without their signs. */
-    endIn({ amount }: Entry): boolean {
+    /** How many of the last few add up to it, with or without their signs, and whether that is all of them. */
+    partsOf({ amount }: Entry): { parts: number; isAll: boolean } {
       for (const entry of waiting.splice(0)) {
-        gross += toDecimal(entry.amount);
-        net += toDecimal(entry.amount) * (isOwed(entry) ? -1n : 1n);
-        grossSoFar.add(gross);
-        netSoFar.add(net);
+        const size = toDecimal(entry.amount);
+        if (size === 0n) continue;
+        gross += size;
+        net += isOwed(entry) ? -size : size;
+        grossAt.set(gross, ++count);
+        netAt.set(net, count);
       }
       const size = toDecimal(amount);
-      return (
-        size > 0n && (grossSoFar.has(gross - size) || netSoFar.has(net - size) || netSoFar.has(net + size))
-      );
+      const starts = [grossAt.get(gross - size), netAt.get(net - size), netAt.get(net + size)];
+      const start = Math.min(...starts.map((place) => place ?? count));
+      return { parts: count - start, isAll: start === 0 };
     },
   };
 }
@@ -36,7 +44,7 @@ export function countAddingUpTo({ amount }: Entry, entries: Iterable<Entry>): nu
   for (const entry of entries) {
     if (left <= 0n) break;
     left -= toDecimal(entry.amount);
-    count++;
+    if (Number(entry.amount) > 0) count++;
   }
   return left === 0n ? count : 0;
 }

@@ -1,16 +1,15 @@
-import { unzipSync, zipSync } from 'fflate';
+import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import readExcelFile from 'read-excel-file/universal';
 import { utcDateOf } from '../dates/calendar-date';
 import { limits } from '../limits';
+import { onceFor } from '../once-for';
 import { formatFileSize } from '../text/file-size';
 import type { Cell, Sheet } from './cells';
-import { withCurrenciesShown } from './currency-formats';
-import { Unreadable } from './outcome';
+import { currenciesShownBy } from './currency-formats';
+import { type OnProgress, Unreadable } from './outcome';
+import { checkWorkbookSize } from './sheet-size';
 
-function cellOf(value: unknown): Cell {
-  if (value instanceof Date) return { date: utcDateOf(value.getTime()) };
-  return value && typeof value === 'object' ? (value as Cell) : String(value ?? '').trim();
-}
+type Parts = Record<string, Uint8Array>;
 
 function parseNumber(text: string): Cell {
   const [digits, shownWith] = text.split(' ');
@@ -18,9 +17,9 @@ function parseNumber(text: string): Cell {
 }
 
 /** Unpacked here to bound its size. The reader would also inflate in a Web Worker, which phones lack. */
-function uncompressed(bytes: Uint8Array): Uint8Array {
+function unpacked(bytes: Uint8Array): Parts {
   let size = 0;
-  const parts = unzipSync(bytes, {
+  return unzipSync(bytes, {
     filter({ name, originalSize }) {
       if (name.endsWith('/data.json'))
         throw new Unreadable('This is a full export. Bring it in with “Restore an export”.');
@@ -33,12 +32,36 @@ function uncompressed(bytes: Uint8Array): Uint8Array {
       return isNeeded;
     },
   });
-  return zipSync(withCurrenciesShown(parts), { level: 0 });
 }
 
-export async function readWorkbook(bytes: Uint8Array): Promise<Sheet[]> {
+/** Checks the sheets, and writes into them what the reader would drop: currency signs, and errors such as #REF!. */
+async function prepared(parts: Parts, onProgress?: OnProgress): Promise<Parts> {
+  const sheets = Object.entries(parts).flatMap(([name, bytes]) =>
+    name.includes('/worksheets/') ? [{ name, xml: strFromU8(bytes) }] : [],
+  );
+  await onProgress?.(0.1);
+  checkWorkbookSize(sheets.map(({ xml }) => xml));
+  const withCurrencies = currenciesShownBy(strFromU8(parts['xl/styles.xml'] ?? new Uint8Array()));
+  const changed: Parts = {};
+  for (const { name, xml } of sheets) {
+    await onProgress?.(0.2);
+    changed[name] = strToU8(withCurrencies(xml).replace(/ t="e"(?=[^<>]*>)/g, ' t="str"'));
+  }
+  await onProgress?.(0.3);
+  return { ...parts, ...changed };
+}
+
+export async function readWorkbook(bytes: Uint8Array, onProgress?: OnProgress): Promise<Sheet[]> {
+  const dateAt = onceFor((instant: number): Cell => ({ date: utcDateOf(instant) }));
+  function cellOf(value: unknown): Cell {
+    if (value instanceof Date) return dateAt(value.getTime());
+    return value && typeof value === 'object' ? (value as Cell) : String(value ?? '').trim();
+  }
   try {
-    const sheets = await readExcelFile(uncompressed(bytes).buffer as ArrayBuffer, { parseNumber });
+    const { buffer } = zipSync(await prepared(unpacked(bytes), onProgress), { level: 0 });
+    await onProgress?.(0.4);
+    const sheets = await readExcelFile(buffer as ArrayBuffer, { parseNumber });
+    await onProgress?.(1);
     return sheets.map(({ sheet, data }) => ({ name: sheet, rows: data.map((row) => row.map(cellOf)) }));
   } catch (error) {
     throw error instanceof Unreadable

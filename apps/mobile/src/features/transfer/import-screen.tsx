@@ -1,7 +1,7 @@
 import { limits } from '@organizer/core/limits';
 import { formatFileSize } from '@organizer/core/text/file-size';
 import { router, useFocusEffect } from 'expo-router';
-import { useCallback, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { filePickers } from '../../platform/file-pickers';
 import type { PickedFile } from '../../platform/types';
 import { Button } from '../../ui/button';
@@ -11,6 +11,7 @@ import { Synced } from '../shell/synced';
 import { usePicking } from '../shell/use-picking';
 import { ImportPreview } from './import-preview';
 import { LastImport } from './last-import';
+import { loadReader } from './use-import';
 
 export function ImportScreen() {
   const [file, setFile] = useState<PickedFile>();
@@ -18,6 +19,8 @@ export function ImportScreen() {
   useFocusEffect(
     useCallback(() => (file ? undefined : filePickers.onDrop?.(([dropped]) => setFile(dropped))), [file]),
   );
+  // While the owner looks for the file. A failure shows when it is needed.
+  useEffect(() => void loadReader().catch(() => {}), []);
   if (file) return <ImportPreview file={file} onClose={() => setFile(undefined)} />;
 
   return (

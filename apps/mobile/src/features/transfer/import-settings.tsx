@@ -62,11 +62,11 @@ export function ImportSettings({
           onPress={() => setOpen(!isOpen)}
         />
         {isOpen &&
-          columns.map(({ heading, role }, place) => (
+          columns.map(({ heading, example, role }, place) => (
             <ChoiceRow<Role>
               key={String([place, heading])}
               title={heading || `Column ${place + 1}`}
-              detail={roleNames[role]}
+              detail={[roleNames[role], example].filter(Boolean).join(' · ')}
               options={Object.keys(roleNames) as Role[]}
               nameOf={(option) => roleNames[option]}
               value={role}

@@ -1,18 +1,35 @@
-import { type Choices, type Outcome, Unreadable } from '@organizer/core/import/outcome';
+import { type Choices, type OnProgress, type Outcome, Unreadable } from '@organizer/core/import/outcome';
 import { useQuery } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
+import { type Observable, observable } from '../../data/observable';
 import { useSnapshot, useToday } from '../../data/use-vault';
 import type { PickedFile } from '../../platform/types';
 
-const reader = () => import('@organizer/core/import/read');
-const FRAME = 16;
+export const loadReader = () => import('@organizer/core/import/read');
+
+/** Milliseconds of work, after which the screen gets its turn. */
+const TURN = 50;
+/** Of the progress bar. */
+const OPENING = 0.2;
+
+function shownOn(progress: Observable<number>, from: number, to: number, signal: AbortSignal): OnProgress {
+  let drawnAt = Date.now();
+  return async (done) => {
+    if (signal.aborted) throw new Error('The reading is no longer wanted');
+    if (Date.now() - drawnAt < TURN) return;
+    progress.set(from + done * (to - from));
+    await new Promise((drawn) => setTimeout(() => drawn(null), 0));
+    drawnAt = Date.now();
+  };
+}
 
 /** Reads a file again whenever the owner corrects something. Nothing is stored. */
 export function useImport(file: PickedFile) {
   const [today, { baseCurrency }] = [useToday(), useSnapshot().register.preferences];
   const [choices, setChoices] = useState<Choices>({ currency: baseCurrency, today });
-  const [fraction, setFraction] = useState(0);
+  // Not a state, so that each step draws only the bar.
+  const [progress] = useState(() => observable(0));
   const [id] = useState(randomUUID);
   const local = {
     networkMode: 'always',
@@ -25,10 +42,10 @@ export function useImport(file: PickedFile) {
   const opened = useQuery({
     ...local,
     queryKey: ['import', id],
-    async queryFn() {
-      const { checkImportSize, openImport } = await reader();
+    async queryFn({ signal }) {
+      const { checkImportSize, openImport } = await loadReader();
       checkImportSize(file.sizeBytes);
-      return openImport(await file.bytes(), today);
+      return openImport(await file.bytes(), today, shownOn(progress, 0, OPENING, signal));
     },
   });
   const reading = useQuery<Outcome>({
@@ -36,20 +53,12 @@ export function useImport(file: PickedFile) {
     queryKey: ['import', id, choices],
     enabled: opened.isSuccess,
     placeholderData: (previous) => previous,
-    async queryFn({ signal }) {
-      let drawnAt = 0;
-      return (await reader()).readImport(
+    queryFn: async ({ signal }) =>
+      (await loadReader()).readImport(
         opened.data ?? { sheets: [], problems: [] },
         choices,
-        async (done) => {
-          if (signal.aborted) throw new Error('The choices have changed');
-          if (Date.now() - drawnAt < 3 * FRAME) return;
-          setFraction(done);
-          await new Promise((drawn) => setTimeout(() => drawn(null), 0));
-          drawnAt = Date.now();
-        },
-      );
-    },
+        shownOn(progress, OPENING, 1, signal),
+      ),
   });
 
   const error = opened.error ?? reading.error;
@@ -57,7 +66,7 @@ export function useImport(file: PickedFile) {
     choices,
     choose: (choice: Partial<Choices>) => setChoices({ ...choices, ...choice }),
     outcome: reading.data,
-    fraction: opened.isPending || reading.isFetching ? fraction : null,
+    progress: opened.isPending || reading.isFetching ? progress : null,
     failure: error && (error instanceof Unreadable ? error.message : 'This file could not be read.'),
   };
 }

@@ -1,0 +1,65 @@
+import { isCurrency } from '../money/currencies';
+import { currencyNamedBy } from './currencies';
+
+/** What a heading or a title says about the amounts below it. */
+export interface Unit {
+  currency?: string;
+  scale?: bigint;
+}
+
+const scales = new Map(
+  Object.entries({
+    'k tsd thousand thousands 000 000s': 1_000n,
+    'lakh lakhs lac lacs': 100_000n,
+    'm mn mio million millions': 1_000_000n,
+    'crore crores': 10_000_000n,
+  }).flatMap(([words, scale]) => words.split(' ').map((word) => [word, scale] as const)),
+);
+
+export const scaleNamedBy = (word: string): bigint | undefined =>
+  word ? scales.get(word.toLowerCase().replace('.', '')) : undefined;
+
+/** "k€" and "TEUR" are two words each. */
+const wordsIn = (text: string): string[] =>
+  text
+    .replace(/\b([kKTM])(\p{Sc}|[A-Z]{3}\b)/gu, (word, prefix, sign) =>
+      sign.length === 1 || isCurrency(sign) ? `${prefix.replace('T', 'k')} ${sign}` : word,
+    )
+    .match(/[A-Z]{0,2}\p{Sc}|\p{L}+|\d([\d., ]*\d)?s?/gu) ?? [];
+
+/** "Bob" and "Ron" are people, though their letters spell a code. */
+const currencyAmong = (words: string[], likely: string) =>
+  words
+    .filter((word) => /\p{Sc}|../u.test(word) && !/^(Bob|Ron|[Aa]ll|ALL|[Tt]op|TOP)$/.test(word))
+    .map((word) => currencyNamedBy(word, likely))
+    .find(Boolean);
+
+/** From "Value (EUR)", "Value ($000)" or "Balance, in millions". */
+export function unitInHeading(heading: string, likely: string): Unit {
+  const words = wordsIn(heading);
+  return {
+    currency: currencyAmong([...words.filter(isCurrency), ...words], likely),
+    scale: words.map(scaleNamedBy).find(Boolean),
+  };
+}
+
+/** From "Savings (EUR)" or "Savings in £". The rest of a name is no unit, though "401(k)" looks like one. */
+export function unitInName(name: string, likely: string): Unit {
+  const [, inBrackets, atEnd] =
+    /[([](?:in )?([A-Za-z]{3}|\S{0,2}\p{Sc})[)\]]|[ _]([A-Z]{3}|eur|usd|gbp|chf|\S{0,2}\p{Sc})$/u.exec(
+      name,
+    ) ?? [];
+  return { currency: currencyAmong([inBrackets ?? atEnd ?? ''], likely) };
+}
+
+/** From "All amounts in EUR", "Net worth (£000)" or "Currency: CHF". */
+export function unitInTitle(title: string, likely: string): Unit {
+  const [, note = ''] = /(?:\(|\b(?:in|en|currency)\b)(.*)/i.exec(title) ?? [];
+  const isAllUnit = wordsIn(note).every(
+    (word) =>
+      /^(all|amounts|figures|values|in|of)$/i.test(word) ||
+      scaleNamedBy(word) ||
+      currencyNamedBy(word, likely),
+  );
+  return isAllUnit ? unitInHeading(note, likely) : {};
+}
