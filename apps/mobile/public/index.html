@@ -12,7 +12,7 @@
       html, body, #root { height: 100%; }
       body { margin: 0; overflow: hidden; background: light-dark(#f6f3ec, #121614); }
       #root { display: flex; }
-      #root input, #root textarea { outline: none; }
+      :is(input, textarea):focus-visible { outline: none; }
       :focus-visible { outline: 2px solid light-dark(#174a40, #94d1bb); outline-offset: 1px; }
     </style>
   </head>

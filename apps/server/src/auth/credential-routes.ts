@@ -52,10 +52,11 @@ export function credentialRoutes(app: App, ctx: Context): void {
   app.route({
     ...requestNewAddress,
     async handler({ ownerId, body: { email } }) {
+      const holder = await findOwnerId(ctx, ctx.db, email);
+      if (holder === ownerId) throw fieldError(400, 'same_address', 'email', 'That is your address already.');
       await spendInvitation(ctx, ownerId, email);
-      // An address that has an account gets no code, and the answer does not say so.
-      if (!(await findOwnerId(ctx, ctx.db, email)))
-        await mailCode(ctx, email, `address/${ownerId}`, { ownerId });
+      // Another account's address gets no code, and the answer does not say so.
+      if (!holder) await mailCode(ctx, email, `address/${ownerId}`, { ownerId });
       return {};
     },
   });

@@ -33,7 +33,13 @@ export async function confirmPassword(
   sessionId: string,
 ): Promise<void> {
   await spendPasswordTry(ctx, email, sessionId);
-  if (!(await accountWith(ctx, email, password, sessionId))) throw wrongPassword();
+  if (!(await accountWith(ctx, email, password, sessionId)))
+    throw fieldError(
+      401,
+      'wrong_password',
+      'password',
+      password ? 'That is not your password.' : 'Enter your password.',
+    );
 }
 
 /** Anyone can begin a sign-up and so know its password, which therefore forgives no guesses. */

@@ -55,6 +55,6 @@ export const giveRoomBack = (db: Db, ownerId: string, documentId: string): Promi
     .where('digest', 'is', null)
     .execute();
 
-/** A start finds only the reservations of uploads that a crash cut. Room is checked again when a file arrives. */
+/** For the uploads that a crash cut. One that another process has in hand claims its room again when it arrives. */
 export const dropReservations = ({ db }: Context): Promise<unknown> =>
   db.deleteFrom('files').where('digest', 'is', null).execute();

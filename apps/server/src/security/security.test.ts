@@ -193,6 +193,7 @@ test('a new address is confirmed there and announced at the old one, and a taken
   const taken = await server.addOwner();
   expect((await call('POST', '/account/address', { email: taken.email })).json()).toEqual({});
   expect(await server.mailTo(taken.email)).toEqual([]);
+  expect((await call('POST', '/account/address', { email })).json().code).toBe('same_address');
 
   await call('POST', '/account/address', { email: 'New@Example.com' });
   const proof = { email: 'new@example.com', code: await lastCode('new@example.com') };

@@ -11,6 +11,7 @@ import { ConfirmDialog } from '../../ui/confirm-dialog';
 import { FormField } from '../../ui/form-field';
 import { codeInput, PasswordField } from '../auth/auth-screen';
 import { SecondFactorField } from '../auth/second-factor-field';
+import { LocalMailNotice } from '../shell/local-mail-notice';
 import { submitting } from '../shell/submit';
 
 function Question({ answer }: { answer(isConfirmed: boolean): void }) {
@@ -21,6 +22,8 @@ function Question({ answer }: { answer(isConfirmed: boolean): void }) {
   const submit = submitting(form, (body) => api(confirmIdentity, { body }).then(() => answer(true)));
   const mailCode = useMutation({
     mutationFn: async () => api(requestCode, { body: { email: (await api(getAccount)).email } }),
+    // Left undefined, an empty code would pass as a wrong password, whose field is gone.
+    onSuccess: () => form.setValue('code', ''),
   });
   const { errors, isSubmitting } = form.formState;
   return (
@@ -39,7 +42,10 @@ function Question({ answer }: { answer(isConfirmed: boolean): void }) {
       onCancel={() => answer(false)}
     >
       {mailCode.isSuccess ? (
-        <FormField control={form.control} name="code" {...codeInput} onSubmitEditing={submit} />
+        <>
+          <FormField control={form.control} name="code" {...codeInput} onSubmitEditing={submit} />
+          <LocalMailNotice />
+        </>
       ) : (
         <>
           <PasswordField

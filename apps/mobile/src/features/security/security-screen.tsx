@@ -1,3 +1,4 @@
+import { getAccount } from '@organizer/core/api/account';
 import type { AnswerOf } from '@organizer/core/api/endpoint';
 import {
   addPasskey,
@@ -9,6 +10,7 @@ import {
 import { countOf } from '@organizer/core/text/count';
 import { useMutation } from '@tanstack/react-query';
 import { messageOf } from '../../data/http';
+import { useServerData } from '../../data/server-data';
 import { api } from '../../data/session';
 import { useServerInfo } from '../../data/use-server-info';
 import { toasts } from '../../platform/toasts';
@@ -97,13 +99,14 @@ function Devices({ devices }: Pick<Security, 'devices'>) {
 export function SecurityScreen() {
   const query = useSecurity();
   const { data } = query;
+  const email = useServerData(getAccount).data?.email;
   return (
     <Screen title="Sign-in and security" back="/settings">
       {data ? (
         <>
           <Rows>
             <LinkRow icon="lock" to="/security/password" title="Change password" />
-            <LinkRow icon="mail" to="/security/address" title="Change e-mail address" />
+            <LinkRow icon="mail" to="/security/address" title="Change e-mail address" detail={email} />
             <LinkRow
               icon="device"
               to="/security/authenticator"
