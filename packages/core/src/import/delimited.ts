@@ -1,6 +1,6 @@
 import Papa from 'papaparse';
 import { limits } from '../limits';
-import type { Cell } from './cells';
+import { type Cell, textCell } from './cells';
 import { findHeader, HEADER_WITHIN } from './header';
 import { Unreadable } from './outcome';
 
@@ -9,7 +9,7 @@ const DELIMITERS = ['\t', ';', '|', ','];
 
 // ="0042" and '0042 are how people make a spreadsheet keep text as it is.
 function tidy(cell: string): string {
-  const text = cell.trim();
+  const text = textCell(cell);
   return text[0] === '=' || text[0] === "'" ? text.replace(/^="(.*)"$|^'(?=[=+\-@\d])/s, '$1') : text;
 }
 
@@ -27,7 +27,7 @@ function parse(text: string, delimiter: string, preview: number) {
 
 /** The separator is the one that gives the best heading row: counting them fails on titles and decimal commas. */
 export function readDelimited(source: string, today: string): Cell[][] {
-  const text = source.replace(/\r\n?/g, '\n');
+  const text = source.replace(/\r\n?/g, '\n').replace(/\n$/, '');
   const start = text.slice(0, 100_000);
   const present = DELIMITERS.filter((delimiter) => start.includes(delimiter));
   const scores = present.map(

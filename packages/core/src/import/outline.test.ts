@@ -84,6 +84,8 @@ test.each([
   ['the equity in a home', 'Name,Value/House,2900/Mortgage,2000/Home equity,900', 0],
   ['a net worth that differs from ours', 'Name,Value/House,800/Wells,100/Net worth,700', 1],
   ['the same as a column', 'Date,House,Wells,Net worth/2026-12-31,800,100,700', 1],
+  ['a total that ignores the kinds', 'Name,Type,Value/House,Home,1000/Wells,Loan,100/Total,,1100', 0],
+  ['a total that contradicts a name', 'Name,Value/House,1000/Loan Bob,100/Total,1100', 1],
   ['a summary below the total', 'Name,Value/Acme,200/Zenith,250/Total,450//Shares,420/Gold,30', 1],
   ['dashes for no cents', 'Name;Value/A;400,- $/B;300:-/C;200.–', 0],
   ['brackets around a currency', 'Name,Value/A,400 (USD)/B,(USD) 600/C,$ (100)', 0],

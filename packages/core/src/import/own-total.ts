@@ -12,6 +12,9 @@ export interface OwnTotal {
   amounts: SignedAmount[];
 }
 
+const worthOf = ({ guessed, stated, history }: ImportedAsset) =>
+  signedAmount({ ...guessed, ...stated }, (history.at(-1) ?? history[0]).amount);
+
 /** Holds our result against the file's own, which shows up a debt or a subtotal that no word gave away. */
 export function checkAgainstOwnTotal(assets: ImportedAsset[], totals: OwnTotal[]): Problem[] {
   const currency = assets[0]?.history[0].currency;
@@ -19,20 +22,19 @@ export function checkAgainstOwnTotal(assets: ImportedAsset[], totals: OwnTotal[]
     ({ history, stated }) => history[0].currency === currency && !stated.sharePercent && !stated.closedOn,
   );
   if (!currency || !isPlainSum || totals.length === 0) return [];
-  const net = assets.reduce(
-    (sum, { guessed, stated, history }) =>
-      sum + signedAmount({ ...guessed, ...stated }, (history.at(-1) ?? history[0]).amount),
-    0n,
-  );
+  const net = assets.reduce((sum, asset) => sum + worthOf(asset), 0n);
   // Each row may have been saved without its cents.
   const rounding = ONE * BigInt(assets.length);
   const comesTo = (sum: Decimal, { amounts }: OwnTotal) =>
     amounts.some(({ amount }) => magnitude(toDecimal(amount) - magnitude(sum)) <= rounding);
 
+  // Where the file itself says what is owed, a sum of the whole column does not contradict it.
+  const gross = assets.reduce((sum, asset) => sum + (asset.isOwed ? -worthOf(asset) : worthOf(asset)), 0n);
   // A plain "Total" counts if it is the only one, and nothing follows it but a summary of the same assets.
   const isOfAll = (total: OwnTotal) =>
     totals.length === 1 &&
     wordsOf(total.label) === 'total' &&
+    !comesTo(gross, total) &&
     ((total.row ?? Infinity) > (assets.at(-1)?.row ?? 0) || comesTo(net / 2n, total));
   const netWorths = totals.filter(
     (total) =>

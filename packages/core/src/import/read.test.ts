@@ -194,6 +194,14 @@ test.each([
   [`Name,Value\n${'A,1\n'.repeat(limits.importRows + 1)}`, '200,000 rows'],
 ])('file %# is refused with its cause', (file, cause) => expect(read(file)).rejects.toThrow(cause));
 
+test('the last line end is no row, so a file at the limit is within it', async () =>
+  expect((await openImport(Buffer.from('Name,Value\r\nA,1\r\n'), today)).sheets[0].rows).toHaveLength(2));
+
+test('a huge cell costs only its row', async () => {
+  const outcome = await read(`Name,Value\n${'('.repeat(200_000)},${' (in'.repeat(50_000)}\nPiano,40`);
+  expect([brief(outcome), outcome.problems.map(({ row }) => row)]).toEqual([['Piano other USD 40.00'], [2]]);
+});
+
 test('columns and kinds can be corrected', async () => {
   const file = 'Thing,Bucks\nPiano,40';
   expect((await read(file)).problems[0].message).toContain('No column of values');

@@ -4,7 +4,7 @@ import { utcDateOf } from '../dates/calendar-date';
 import { limits } from '../limits';
 import { onceFor } from '../once-for';
 import { formatFileSize } from '../text/file-size';
-import type { Cell, Sheet } from './cells';
+import { type Cell, type Sheet, textCell } from './cells';
 import { currenciesShownBy } from './currency-formats';
 import { type OnProgress, Unreadable } from './outcome';
 import { checkWorkbookSize } from './sheet-size';
@@ -55,7 +55,7 @@ export async function readWorkbook(bytes: Uint8Array, onProgress?: OnProgress): 
   const dateAt = onceFor((instant: number): Cell => ({ date: utcDateOf(instant) }));
   function cellOf(value: unknown): Cell {
     if (value instanceof Date) return dateAt(value.getTime());
-    return value && typeof value === 'object' ? (value as Cell) : String(value ?? '').trim();
+    return value && typeof value === 'object' ? (value as Cell) : textCell(String(value ?? ''));
   }
   try {
     const { buffer } = zipSync(await prepared(unpacked(bytes), onProgress), { level: 0 });
