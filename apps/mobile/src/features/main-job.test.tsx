@@ -193,6 +193,27 @@ describe('the app lock', () => {
     expect(await status()).toBe('active');
   });
 
+  test('hides a half-typed value and keeps it, which once saved ends the line', async () => {
+    const owner = await launchSignedIn();
+    const asset = newAsset({ amount: '5000', currency: 'USD', date: '2020-01-01' });
+    await owner.push(asset);
+    await turnLockOn();
+    restart(`assetorganizer://asset/${asset.id}`);
+    await press('Update value');
+    await type('What is it worth now?', '6000');
+
+    phone.knowsPasscode = false;
+    moveApp('background');
+    moveApp('active');
+    await see(LOCKED);
+    expect(screen.queryByText(/^Latest/, { includeHiddenElements: true })).toBeNull();
+    phone.knowsPasscode = true;
+    await press('Unlock');
+    await press('Save');
+    await see('$6,000.00');
+    expect(await drawnColorAt(316, 8)).toBe(palettes.light.accent);
+  });
+
   test('does not ask after a quick photo, and is not shed by installing the app again', async () => {
     await launchSignedIn();
     await turnLockOn();

@@ -1,17 +1,17 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-/** Plays what the chart gave to Skia onto a real surface, and reads one pixel back. */
+/** Plays what the last chart gave to Skia onto a real surface, and reads one pixel back. */
 export async function drawnColorAt(x, y) {
   const { Skia, Canvas, ColorType, AlphaType } = require('@shopify/react-native-skia');
   const { SkiaSGRoot } = require('@shopify/react-native-skia/lib/module/sksg/Reconciler');
   const canvas = await waitFor(() => {
     const drawn = screen
       .UNSAFE_getAllByType(Canvas)
-      .find((node) => 'pointerEvents' in node.props && node.findAllByType('skPath').length > 0);
+      .findLast((node) => 'pointerEvents' in node.props && node.findAllByType('skPath').length > 0);
     expect(drawn).toBeDefined();
     return drawn;
   });
-  const surface = Skia.Surface.Make(220, 220);
+  const surface = Skia.Surface.Make(x + 1, y + 1);
   const root = new SkiaSGRoot(Skia);
   await root.render(canvas.props.children);
   root.drawOnCanvas(surface.getCanvas());
