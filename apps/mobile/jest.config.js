@@ -20,4 +20,9 @@ const phone = (platform) => ({
   ],
 });
 
-module.exports = { projects: [phone('ios'), phone('android')], testTimeout: 600_000 };
+module.exports = {
+  projects: [phone('ios'), phone('android')],
+  testTimeout: 600_000,
+  // As on a phone, the app is ended in mid-work, and may leave a request's timer running.
+  forceExit: true,
+};
