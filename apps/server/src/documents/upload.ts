@@ -13,7 +13,6 @@ import { ApiError, fieldError, notFound } from '../platform/http/errors';
 import { loadRecords } from '../sync/records';
 import { writeRegister } from '../sync/register-writer';
 import { fileDraft } from './filing';
-
 import { claimRoom } from './quota';
 
 type Announcement = z.output<typeof announceDocument.schema.body>;
@@ -27,6 +26,13 @@ export function checkSize(bytes: number): void {
       'sizeBytes',
       problem,
     );
+}
+
+function acceptedTypeOf(start: Buffer): string {
+  checkSize(start.length);
+  const mimeType = mimeTypeOf(start);
+  if (!mimeType) throw new ApiError(415, 'unsupported_file', UNSUPPORTED_FILE);
+  return mimeType;
 }
 
 /** Says whether the file is already there. */
@@ -67,10 +73,11 @@ export async function receiveFile(
   const hash = createHash('sha256');
   async function* inspected(): AsyncGenerator<Chunk> {
     for await (const chunk of inChunks(body)) {
-      checkSize(chunk.bytes.length);
-      file.mimeType ||= mimeTypeOf(chunk.bytes) ?? '';
-      if (!file.mimeType) throw new ApiError(415, 'unsupported_file', UNSUPPORTED_FILE);
-      file.sizeBytes += chunk.bytes.length;
+      file.mimeType ||= acceptedTypeOf(Buffer.concat(chunk.pieces));
+      for (const piece of chunk.pieces) {
+        file.sizeBytes += piece.length;
+        hash.update(piece);
+      }
       if (file.sizeBytes > limits.fileBytes) {
         throw new ApiError(
           413,
@@ -78,7 +85,6 @@ export async function receiveFile(
           `This file is over the limit of ${formatFileSize(limits.fileBytes)}.`,
         );
       }
-      hash.update(chunk.bytes);
       yield chunk;
     }
   }

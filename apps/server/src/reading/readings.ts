@@ -106,7 +106,8 @@ export function startReading(ctx: Context): () => Promise<void> {
       .then(() => readWaitingDocuments(ctx))
       .catch((error) => ctx.report(error, 'reading a document'));
   };
-  stateOf(ctx).wake = wake;
+  // Not at once, so that the upload's answer leaves first.
+  stateOf(ctx).wake = () => void setTimeout(wake, 20);
   const timer = setInterval(wake, MINUTE);
   wake();
   return () => {

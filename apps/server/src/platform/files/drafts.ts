@@ -1,9 +1,8 @@
 import { randomUUID } from 'node:crypto';
-
 import { open, readdir, rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import { pipeline } from 'node:stream/promises';
-import { flushFile, makeFolder } from './durable';
+import { flushFile, flushingAlong, makeFolder } from './durable';
 
 // A draft is named after its process. In a container every start has the same process id, hence the random part.
 const THIS_PROCESS = `${process.pid}_${randomUUID()}`;
@@ -27,7 +26,8 @@ export async function writeDraft(
   const discard = () => rm(path, { force: true });
   try {
     // With room for a few chunks, the next is sealed while the last is written.
-    await pipeline(content, (await open(path, 'wx', 0o600)).createWriteStream({ highWaterMark: 2 ** 19 }));
+    const file = (await open(path, 'wx', 0o600)).createWriteStream({ highWaterMark: 2 ** 19 });
+    await pipeline(flush ? flushingAlong(path, content) : content, file);
     if (flush) await flushFile(path);
   } catch (error) {
     await discard();

@@ -7,11 +7,12 @@ const SALT_BYTES = 16;
 const CHUNK_BYTES = 2 ** 18;
 
 export interface Chunk {
-  bytes: Buffer;
+  /** As they arrived: joining them would cost as much as sealing them. */
+  pieces: Buffer[];
   isLast: boolean;
 }
 
-/** Regroups a stream into pieces of `size`, after a first piece of `firstSize`. The last may be shorter. */
+/** Regroups a stream into chunks of `size`, after a first chunk of `firstSize`. The last may be shorter. */
 export async function* inChunks(
   source: AsyncIterable<Buffer>,
   size = CHUNK_BYTES,
@@ -22,13 +23,12 @@ export async function* inChunks(
     for (; heldBytes + piece.length > wanted; [held, heldBytes, wanted] = [[], 0, size]) {
       const end = piece.subarray(0, wanted - heldBytes);
       piece = piece.subarray(end.length);
-      // Only a chunk that lies across pieces is copied.
-      yield { bytes: held.length > 0 ? Buffer.concat([...held, end]) : end, isLast: false };
+      yield { pieces: [...held, end], isLast: false };
     }
     held.push(piece);
     heldBytes += piece.length;
   }
-  yield { bytes: Buffer.concat(held), isLast: true };
+  yield { pieces: held, isLast: true };
 }
 
 const placeOf = (index: number, isLast: boolean) => `${index}${isLast ? '/last' : ''}`;
@@ -44,7 +44,7 @@ export async function* sealChunks(
   const sealer = fileSealer(owner, documentId, salt);
   let index = 0;
   yield salt;
-  for await (const { bytes, isLast } of chunks) yield sealer.sealBytes(placeOf(index++, isLast), bytes);
+  for await (const { pieces, isLast } of chunks) yield* sealer.sealPieces(placeOf(index++, isLast), pieces);
 }
 
 export async function* openChunks(
@@ -54,7 +54,8 @@ export async function* openChunks(
 ): AsyncGenerator<Buffer> {
   let sealer: Sealer | undefined;
   let index = 0;
-  for await (const { bytes, isLast } of inChunks(source, CHUNK_BYTES + SEAL_OVERHEAD, SALT_BYTES)) {
+  for await (const { pieces, isLast } of inChunks(source, CHUNK_BYTES + SEAL_OVERHEAD, SALT_BYTES)) {
+    const bytes = (pieces.length === 1 && pieces[0]) || Buffer.concat(pieces);
     if (sealer) yield sealer.openBytes(placeOf(index++, isLast), bytes);
     else if (isLast) throw new Error('The stored file is cut short');
     else sealer = fileSealer(owner, documentId, bytes);

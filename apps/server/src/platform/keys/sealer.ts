@@ -17,16 +17,17 @@ export class Sealer {
     this.#key = key;
   }
 
-  sealBytes(binding: string, plain: Buffer): Buffer {
+  /** For bytes that lie in several pieces, which are not copied into one. */
+  sealPieces(binding: string, plain: Buffer[]): Buffer[] {
     const nonce = randomBytes(NONCE_BYTES);
     const cipher = createCipheriv('aes-256-gcm', this.#key, nonce).setAAD(Buffer.from(binding));
-    return Buffer.concat([
-      Buffer.of(FORMAT),
-      nonce,
-      cipher.update(plain),
-      cipher.final(),
-      cipher.getAuthTag(),
-    ]);
+    const body = plain.map((piece) => cipher.update(piece));
+    cipher.final();
+    return [Buffer.of(FORMAT, ...nonce), ...body, cipher.getAuthTag()];
+  }
+
+  sealBytes(binding: string, plain: Buffer): Buffer {
+    return Buffer.concat(this.sealPieces(binding, [plain]));
   }
 
   openBytes(binding: string, sealed: Buffer): Buffer {
