@@ -168,9 +168,11 @@ test('a full disk says so, and leaves no half file and no reserved room', async 
   server.ctx.files.draft = (content) =>
     draft(
       (async function* () {
-        for await (const chunk of content) {
-          yield chunk;
-          if (chunk.length > CHUNK) throw Object.assign(new Error('No space left'), { code: 'ENOSPC' });
+        let room = CHUNK;
+        for await (const piece of content) {
+          yield piece;
+          room -= piece.length;
+          if (room < 0) throw Object.assign(new Error('No space left'), { code: 'ENOSPC' });
         }
       })(),
     );
