@@ -48,6 +48,27 @@ test('sign-in names each problem in place, and a password can be reset', async (
   );
 });
 
+test('a sign-in passes through no other address, and a sign-out made offline is finished later', async ({
+  page,
+  context,
+  owner,
+}) => {
+  const paths = new Set();
+  page.on('framenavigated', (frame) => paths.add(new URL(frame.url()).pathname.replace(/\/$/, '')));
+  await signIn(page, owner);
+  expect([...paths]).toEqual(['/app', '/app/sign-in']);
+
+  await page.goto('/app/settings');
+  await button(page, 'Sign out').click();
+  await context.setOffline(true);
+  await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
+  await expect(button(page, 'Sign in')).toBeVisible();
+  expect(await context.cookies()).toHaveLength(1);
+  await context.setOffline(false);
+  await page.reload();
+  await expect.poll(() => context.cookies()).toEqual([]);
+});
+
 test('an unconfirmed address is named at sign-in, and can be confirmed from there', async ({
   page,
   client,

@@ -1,5 +1,6 @@
 import type { AnswerOf, Endpoint } from '@organizer/core/api/endpoint';
 import { refreshSession, signOut, type Tokens } from '@organizer/core/api/sessions';
+import { connection } from '../platform/connection';
 import { databaseAccess } from '../platform/database-access';
 import { deviceStorage } from '../platform/device-storage';
 import { type Input, Refused, type RequestHeaders, refusedFor, send } from './http';
@@ -15,6 +16,7 @@ export const session = observable<Session>({ status: 'loading' });
 type Saved = Omit<Tokens, 'accessToken'>;
 
 const SAVED = 'session';
+const COOKIE_LEFT = 'cookie-left';
 let accessToken: Promise<string> | null = null;
 
 const readSaved = async (): Promise<Saved | null> => JSON.parse((await deviceStorage.get(SAVED)) ?? 'null');
@@ -22,11 +24,19 @@ const save = ({ ownerId, refreshToken }: Tokens) =>
   deviceStorage.set(SAVED, JSON.stringify({ ownerId, refreshToken }));
 const isSignedOut = (error: unknown) => refusedFor(error, 'signed_out');
 
+/** Signing out works offline too. Only the server can take a browser's cookie back, so the next start asks again. */
+const signOutAtServer = (refreshToken?: string) =>
+  send(signOut, {}, { body: { refreshToken } }).then(
+    () => deviceStorage.remove(COOKIE_LEFT),
+    () => (connection.usesCookie ? deviceStorage.set(COOKIE_LEFT, 'yes') : undefined),
+  );
+
 export async function restoreSession(): Promise<void> {
   await restoreServerAddress();
   // iOS keeps the keychain of a deleted app, so installing it again would be a way past the app lock.
   if (databaseAccess.isNewInstall()) await deviceStorage.remove(SAVED);
   const saved = await readSaved();
+  if (!saved && (await deviceStorage.get(COOKIE_LEFT))) void signOutAtServer();
   session.set(saved ? { status: 'signed-in', ownerId: saved.ownerId } : { status: 'signed-out' });
 }
 
@@ -43,8 +53,7 @@ async function forgetSession(status: 'signed-out' | 'expired'): Promise<void> {
 }
 
 export async function endSession(): Promise<void> {
-  // Signing out must work offline too. The server then ends the session when it has been idle.
-  await send(signOut, {}, { body: { refreshToken: (await readSaved())?.refreshToken } }).catch(() => {});
+  await signOutAtServer((await readSaved())?.refreshToken);
   await forgetSession('signed-out');
 }
 
