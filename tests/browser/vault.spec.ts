@@ -1,3 +1,4 @@
+import { newDocument } from '@organizer/core/testing/changes';
 import { expect } from '@playwright/test';
 import {
   button,
@@ -11,7 +12,7 @@ import {
   signIn,
   test,
 } from '../support/browser';
-import { makeLockedPdf, makeScan } from '../support/pdf';
+import { makeLockedPdf, makePdf, makeScan } from '../support/pdf';
 
 test('papers are added together, found by a word, previewed, and kept for when there is no connection', async ({
   page,
@@ -87,4 +88,22 @@ test('papers are added together, found by a word, previewed, and kept for when t
   await button(page, 'Delete this document').click();
   await button(page, 'Delete').click();
   await expect.poll(kept).toEqual([]);
+});
+
+test('on a wide screen a match shows its passage, however many there are, and opens beside the list', async ({
+  page,
+  owner,
+}) => {
+  await owner.push(...Array.from({ length: 60 }, () => newDocument({ title: 'Mooring fee' })));
+  await owner.upload({ title: 'A mooring lease' }, await makePdf('The mooring is let for a year'));
+  await page.setViewportSize({ width: 1280, height: 800 });
+  await expect
+    .poll(async () => [...(await owner.pull()).values()].some(({ file }) => file?.reading))
+    .toBe(true);
+  await signIn(page, owner);
+  await openTab(page, 'Documents');
+  await page.getByLabel('Search titles and contents').fill('mooring');
+  await button(page, /^A mooring lease.*is let for a year/).click();
+  await expect(page.getByLabel('A mooring lease, page 1')).toBeVisible();
+  await expect(page.getByText('61 documents')).toBeVisible();
 });

@@ -18,7 +18,10 @@ GET /ask | POST /ask | POST /ask/code | GET /second-address/:token | POST /secon
 GET /summary/:token | GET /letter/:token | GET /export/:token | PUT /restore/:token
 POST /auth/passkey | POST /auth/passkey/challenge | GET /health/handover`.split(/\s*[|\n]\s*/);
 
-const BODIES = { 'PUT /contacts/:id': { name: 'Eve', email: 'eve@example.com' } };
+const BODIES = {
+  'POST /documents/:id/snippet': { query: 'terms' },
+  'PUT /contacts/:id': { name: 'Eve', email: 'eve@example.com' },
+};
 
 const routesOf = (server) =>
   server.routes.flatMap(({ method, url }) =>

@@ -13,7 +13,7 @@ export const limits = {
   pagesRecognized: 30,
   pagesKeptOnDevice: 50,
   charactersRead: 200_000,
-  pixels: 100_000_000,
+  pixels: 120_000_000,
   filesAtOnce: 50,
   importBytes: 20 * MEBIBYTE,
   unpackedImportBytes: 100 * MEBIBYTE,

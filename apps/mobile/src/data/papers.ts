@@ -3,7 +3,7 @@ import type { AnswerOf } from '@organizer/core/api/endpoint';
 import { limits } from '@organizer/core/limits';
 import type { VaultDocument } from '@organizer/core/register/document';
 import { deviceFiles } from '../platform/device-files';
-import { onOwnServer, Unreachable } from './http';
+import { onOwnServer, refusedFor, Unreachable } from './http';
 import { readSealed, writeSealed } from './sealed-files';
 import { api } from './session';
 import type { Store, Stored } from './store';
@@ -22,6 +22,12 @@ async function fetchOriginal(id: string): Promise<Uint8Array> {
   return new Uint8Array(bytes);
 }
 
+/** Null for a page that is locked or damaged. The original is worth keeping without it. */
+const fetchOpenPage = (id: string, page: number): Promise<Page | null> =>
+  api(drawPage, { params: { id }, body: { page } }).catch((error) =>
+    refusedFor(error, 'password') || refusedFor(error, 'unreadable') ? null : Promise.reject(error),
+  );
+
 /** Documents' files and pages: from this device where the owner keeps them there, and else from the server. */
 export function papersOn(store: Store, ownerId: string) {
   const nameOf = (id: string, part: string | number = '') => `${ownerId}.${id}.${part}`;
@@ -33,11 +39,12 @@ export function papersOn(store: Store, ownerId: string) {
     await store.update(() => ({ settings: [[KEPT + id, undefined]] }));
   }
 
-  async function storeParts({ id, file }: VaultDocument): Promise<void> {
+  async function storeParts({ id }: VaultDocument): Promise<void> {
     await writeSealed(nameOf(id, 'original'), await fetchOriginal(id));
     // A locked PDF's pages are not kept, since they would open without its password.
-    for (let page = 1, last = file?.reading?.problem ? 0 : 1; page <= last; page++) {
-      const drawn = await api(drawPage, { params: { id }, body: { page } });
+    for (let page = 1, last = 1; page <= last; page++) {
+      const drawn = await fetchOpenPage(id, page);
+      if (!drawn) break;
       await writeSealed(nameOf(id, page), new TextEncoder().encode(JSON.stringify(drawn)));
       last = Math.min(drawn.pages, limits.pagesKeptOnDevice);
     }

@@ -7,6 +7,7 @@ import { MINUTE } from '@organizer/core/dates/instant';
 import { limits } from '@organizer/core/limits';
 import { deletionOf } from '@organizer/core/testing/changes';
 import { expect, test, vi } from 'vitest';
+import { makeLockedPdf } from '../../../../tests/support/pdf';
 import { PDF, upload } from '../testing/household';
 import { storedFilesOf } from '../testing/stored-files';
 import { startTestServer } from '../testing/test-server';
@@ -61,6 +62,19 @@ test('the type comes from the bytes', async () => {
     'x',
   ]) {
     expect(await typeOf(text)).toMatchObject({ code: 'unsupported_file' });
+  }
+});
+
+test('a locked PDF, a PDF after a byte-order mark and a HEIC of no declared type come back byte for byte', async () => {
+  const { owner, download } = await setUp();
+  for (const [bytes, type] of [
+    [await makeLockedPdf('sesame'), 'application/pdf'],
+    [Buffer.concat([Buffer.from('\ufeff'), PDF]), 'application/pdf'],
+    [Buffer.from('\0\0\0\x18ftypheic\0\0\0\0mif1heic'), 'image/heic'],
+  ]) {
+    const { id } = await upload(owner, bytes, { mimeType: 'application/octet-stream' });
+    const { rawPayload, headers } = await download(id);
+    expect([rawPayload, headers['content-type']]).toEqual([bytes, type]);
   }
 });
 

@@ -15,6 +15,14 @@ export interface Extract {
   problem?: Problem;
 }
 
+/** NFKC undoes the ligatures that PDFs are set in. A word that was broken over two lines is joined again. */
+const inOneLine = (text: string): string =>
+  text
+    .normalize('NFKC')
+    .replace(/(?<=\p{L}[-\u2010\xad])\n+/gu, '')
+    .replace(/[\s\p{Cc}]+/gu, ' ')
+    .trim();
+
 /** Keeps whatever was read before a limit or a failure. */
 export async function extract(
   reader: Reader,
@@ -29,23 +37,15 @@ export async function extract(
     result.thumbnail = await reader.ask('draw', 1, THUMBNAIL_SIDE);
     for (let page = 1; page <= Math.min(result.pages, limits.pagesRead); page++) {
       if (result.text.length >= limits.charactersRead || performance.now() > endsAt) break;
-      const layer = await reader.ask('textLayer', page);
-      const isScan = layer.trim().length < SHORTEST_TEXT_LAYER && recognized++ < limits.pagesRecognized;
+      const layer = inOneLine(await reader.ask('textLayer', page));
+      const isScan = layer.length < SHORTEST_TEXT_LAYER && recognized++ < limits.pagesRecognized;
       result.text += ` ${layer}`;
-      const seen = isScan ? await reader.ask('recognize', page, languages) : '';
-      if (seen.trim() !== layer.trim()) result.text += ` ${seen}`;
+      const seen = isScan ? inOneLine(await reader.ask('recognize', page, languages)) : '';
+      if (seen !== layer) result.text += ` ${seen}`;
     }
   } catch (error) {
     if (!(error instanceof CannotRead)) throw error;
     if (!result.thumbnail) result.problem = error.problem;
   }
-  // NFKC undoes the ligatures that PDFs are set in.
-  return {
-    ...result,
-    text: result.text
-      .slice(0, limits.charactersRead)
-      .normalize('NFKC')
-      .replace(/[\s\p{Cc}]+/gu, ' ')
-      .trim(),
-  };
+  return { ...result, text: inOneLine(result.text.slice(0, limits.charactersRead)) };
 }

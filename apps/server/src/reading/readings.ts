@@ -2,11 +2,11 @@ import { createHash } from 'node:crypto';
 import type { Picture } from '@organizer/core/api/documents';
 import { MINUTE } from '@organizer/core/dates/instant';
 import { mimeTypeOf } from '@organizer/core/register/file-types';
-import { folded } from '@organizer/core/text/folded';
 import { readerOf } from '../documents/download';
 import { type Context, perContext } from '../platform/context';
-import { afterCommit, type Db } from '../platform/db/database';
+import { afterCommit, type Db, transact } from '../platform/db/database';
 import { writeRegister } from '../sync/register-writer';
+import { indexOf } from './catalog';
 import { type Extract, extract, READING_TIME_LIMIT } from './extract';
 import { languageFiles } from './languages';
 import { createReader } from './reader-process';
@@ -48,15 +48,20 @@ const store = (
   { text, thumbnail, ...reading }: Extract,
   sha256?: string,
 ) =>
-  writeRegister(ctx, ctx.db, ownerId, async ({ trx, find, put }) => {
-    const [record, sealer] = [await find('document', id), await ctx.keys.forOwner(trx, ownerId)];
+  transact(ctx.db, async (trx) => {
+    const record = await writeRegister(ctx, trx, ownerId, async ({ find, put }) => {
+      const found = await find('document', id);
+      if (found?.file) await put({ ...found, file: { sha256, ...found.file, reading } });
+      return found;
+    });
     if (!record?.file) return;
-    await put({ ...record, file: { sha256, ...record.file, reading } });
+    const sealer = await ctx.keys.forOwner(trx, ownerId);
     await rowOf(trx, ownerId, id)
       .set({
         due_at: null,
         sealed_text: sealer.sealBytes(`text/${id}`, Buffer.from(text)),
-        sealed_index: sealer.sealBytes(`index/${id}`, Buffer.from(folded(text))),
+        sealed_index: sealer.sealBytes(`index/${id}`, indexOf(record.fields.title, text)),
+        indexed_seq: trx.selectFrom('registers').select('seq').where('owner_id', '=', ownerId),
         sealed_thumbnail: thumbnail ? sealer.seal(`thumbnail/${id}`, pictureOf(thumbnail)) : null,
       })
       .execute();
@@ -72,7 +77,11 @@ async function read(ctx: Context, ownerId: string, id: string): Promise<unknown>
   if (!claim) return;
   if (claim.attempts > MAX_ATTEMPTS)
     return store(ctx, ownerId, id, { pages: 0, text: '', problem: 'unreadable' });
-  const source = await sourceOf(ctx, ownerId, id);
+  const source = await sourceOf(ctx, ownerId, id).catch(
+    (error) => void ctx.report(error, 'reading a document'),
+  );
+  // The others need not wait for it. It is tried again when its claim runs out.
+  if (!source) return;
   const result = state.isStopped ? null : await extract(state.reader, source, languageFiles(ctx.config));
   // A stop cut it short, so it goes back for the next start.
   if (!result || state.isStopped) return row.set({ due_at: now, attempts: claim.attempts - 1 }).execute();

@@ -1,10 +1,16 @@
-import { drawPage, getThumbnail, type Picture, searchDocuments } from '@organizer/core/api/documents';
+import {
+  drawPage,
+  getSnippet,
+  getThumbnail,
+  type Picture,
+  searchDocuments,
+} from '@organizer/core/api/documents';
 import type { Context } from '../platform/context';
 import type { App } from '../platform/http/app-type';
 import { notFound } from '../platform/http/errors';
 import { languageFiles } from './languages';
 import { previewPage, stopPreviews } from './previews';
-import { searchVault } from './search';
+import { searchVault, snippetFor } from './search';
 
 export function readingRoutes(app: App, ctx: Context): void {
   // A language that is not installed stops the start, and not each reading.
@@ -39,5 +45,13 @@ export function readingRoutes(app: App, ctx: Context): void {
   app.route({
     ...searchDocuments,
     handler: async ({ ownerId, body }) => ({ matches: await searchVault(ctx, ownerId, body.query) }),
+  });
+
+  app.route({
+    ...getSnippet,
+    async handler({ ownerId, params: { id }, body }) {
+      if (!(await readingOf(ownerId, id))) throw notFound('file');
+      return { snippet: await snippetFor(ctx, ownerId, id, body.query) };
+    },
   });
 }

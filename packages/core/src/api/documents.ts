@@ -73,24 +73,33 @@ export const drawPage = endpoint({
   },
 });
 
+const querySchema = z.object({
+  query: z.string().max(limits.lineLength, `Search for at most ${limits.lineLength} characters.`),
+});
+const snippetSchema = z.array(z.object({ text: z.string(), isMatch: z.boolean() }));
+
 export const searchDocuments = endpoint({
   method: 'POST',
   url: '/documents/search',
   schema: {
     summary: 'Find documents whose title and text hold every word, ignoring case and accents',
-    body: z.object({
-      query: z.string().max(limits.lineLength, `Search for at most ${limits.lineLength} characters.`),
-    }),
+    body: querySchema,
     response: {
       200: z.object({
-        /** Only the first 50 have a snippet. */
-        matches: z.array(
-          z.object({
-            id: z.string(),
-            snippet: z.array(z.object({ text: z.string(), isMatch: z.boolean() })),
-          }),
-        ),
+        /** A long list comes without snippets. */
+        matches: z.array(z.object({ id: z.string(), snippet: snippetSchema.optional() })),
       }),
     },
+  },
+});
+
+export const getSnippet = endpoint({
+  method: 'POST',
+  url: '/documents/:id/snippet',
+  schema: {
+    summary: 'The passage of one document that a search matches',
+    params,
+    body: querySchema,
+    response: { 200: z.object({ snippet: snippetSchema }) },
   },
 });

@@ -7,6 +7,7 @@ const plainForms: Record<string, string> = {
   æ: 'ae',
   œ: 'oe',
   ı: 'i',
+  ς: 'σ',
   '’': "'",
   '‘': "'",
 };

@@ -6,26 +6,30 @@ export type Snippet = { text: string; isMatch: boolean }[];
 const [WORDS_BEFORE, WORDS_AFTER] = [4, 9];
 const LONG_WORD = 40;
 
+/** The form in which searches compare: also without dashes and invisible marks, and with "m²" as "m2". */
+export const searchable = (text: string): string =>
+  folded(text.normalize('NFKC')).replace(/[\p{Pd}\p{Cf}]/gu, '');
+
 export const searchWordsOf = (query: string): string[] =>
-  folded(query)
+  searchable(query)
     .split(/[\s"“”„«»]+/)
     .filter(Boolean);
 
-export const hasEveryWord = (text: string, words: readonly string[]): boolean =>
-  words.every((word) => folded(text).includes(word));
-
 /**
- * The words around the first match. `text` has single spaces between its words, and `foldedText` is its folded form:
- * folding moves letters, but not spaces, so a word has the same number in both.
+ * The words around the whole phrase, or else around its longest word. `text` has single spaces between its words.
+ * Folding moves letters, but not spaces, so a word has the same number in both forms.
  */
-export function snippetOf(text: string, foldedText: string, words: readonly string[]): Snippet {
-  const at = Math.min(...words.map((word) => foldedText.indexOf(word)).filter((index) => index >= 0));
-  if (at === Infinity) return [];
-  const before = foldedText.slice(0, at).split(' ');
+export function snippetOf(text: string, words: readonly string[]): Snippet {
+  const foldedText = searchable(text);
+  const telling = [words.join(' '), ...words]
+    .sort((a, b) => b.length - a.length)
+    .find((wanted) => foldedText.includes(wanted));
+  if (!telling) return [];
+  const before = foldedText.slice(0, foldedText.indexOf(telling)).split(' ');
   const [first, end] = [Math.max(0, before.length - 1 - WORDS_BEFORE), before.length + WORDS_AFTER];
   const all = text.split(' ', end + 1);
   const pieces = all.slice(first, end).flatMap((word): Snippet => {
-    const found = words.map((wanted) => folded(word).indexOf(wanted)).find((index) => index >= 0);
+    const found = words.map((wanted) => searchable(word).indexOf(wanted)).find((index) => index >= 0);
     // Scripts without spaces make very long words.
     const start = word.length > LONG_WORD ? Math.max(0, (found ?? 0) - 10) : 0;
     return [

@@ -2,16 +2,16 @@ import type { CalendarDate } from '@organizer/core/dates/calendar-date';
 import type { VaultDocument } from '@organizer/core/register/document';
 import { describeFile } from '@organizer/core/register/file-types';
 import { endsSoon } from '@organizer/core/register/upkeep';
-import type { Snippet } from '@organizer/core/text/search';
 import { router } from 'expo-router';
+import { isKept } from '../../data/papers';
 import { useSnapshot, useToday } from '../../data/use-vault';
 import { Button } from '../../ui/button';
 import { Rows, Section } from '../../ui/card';
 import { Row } from '../../ui/row';
-import type { Status } from '../../ui/status';
+import { Note, type Status } from '../../ui/status';
 import { Text } from '../../ui/text';
-import { useColors } from '../../ui/theme';
 import { compareNames, date } from '../shell/formats';
+import { type Match, Passage } from './passage';
 import { Thumbnail } from './thumbnail';
 import { UploadState } from './upload-state';
 
@@ -26,35 +26,23 @@ export const expiryNote = (end: CalendarDate, today: CalendarDate): Status => ({
   text: `${end < today ? 'Expired' : 'Expires'} ${date(end)}`,
 });
 
-function Highlighted({ snippet }: { snippet: Snippet }) {
-  const mark = { fontWeight: '600', backgroundColor: useColors().accentSoft } as const;
-  return (
-    <Text variant="secondary" numberOfLines={3}>
-      {snippet.map(({ text, isMatch }, place) =>
-        isMatch ? (
-          <Text key={place} variant="label" style={mark}>
-            {text}
-          </Text>
-        ) : (
-          text
-        ),
-      )}
-    </Text>
-  );
-}
-
 export function DocumentRow({
   document,
-  snippet = [],
+  match,
   showsUpload,
+  isSelected,
+  onOpen = (id) => router.push(`/document/${id}`),
 }: {
   document: VaultDocument;
-  snippet?: Snippet;
+  match?: Match;
   showsUpload?: boolean;
+  isSelected?: boolean;
+  onOpen?(id: string): void;
 }) {
-  const [today, isOwnUpload] = [useToday(), useSnapshot().uploads.has(document.id)];
+  const [today, snapshot] = [useToday(), useSnapshot()];
+  const isOwnUpload = snapshot.uploads.has(document.id);
   const { id, title, file, expiresOn } = document;
-  const open = () => router.push(`/document/${id}`);
+  const open = () => onOpen(id);
   if (!file) {
     // With buttons of its own inside, the row cannot be one.
     return (
@@ -63,19 +51,22 @@ export function DocumentRow({
       </Row>
     );
   }
-  const note =
-    expiresOn && endsSoon(expiresOn, today)
-      ? expiryNote(expiresOn, today)
-      : showsUpload && ({ icon: 'confirmed', text: 'Uploaded' } as const);
+  const notes: (Status | false | undefined)[] = [
+    expiresOn !== null && endsSoon(expiresOn, today) && expiryNote(expiresOn, today),
+    isKept(snapshot, id) && { icon: 'device', text: 'On this device' },
+    showsUpload && { icon: 'confirmed', text: 'Uploaded' },
+  ];
+  const note = notes.find(Boolean);
   return (
     <Row
       leading={<Thumbnail document={document} />}
       title={title}
-      detail={snippet.length > 0 ? undefined : detailOf(document)}
-      note={note}
+      detail={match ? undefined : detailOf(document)}
+      isSelected={isSelected}
       onPress={open}
     >
-      {snippet.length > 0 && <Highlighted snippet={snippet} />}
+      {match && <Passage id={id} {...match} otherwise={detailOf(document)} />}
+      {note && <Note {...note} />}
     </Row>
   );
 }

@@ -70,15 +70,8 @@ function KeepSwitch({ document }: { document: VaultDocument }) {
   );
 }
 
-export function DocumentScreen() {
-  const [{ edits }, { assets }, today, document] = [
-    useVault(),
-    useSnapshot().register,
-    useToday(),
-    useRoutedDocument(),
-  ];
-  useReadingNews();
-  if (!document) return <Missing />;
+export function DocumentDetail({ document, isPane }: { document: VaultDocument; isPane?: boolean }) {
+  const [{ edits }, { assets }, today] = [useVault(), useSnapshot().register, useToday()];
   const { id, title, file, folder, expiresOn } = document;
   const asset = assets.get(document.assetId ?? '');
 
@@ -86,7 +79,7 @@ export function DocumentScreen() {
     <Screen
       title={title}
       width={720}
-      back="/documents"
+      back={isPane ? undefined : '/documents'}
       action={<Button variant="text" label="Edit" onPress={() => router.push(`/document/${id}/edit`)} />}
       footer={file && <ShareOut id={id} title={title} file={file} />}
     >
@@ -111,8 +104,14 @@ export function DocumentScreen() {
         title={`Delete ${title}?`}
         text="The file is removed for good, also from your handover."
         confirmLabel="Delete"
-        action={() => edits.remove('document', id).then(() => goBack('/documents'))}
+        action={() => edits.remove('document', id).then(() => isPane || goBack('/documents'))}
       />
     </Screen>
   );
+}
+
+export function DocumentScreen() {
+  const document = useRoutedDocument();
+  useReadingNews();
+  return document ? <DocumentDetail document={document} /> : <Missing />;
 }

@@ -1,102 +1,29 @@
-import { limits } from '@organizer/core/limits';
-import { type Folder, folderNames, folders, type VaultDocument } from '@organizer/core/register/document';
-import { countOf } from '@organizer/core/text/count';
-import { formatFileSize } from '@organizer/core/text/file-size';
 import { router, useFocusEffect } from 'expo-router';
 import { useCallback, useMemo, useState } from 'react';
+import { View } from 'react-native';
 import { useSnapshot } from '../../data/use-vault';
 import { filePickers } from '../../platform/file-pickers';
 import { Button } from '../../ui/button';
-import { GroupedList } from '../../ui/grouped-list';
 import { EmptyState } from '../../ui/placeholders';
-import { Progress } from '../../ui/progress';
 import { Screen } from '../../ui/screen';
-import { SearchBar } from '../../ui/search-bar';
-import { Line } from '../../ui/stack';
 import { Text } from '../../ui/text';
+import { useColors, useLayout } from '../../ui/theme';
+import { size } from '../../ui/tokens';
 import { Synced } from '../shell/synced';
-import { byTitle, DocumentRow } from './document-row';
+import { DocumentList } from './document-list';
+import { byTitle } from './document-row';
+import { DocumentDetail } from './document-screen';
 import { droppedFiles } from './intake';
 import { useReadingNews } from './use-reading-news';
-import { useSearch } from './use-search';
-
-function StorageUsed({ documents }: { documents: VaultDocument[] }) {
-  const used = documents.reduce((sum, { file }) => sum + (file?.sizeBytes ?? 0), 0);
-  return (
-    <Line gap="md">
-      <Text variant="secondary">{`${formatFileSize(used)} of ${formatFileSize(limits.storageBytes)} used`}</Text>
-      <Progress fraction={used / limits.storageBytes} />
-    </Line>
-  );
-}
-
-function Vault({ documents }: { documents: VaultDocument[] }) {
-  const [text, setText] = useState('');
-  const [filter, setFilter] = useState<Folder | 'all'>('all');
-  const shown = documents.filter(({ folder }) => filter === 'all' || folder === filter);
-  const { matches, snippets, isTitlesOnly, isSearching } = useSearch(shown, text);
-  const isSearch = text.trim() !== '';
-
-  const groupOf = (title: string, items: VaultDocument[]) => ({
-    title,
-    items,
-    aside: countOf(items.length, 'document'),
-  });
-  const groups = isSearch
-    ? [groupOf('Matches', matches)]
-    : [
-        groupOf(
-          'On their way',
-          shown.filter(({ file }) => !file),
-        ),
-        ...folders.map((name) =>
-          groupOf(
-            folderNames[name],
-            shown.filter(({ file, folder }) => file && folder === name),
-          ),
-        ),
-      ];
-  const remarks = isSearch
-    ? [
-        isSearching ? 'Searching…' : matches.length === 0 && `Nothing matches “${text.trim()}”.`,
-        isTitlesOnly && 'Without a connection, only titles are searched.',
-      ]
-    : [shown.length === 0 && 'Nothing in this folder yet.'];
-  const remark = remarks.filter(Boolean).join(' ');
-
-  return (
-    <>
-      <SearchBar<Folder>
-        label="Search titles and contents"
-        text={text}
-        onChangeText={setText}
-        filters={folders}
-        nameOf={(folder) => folderNames[folder]}
-        filter={filter}
-        onChangeFilter={setFilter}
-      />
-      <GroupedList
-        groups={groups}
-        renderRow={(document) => (
-          <DocumentRow document={document} snippet={isSearch ? snippets.get(document.id) : undefined} />
-        )}
-        footer={
-          isSearch || remark ? (
-            <Text color="muted" role="status">
-              {remark}
-            </Text>
-          ) : (
-            <StorageUsed documents={documents} />
-          )
-        }
-      />
-    </>
-  );
-}
 
 export function DocumentsScreen() {
   const byId = useSnapshot().register.documents;
   const documents = useMemo(() => [...byId.values()].sort(byTitle), [byId]);
+  const [colors, { hasTwoPanes }] = [useColors(), useLayout()];
+  const [selectedId, select] = useState('');
+  const isSplit = hasTwoPanes && documents.length > 0;
+  // None opens by itself: a paper may show more than its owner wants on the screen just then.
+  const selected = isSplit ? byId.get(selectedId) : undefined;
   useReadingNews();
   useFocusEffect(
     useCallback(
@@ -108,7 +35,7 @@ export function DocumentsScreen() {
       [],
     ),
   );
-  return (
+  const list = (
     <Screen
       title="Documents"
       width={720}
@@ -123,9 +50,30 @@ export function DocumentsScreen() {
             text="Upload contracts, policies and deeds, as PDFs or photos. You can then find each by any word in it."
           />
         ) : (
-          <Vault documents={documents} />
+          <DocumentList
+            documents={documents}
+            selectedId={selected?.id}
+            onOpen={isSplit ? select : undefined}
+          />
         )}
       </Synced>
     </Screen>
+  );
+  return (
+    <View style={{ flex: 1, flexDirection: 'row', backgroundColor: colors.bg }}>
+      <View
+        style={
+          isSplit ? { width: size.listPane, borderRightWidth: 1, borderColor: colors.line } : { flex: 1 }
+        }
+      >
+        {list}
+      </View>
+      {selected && <DocumentDetail key={selected.id} document={selected} isPane />}
+      {isSplit && !selected && (
+        <Text color="muted" style={{ margin: 'auto' }}>
+          Choose a document to see it here.
+        </Text>
+      )}
+    </View>
   );
 }

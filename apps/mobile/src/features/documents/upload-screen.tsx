@@ -111,6 +111,7 @@ export function UploadScreen() {
       <Text variant="secondary">{`PDFs or images of up to ${formatFileSize(limits.fileBytes)} each.${onDrop ? ' You can also drop them here.' : ''}`}</Text>
       {denial}
       <ErrorNote message={problems.join('\n')} />
+      <FilingFields {...form.watch()} onChange={(filing) => form.setValues(filing, { shouldDirty: true })} />
       {fields.map(({ id, sha256 }, index) => {
         const [file, twin] = [
           files.get(sha256),
@@ -141,7 +142,6 @@ export function UploadScreen() {
           </Card>
         );
       })}
-      <FilingFields {...form.watch()} onChange={(filing) => form.setValues(filing, { shouldDirty: true })} />
     </FormScreen>
   );
 }

@@ -1,8 +1,8 @@
 import { searchDocuments } from '@organizer/core/api/documents';
 import type { VaultDocument } from '@organizer/core/register/document';
-import { hasEveryWord, searchWordsOf } from '@organizer/core/text/search';
+import { searchable, searchWordsOf } from '@organizer/core/text/search';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { api } from '../../data/session';
 
 const TYPING_PAUSE = 150;
@@ -19,18 +19,22 @@ export function useSearch(documents: VaultDocument[], text: string) {
     queryFn: () => api(searchDocuments, { body: { query } }),
     enabled: query !== '',
     gcTime: 0,
-    placeholderData: keepPreviousData,
+    placeholderData: query === '' ? undefined : keepPreviousData,
   });
 
+  const titles = useMemo(() => documents.map(({ title }) => searchable(title)), [documents]);
   const words = searchWordsOf(text);
   const snippets = new Map(failureReason ? [] : data?.matches.map(({ id, snippet }) => [id, snippet]));
-  const byTitle = new Set(documents.filter(({ title }) => hasEveryWord(title, words)));
+  const byTitle = new Set(
+    documents.filter((_, place) => words.every((word) => titles[place]?.includes(word))),
+  );
   return {
     matches: [
       ...byTitle,
       ...documents.filter((document) => snippets.has(document.id) && !byTitle.has(document)),
     ],
-    snippets,
+    /** For a document that the server found. */
+    matchOf: (id: string) => (snippets.has(id) ? { query, snippet: snippets.get(id) } : undefined),
     isTitlesOnly: Boolean(failureReason),
     isSearching: !failureReason && (isFetching || query !== text.trim()),
   };

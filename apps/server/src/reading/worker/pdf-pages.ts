@@ -4,7 +4,7 @@ import { createCanvas } from '@napi-rs/canvas';
 import { limits } from '@organizer/core/limits';
 import { getDocument, VerbosityLevel } from 'pdfjs-dist/legacy/build/pdf.mjs';
 import sharp from 'sharp';
-import type { Pages } from './pages';
+import { longestSideOf, type Pages } from './pages';
 import type { Source } from './protocol';
 
 const library = dirname(createRequire(import.meta.url).resolve('pdfjs-dist/package.json'));
@@ -23,10 +23,12 @@ export async function openPdf({ bytes, password }: Source): Promise<Pages> {
 
   return {
     count: pdf.numPages,
-    async picture(number, longestSide) {
+    async picture(number, side) {
       const page = await pdf.getPage(number);
       const size = page.getViewport({ scale: 1 });
-      const viewport = page.getViewport({ scale: longestSide / Math.max(size.width, size.height) });
+      const viewport = page.getViewport({
+        scale: longestSideOf(size, side) / Math.max(size.width, size.height),
+      });
       const [width, height] = [Math.ceil(viewport.width), Math.ceil(viewport.height)];
       const canvas = createCanvas(width, height);
       await page.render({ canvas: canvas as never, viewport }).promise;
@@ -38,13 +40,13 @@ export async function openPdf({ bytes, password }: Source): Promise<Pages> {
     async textLayer(number) {
       const page = await pdf.getPage(number);
       const text = (await page.getTextContent()).items
-        .map((item) => ('str' in item ? item.str + (item.hasEOL ? ' ' : '') : ''))
+        .map((item) => ('str' in item ? item.str + (item.hasEOL ? '\n' : '') : ''))
         .join('');
       // What was typed into a form is not part of the page's own text.
       const entries = (await page.getAnnotations())
         .filter(({ fieldType }) => fieldType === 'Tx')
         .map(({ fieldValue }) => fieldValue);
-      return [text, ...entries].join(' ');
+      return [text, ...entries].join(' ').slice(0, limits.charactersRead);
     },
     close: () => pdf.destroy(),
   };

@@ -15,7 +15,7 @@ export interface Drawing {
 /** Each task is about the source that was last opened. */
 export interface Tasks {
   open(source: Source): Promise<{ pages: number }>;
-  draw(page: number, longestSide: number): Promise<Drawing>;
+  draw(page: number, side: number): Promise<Drawing>;
   textLayer(page: number): Promise<string>;
   /** `languages` are the paths of trained data, by code. */
   recognize(page: number, languages: Record<string, string>): Promise<string>;

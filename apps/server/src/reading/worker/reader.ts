@@ -1,6 +1,6 @@
 // A process of its own: the only place where an uploaded file is parsed. It is given no key and no setting.
 import { Worker } from 'node:worker_threads';
-import type { Pages } from './pages';
+import { longestSideOf, type Pages } from './pages';
 import type { Answer, Question, Tasks } from './protocol';
 
 const MEMORY_LIMIT = 2 ** 30;
@@ -17,10 +17,13 @@ if (!process.connected) process.exit();
 
 let opened: Pages;
 
-const fitted = async (page: number, side: number) =>
-  (await opened.picture(page, side))
-    .resize(side, side, { fit: 'inside', withoutEnlargement: true })
+async function fitted(page: number, side: number) {
+  const picture = await opened.picture(page, side);
+  const longest = longestSideOf(await picture.metadata(), side);
+  return picture
+    .resize(longest, longest, { fit: 'inside', withoutEnlargement: true })
     .flatten({ background: 'white' });
+}
 
 const tasks: Tasks = {
   async open(source) {
@@ -31,8 +34,8 @@ const tasks: Tasks = {
         : await (await import('./image-pages')).openImage(source);
     return { pages: opened.count };
   },
-  async draw(page, longestSide) {
-    const { data, info } = await (await fitted(page, longestSide))
+  async draw(page, side) {
+    const { data, info } = await (await fitted(page, side))
       .jpeg({ quality: 80 })
       .toBuffer({ resolveWithObject: true });
     return { jpeg: data, width: info.width, height: info.height };

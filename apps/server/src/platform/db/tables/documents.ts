@@ -15,8 +15,10 @@ export interface DocumentTables {
     /** Null once it is read. While it is being read, the time at which another process may take it over. */
     due_at: number | null;
     attempts: number;
-    /** The text without case or accents. */
+    /** The title and the words, in the form that searches compare. */
     sealed_index: Buffer | null;
+    /** The version of the document's record that the title was taken from. */
+    indexed_seq: number | null;
     sealed_thumbnail: Buffer | null;
     sealed_text: Buffer | null;
   };

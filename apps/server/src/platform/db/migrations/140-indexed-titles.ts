@@ -1,0 +1,5 @@
+import type { Migration } from 'kysely';
+
+export const indexedTitles: Migration = {
+  up: ({ schema }) => schema.alterTable('readings').addColumn('indexed_seq', 'bigint').execute(),
+};
