@@ -13,8 +13,8 @@ const PUBLIC = `GET / | GET /app | GET /app/* | GET /health | GET /openapi.json 
   POST /auth/sign-up | POST /auth/sign-in | POST /auth/code | POST /auth/code/verify | POST /auth/reset
   POST /auth/reset/confirm | POST /auth/refresh | POST /auth/sign-out | GET /files/:token
   GET /check-in/:token | POST /check-in/:token | GET /invitation/:token | POST /invitation/:token | GET /release/:token | POST /release/:token
-  POST /release/:token/new-code | GET /release/:token/documents/:id | GET /release/:token/everything
-GET /ask | POST /ask | POST /ask/code | GET /second-address/:token | POST /second-address/:token
+  GET /release/:token/new-code | POST /release/:token/new-code | GET /release/:token/documents/:id | GET /release/:token/everything
+GET /ask | POST /ask | GET /ask/code | POST /ask/code | GET /second-address/:token | POST /second-address/:token
 GET /summary/:token | GET /letter/:token | GET /export/:token | PUT /restore/:token
 POST /auth/passkey | POST /auth/passkey/challenge | GET /health/handover`.split(/\s*[|\n]\s*/);
 

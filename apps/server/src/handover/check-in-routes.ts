@@ -26,7 +26,7 @@ export async function checkInRoutes(app: App, ctx: Context): Promise<void> {
       if (method !== 'POST') {
         return sendPage(reply, {
           heading: 'Are you still there?',
-          body: html`<p class="muted">Press the button to ${underWay === 'request' ? 'refuse the request and ' : ''}stop the handover.</p><form method="post"><button>I’m still here</button></form>`,
+          body: html`<p class="muted">Press the button to ${underWay === 'request' ? 'refuse the request and ' : ''}restart your countdown.</p><form method="post"><button>I’m still here</button></form>`,
         });
       }
       await recordActivity(ctx, ctx.db, ownerId);
@@ -38,8 +38,8 @@ export async function checkInRoutes(app: App, ctx: Context): Promise<void> {
       return sendPage(
         reply,
         plainPage(
-          'Thank you, the handover is stopped',
-          `Your ${plan.periodMonths} months start again today.${whatIsLeft}`,
+          'Thank you, we know that you are here',
+          `Your handover stays on, and its ${plan.periodMonths} months start again today.${whatIsLeft}`,
         ),
       );
     },

@@ -14,6 +14,7 @@ const warningUnder = (subjectStart: string) =>
     const contacts = await contactsOf(ctx, ctx.db, owner.id);
     const confirmed = contacts.filter(({ verifiedAt }) => verifiedAt);
     const unconfirmed = contacts.filter(({ verifiedAt }) => !verifiedAt);
+    const served = contacts.filter(({ servedAt }) => servedAt);
     const releaseAt = releaseDateOf(plan, ctx.clock.now());
     return {
       subject:
@@ -23,6 +24,7 @@ const warningUnder = (subjectStart: string) =>
       heading: `${owner.name}, are you still there?`,
       blocks: [
         `We have not heard from you since ${dayOf(plan.lastActiveAt)}.`,
+        served.length > 0 && `${namesOf(served)} asked early, and already received what you chose.`,
         confirmed.length > 0
           ? `Unless you sign in before ${deadlineDayOf(releaseAt)}, ${namesOf(confirmed)} will receive what you chose.`
           : 'No contact has confirmed their address, so nothing can be handed over until one does.',
@@ -66,9 +68,7 @@ export const lateContactMail: MailKind<ToOwner & { contactId: string }> = {
       heading: `${contact.name} has confirmed`,
       blocks: [
         `Unless you sign in, ${contact.name} will receive the items you chose. That will not happen before ${deadlineDayOf(ctx.clock.now() + GRACE_DAYS * DAY)}.`,
-        plan.status === 'warning'
-          ? checkInButton(ctx, owner, plan)
-          : signInButton(ctx, 'Sign in to stop the handover'),
+        checkInButton(ctx, owner, plan),
       ],
     };
   }),

@@ -6,6 +6,7 @@ import type { MailKind } from '../platform/mail/outbox';
 import { dayOf } from '../platform/mail/wording';
 import { endSuspension } from '../release/follow-up';
 import { countsAsNotice, signInButton, type ToOwner, toOwner } from './owner-mail';
+import { recipientsOf } from './plans';
 import { findSecondAddress } from './second-address';
 
 const CONFIRM_DAYS = 7;
@@ -43,11 +44,13 @@ export const resumedMail: MailKind<ToOwner> = {
 
 export const restoredMail: MailKind<ToOwner> = {
   name: 'restored',
-  compose: toOwner((ctx) => ({
+  compose: toOwner(async (ctx, owner) => ({
     subject: 'Please check your trusted contacts',
     heading: 'The server was restored from a backup',
     blocks: [
       'A contact that you removed lately, an item that you withdrew or access that you closed may have come back. So may an earlier password.',
+      (await recipientsOf(ctx.db, owner.id)).some(({ servedAt }) => servedAt) &&
+        'In that backup your handover had been released. Unless you close that access, it opens again.',
       `Please sign in, on each of your devices, and check your contacts and what each one receives. Nothing is handed over, or can be opened, for ${GRACE_DAYS} days.`,
       signInButton(ctx),
     ],

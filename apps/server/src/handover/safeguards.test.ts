@@ -91,7 +91,9 @@ test('a restore suspends open grants until 7 days after the owner is told', asyn
   expect((await browser.get()).statusCode).toBe(503);
   expect((await server.submit(`${pathIn(release)}/new-code`)).statusCode).toBe(503);
   expect((await contacts())[0].grant.isOpen).toBe(true);
-  expect(await mails(owner.email, /check your trusted contacts/)).toHaveLength(1);
+  expect(await mails(owner.email, /check your trusted contacts/)).toMatchObject([
+    { text: expect.stringContaining('had been released') },
+  ]);
   await passDays(1);
   expect((await (await open(release)).get()).body).toContain('Savings');
 });

@@ -14,7 +14,7 @@ export async function letterFor(ctx: Context, contact: Contact): Promise<Buffer>
     ['title', `For ${contact.name}`],
     [
       'paragraph',
-      'I keep a list of what I own, and my important papers, in Personal Asset Organizer. I have named you as someone who should have a part of it if anything happens to me. Please keep this letter.',
+      'I keep a list of what I own, and my important papers, in Personal Asset Organizer. I have named you as someone who should see a part of that list if anything happens to me. Please keep this letter.',
     ],
     ['heading', 'What to expect'],
     [

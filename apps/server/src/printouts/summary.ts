@@ -12,8 +12,10 @@ import { dayOf, LOCALE } from '../platform/mail/wording';
 
 function passagesOf(asset: SharedAsset): Passage[] {
   const { detail, amount, converted, lines } = describeSharedAsset(asset, LOCALE);
+  // A sign such as $ stands for many currencies.
+  const currency = asset.values?.current?.currency ?? '';
   const value =
-    amount && [`${amount} (${asset.values?.current?.currency})`, converted].filter(Boolean).join(' ');
+    amount && [amount, !amount.includes(currency) && `(${currency})`, converted].filter(Boolean).join(' ');
   return [
     ['item', asset.isLiability ? `${asset.name} (a loan)` : asset.name],
     ...[value ?? '', detail, ...lines].map((line): Passage => ['detail', line]),

@@ -22,21 +22,28 @@ const passphraseField = (isWrong: boolean) =>
     attributes: html`autocomplete="off" autocapitalize="none" spellcheck="false" maxlength="200"`,
   });
 
-export const codePage = (options: {
+interface CodeForm {
   needsPassphrase: boolean;
   path: string;
-  openUntil: number;
-  renewable: boolean;
   typed?: string;
   refusal?: Refusal;
-}): Page => ({
+}
+
+const codeForm = ({
+  path,
+  needsPassphrase,
+  typed,
+  refusal,
+}: CodeForm) => html`<form method="post" action="${path}">
+${codeField(typed, refusal && codeProblems[refusal])}
+${needsPassphrase && passphraseField(refusal === 'wrong-passphrase')}
+<button>Open</button>
+</form>`;
+
+export const codePage = (options: CodeForm & { openUntil: number; renewable: boolean }): Page => ({
   heading: 'Something has been shared with you, in trust',
   body: html`<p class="muted">Our e-mail holds an 8-digit code. Type it here; no account is needed.</p>
-<form method="post" action="${options.path}">
-${codeField(options.typed, options.refusal && codeProblems[options.refusal])}
-${options.needsPassphrase && passphraseField(options.refusal === 'wrong-passphrase')}
-<button>Open</button>
-</form>
+${codeForm(options)}
 <p class="note">There is no hurry. You can come back here until <b>${dayOf(options.openUntil)}</b>.</p>
 <p><small>If our e-mail is missing, it may be among your spam. This page costs nothing, and never wants a password of yours.</small></p>
 ${options.renewable && renewForm(options.path, 'outline')}`,
@@ -47,15 +54,15 @@ export const expiredPage = (path: string): Page => ({
   body: html`<p class="muted">Nothing is lost. We can send a new code to the same address.</p>${renewForm(path, '')}`,
 });
 
-export const codeSentPage = (path: string): Page => ({
+export const codeSentPage = (form: CodeForm): Page => ({
   heading: 'A new code is on its way',
-  body: html`<p class="muted">It goes to the same address as before, and replaces the old one.</p><p><a href="${path}">Enter the code</a></p>`,
+  body: html`<p class="muted">It goes to the same address as before, and replaces the old one. It can take a few minutes.</p>${codeForm(form)}`,
 });
 
-export const closedPage = plainPage(
-  'This page is closed',
-  'The link is no longer in use. If you have a newer e-mail from us, use the link in that one.',
-);
+export const closedPage: Page = {
+  heading: 'This page is closed',
+  body: html`<p class="muted">The link is incomplete, or no longer in use. If you have a newer e-mail from us, use the link in that one. Otherwise you can <a href="/ask">ask for our e-mail again</a>.</p>`,
+};
 
 export const suspendedPage: Page = plainPage(
   'This page is closed for a few days',

@@ -60,7 +60,7 @@ export async function enter(
   if (!(await passesPassphrase(access.contact, typed.passphrase))) {
     await recordEvent(ctx, ctx.db, access.grant.owner_id, {
       type: 'opened',
-      title: `Someone had the code of ${access.contact.name}, but not the passphrase`,
+      title: `${access.grant.rehearsal ? 'In a rehearsal, you' : 'Someone'} had the code of ${access.contact.name}, but not the passphrase`,
     });
     return 'wrong-passphrase';
   }

@@ -53,7 +53,9 @@ test('the ZIP holds a summary, a spreadsheet and the originals, with every name 
   await passUntil('released');
   await storedFilesOf(server.ctx, owner.id).replace(documentIds[4], Buffer.from('ruined'));
 
-  const { rawPayload, headers } = await (await open((await anna.releases())[0])).get('/everything');
+  const browser = await open((await anna.releases())[0]);
+  expect((await browser.get()).body).toMatch(/HUF\s1,200\.50.*LYD\s463\.872.*−₩500,000</s);
+  const { rawPayload, headers } = await browser.get('/everything');
   expect(server.reported.splice(0)).toHaveLength(1);
   expect(Number(headers['content-length'])).toBe(rawPayload.length);
   const { 'Summary.pdf': summary, 'Assets and loans.xlsx': spreadsheet, ...documents } = filesIn(rawPayload);

@@ -7,6 +7,7 @@ import {
 } from '@organizer/core/handover/package-wording';
 import { describeFile } from '@organizer/core/register/file-types';
 import { countOf } from '@organizer/core/text/count';
+import { formatFileSize } from '@organizer/core/text/file-size';
 import { type Html, html } from '../platform/html';
 import { dayOf, LOCALE } from '../platform/mail/wording';
 import type { Page } from '../platform/pages/page';
@@ -14,8 +15,8 @@ import { whyWeWrite } from './mails';
 
 function assetRow(asset: SharedAsset): Html {
   const { detail, amount, converted, lines } = describeSharedAsset(asset, LOCALE);
-  return html`<li><div>${asset.name}${[detail, ...lines].map((line) => html`<small>${line}</small>`)}</div>
-<div class="amount">${amount}<small>${asset.values ? converted : 'Value not shared'}</small></div></li>`;
+  return html`<li><div><bdi>${asset.name}</bdi><small>${detail}</small></div>
+<div class="amount">${amount}<small>${asset.values ? converted : 'Value not shared'}</small></div>${lines.length > 0 && html`<div class="notes">${lines.map((line) => html`<small dir="auto">${line}</small>`)}</div>`}</li>`;
 }
 
 const section = (noun: string, rows: Html[]) =>
@@ -34,19 +35,24 @@ export function packagePage(
     (document) => html`<li><div>${document.title}<small>${describeFile(document)}</small></div>
 <a href="${path}/documents/${document.id}" aria-label="Download ${document.title}">Download</a></li>`,
   );
+  const bytes = documents.reduce((sum, { sizeBytes }) => sum + sizeBytes, 0);
+  const inTheZip =
+    documents.length > 0
+      ? `a summary to print, a spreadsheet and ${countOf(documents.length, 'document')} (${formatFileSize(bytes)})`
+      : 'a summary to print and a spreadsheet';
   return {
     heading: `${contactName}, this is from ${ownerName}`,
     body: html`<p class="muted">${whyWeWrite(ownerName)} Take all the time you need.</p>
-<p class="note">This page is open until <b>${dayOf(openUntil)}</b>. Please keep a copy.</p>
-<p><a class="button" href="${path}/everything">Download everything</a><small>One ZIP file with a summary to print, a spreadsheet and the documents.</small></p>
+${message && html`<div class="card message"><p dir="auto">${message}</p><small>A message from ${ownerName}</small></div>`}
+<div class="keep"><div><b>This page is open until ${dayOf(openUntil)}</b><small>Please keep a copy. It is one ZIP file, with ${inTheZip}.</small></div>
+<a class="button" href="${path}/everything">Download everything</a></div>
+<h2>First steps</h2>
+<ol class="card steps">${firstStepsFor(ownerName).map((step) => html`<li>${step}</li>`)}</ol>
+<p class="note">${NOT_PROOF}</p>
 ${isIncomplete && html`<p class="note">${INCOMPLETE}</p>`}
-${message && html`<div class="card message"><p>${message}</p><small>A message from ${ownerName}</small></div>`}
 ${section('asset', assets.filter(({ isLiability }) => !isLiability).map(assetRow))}
 ${section('loan', assets.filter(({ isLiability }) => isLiability).map(assetRow))}
 ${section('document', documentRows)}
-${assets.length + documents.length === 0 && html`<h2>No assets or documents were shared</h2>`}
-<h2>First steps</h2>
-<ol class="muted">${firstStepsFor(ownerName).map((step) => html`<li>${step}</li>`)}</ol>
-<p class="note">${NOT_PROOF}</p>`,
+${assets.length + documents.length === 0 && html`<h2>No assets or documents were shared</h2>`}`,
   };
 }

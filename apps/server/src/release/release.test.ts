@@ -52,7 +52,9 @@ test.each([
     });
 
     const preview = (await owner.call('GET', `/contacts/${anna.id}/preview`)).body.replace(policy.id, '');
-    const page = (await (await open(await release(household))).get()).body.split('<main>')[1];
+    const { body } = await (await open(await release(household))).get();
+    // The random id in a link can hold any three digits.
+    const page = body.split('<main>')[1].replace(/href="[^"]*"/g, '');
     expect(page).toContain('&#60;b&#62;Policy');
     for (const shown of [preview, page]) {
       expect(shown).not.toMatch(/EXCLUDED|LOAN|CLOSED|ATTACHED|Savings/);
@@ -147,6 +149,15 @@ test('a slow reader, or one who guessed too often, gets a fresh code, until the 
   expect((await (await open((await anna.releases()).at(-1))).get()).body).toContain('Savings');
   await owner.call('POST', '/activity');
   expect((await renew()).statusCode).toBe(410);
+});
+
+test('a new code can be typed where it was asked for, and a form’s address leads back to its page', async () => {
+  const household = await startHousehold();
+  const { server } = household;
+  const path = pathIn(await release(household));
+  expect((await server.submit(`${path}/new-code`)).body).toContain('name="code"');
+  expect((await server.call('GET', `${path}/new-code`)).headers.location).toBe(path);
+  expect((await server.call('GET', '/ask/code')).headers.location).toBe('/ask');
 });
 
 test('fresh codes end twelve months after the release', async () => {

@@ -105,11 +105,19 @@ export async function releaseRoutes(app: App, ctx: Context): Promise<void> {
     },
   );
 
+  // A phone may load a form's address again when its reader comes back from the mail app.
+  app.get('/release/:token/new-code', linkedPage, ({ params }, reply) =>
+    reply.redirect(`/release/${encodeURIComponent(params.token)}`),
+  );
+
   app.post('/release/:token/new-code', linkedPage, async (visit, reply) => {
     const access = await accessOf(visit);
     if (access) await spend(ctx, newCodes, access.grant.id);
     return access && (await renewCode(ctx, access.grant))
-      ? sendPage(reply, codeSentPage(pathOf(visit)))
+      ? sendPage(
+          reply,
+          codeSentPage({ path: pathOf(visit), needsPassphrase: access.contact.passphraseHash !== null }),
+        )
       : askForCode(visit, reply, access, 410);
   });
 

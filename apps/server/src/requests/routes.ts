@@ -31,6 +31,7 @@ export async function requestRoutes(app: App, ctx: Context): Promise<void> {
   await servePages(app, ctx);
 
   app.get('/ask', { config }, (_request, reply) => sendPage(reply, addressPage()));
+  app.get('/ask/code', { config }, (_request, reply) => reply.redirect('/ask'));
 
   app.post(
     '/ask',

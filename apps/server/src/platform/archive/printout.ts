@@ -36,7 +36,9 @@ const forWordByWord = (text: string) =>
       new RegExp(`(?<=${RIGHT_TO_LEFT}\\p{M}*)(?=${OTHER})|(?<=${OTHER})(?=${RIGHT_TO_LEFT})`, 'gu'),
       ' ',
     )
-    .replace(new RegExp(`(?<=${RIGHT_TO_LEFT}) (?=${RIGHT_TO_LEFT})`, 'gu'), '\u00a0');
+    .replace(new RegExp(`(?<=${RIGHT_TO_LEFT}) (?=${RIGHT_TO_LEFT})`, 'gu'), '\u00a0')
+    // The first space is turned round with its word, so a second one keeps the next word apart.
+    .replace(new RegExp(`(?<=${RIGHT_TO_LEFT}\\p{M}*) `, 'gu'), '  ');
 
 type WithFont = { _font: { font: { hasGlyphForCodePoint(codePoint: number): boolean } } };
 
