@@ -25,11 +25,12 @@ test('an owner sets terms and rehearses; the contact asks, is refused, and later
   server,
 }) => {
   const [anna, second, pdf] = [newAddress(), newAddress(), await makePdf('Will')];
-  await owner.push(newAsset());
+  const savings = newAsset();
+  await owner.push(savings);
   const documentIds = [await owner.upload({ title: 'Will' }, pdf)];
   await owner.addContact(
     { name: 'Anna', email: anna },
-    { disclosure: { groups: ['bank'], documentIds, message: 'Take your time.' } },
+    { disclosure: { assetIds: [savings.id], documentIds, message: 'Take your time.' } },
   );
   await owner.call('PUT', '/plan', { status: 'active' });
   const contact = await (await browser.newContext({ javaScriptEnabled: false })).newPage();
@@ -37,6 +38,7 @@ test('an owner sets terms and rehearses; the contact asks, is refused, and later
   await signIn(page, owner);
   await openTab(page, 'Handover');
   await button(page, /^Anna 1 item/).click();
+  await expect(page.getByRole('checkbox', { name: 'Bank' })).toHaveAttribute('aria-checked', 'mixed');
   await button(page, /^How they get it/).click();
   for (const name of [/^They may ask early/, /^They need a passphrase/])
     await page.getByRole('switch', { name }).click();

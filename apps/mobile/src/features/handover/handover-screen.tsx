@@ -9,7 +9,10 @@ import { Button } from '../../ui/button';
 import { Rows, Section } from '../../ui/card';
 import { Segmented } from '../../ui/choices';
 import { Screen } from '../../ui/screen';
+import { Column } from '../../ui/stack';
 import { Badge, Banner, ErrorNote } from '../../ui/status';
+import { useLayout } from '../../ui/theme';
+import { size } from '../../ui/tokens';
 import { DownloadRow } from '../shell/download-row';
 import { LinkRow } from '../shell/link-row';
 import { LocalMailNotice } from '../shell/local-mail-notice';
@@ -26,62 +29,79 @@ function Plan({ plan }: { plan: PlanView }) {
   const failure = error && <ErrorNote message={messageOf(error)} />;
   const isAtTop = status !== 'off' && !periodMonths;
   const { secondAddress } = plan;
+  const { hasTwoPanes } = useLayout();
+  const pane = hasTwoPanes && { flex: 1 };
 
   return (
-    <>
-      <PlanSummary plan={plan}>
-        {plan.status === 'warning' && (
-          <Button label="I’m here, cancel release" busy={isPending} onPress={() => mutate({ body: {} })} />
-        )}
-        {!plan.deadline && (
+    <Column gap={hasTwoPanes ? 'xl' : 'md'} style={hasTwoPanes && { flexDirection: 'row' }}>
+      <Column style={pane}>
+        <PlanSummary plan={plan}>
+          {plan.status === 'warning' && (
+            <Button label="I’m here, cancel release" busy={isPending} onPress={() => mutate({ body: {} })} />
+          )}
+          {!plan.deadline && (
+            <Button
+              label={plan.status === 'off' ? 'Turn handover on' : 'Resume handover'}
+              busy={isPending && status === 'active'}
+              onPress={() => mutate({ body: { status: 'active' } })}
+            />
+          )}
+        </PlanSummary>
+        {isAtTop && failure}
+        <LocalMailNotice />
+        <Readiness plan={plan} />
+      </Column>
+      <Column style={pane}>
+        <ContactList />
+        <Section title="Time away before handover">
+          <Segmented
+            label="Time away before handover"
+            options={periods}
+            nameOf={(months) => `${months} months`}
+            value={plan.periodMonths}
+            onChange={(periodMonths) => mutate({ body: { periodMonths } })}
+          />
+        </Section>
+        {!isAtTop && failure}
+        <Rows>
+          <LinkRow
+            icon="bell"
+            to="/warnings"
+            title="Where we warn you"
+            detail={secondAddress?.isVerified ? `Also at ${secondAddress.email}` : 'Add a second address'}
+          />
+          <LinkRow icon="play" to="/rehearsal" title="Rehearsal" detail="See it as your contact would" />
+          <LinkRow
+            icon="history"
+            to="/history"
+            title="History"
+            detail="What was sent, opened and downloaded"
+          />
+          <DownloadRow
+            icon="print"
+            title="Summary for your safe"
+            detail="Everything you own, as a PDF"
+            fileName="Summary.pdf"
+            getLink={() => api(getSummaryLink)}
+          />
+        </Rows>
+        {plan.deadline && (
           <Button
-            label={plan.status === 'off' ? 'Turn handover on' : 'Resume handover'}
-            busy={isPending && status === 'active'}
-            onPress={() => mutate({ body: { status: 'active' } })}
+            variant="outline"
+            icon="pause"
+            label="Pause handover"
+            onPress={() => router.push('/pause')}
           />
         )}
-      </PlanSummary>
-      {isAtTop && failure}
-      <Readiness plan={plan} />
-      <ContactList />
-      <Section title="Time away before handover">
-        <Segmented
-          label="Time away before handover"
-          options={periods}
-          nameOf={(months) => `${months} months`}
-          value={plan.periodMonths}
-          onChange={(periodMonths) => mutate({ body: { periodMonths } })}
-        />
-      </Section>
-      {!isAtTop && failure}
-      <Rows>
-        <LinkRow
-          icon="bell"
-          to="/warnings"
-          title="Where we warn you"
-          detail={secondAddress?.isVerified ? `Also at ${secondAddress.email}` : 'Add a second address'}
-        />
-        <LinkRow icon="play" to="/rehearsal" title="Rehearsal" detail="See it as your contact would" />
-        <LinkRow icon="history" to="/history" title="History" detail="What was sent, opened and downloaded" />
-        <DownloadRow
-          icon="print"
-          title="Summary for your safe"
-          detail="Everything you own, as a PDF"
-          fileName="Summary.pdf"
-          getLink={() => api(getSummaryLink)}
-        />
-      </Rows>
-      {plan.deadline && (
-        <Button variant="outline" icon="pause" label="Pause handover" onPress={() => router.push('/pause')} />
-      )}
-      {plan.status !== 'off' && (
-        <Button
-          variant="text"
-          label="Turn handover off"
-          onPress={() => mutate({ body: { status: 'off' } })}
-        />
-      )}
-    </>
+        {plan.status !== 'off' && (
+          <Button
+            variant="text"
+            label="Turn handover off"
+            onPress={() => mutate({ body: { status: 'off' } })}
+          />
+        )}
+      </Column>
+    </Column>
   );
 }
 
@@ -90,9 +110,14 @@ export function HandoverScreen() {
   const refresh = useRefreshHandover();
   useFocusEffect(useCallback(() => void refresh(), [refresh]));
   const plan = query.data;
+  const { hasTwoPanes } = useLayout();
 
   return (
-    <Screen title="Handover" action={plan && <Badge {...statusBadges[plan.status]} />}>
+    <Screen
+      title="Handover"
+      width={hasTwoPanes ? 2 * size.form : size.form}
+      action={plan && <Badge {...statusBadges[plan.status]} />}
+    >
       {plan && query.failureReason && (
         <Banner
           icon="offline"
@@ -103,7 +128,6 @@ export function HandoverScreen() {
       )}
       <ReturnNotice />
       {plan ? <Plan plan={plan} /> : <Loading query={query} />}
-      <LocalMailNotice />
     </Screen>
   );
 }

@@ -60,7 +60,8 @@ export function AssetChoices({ disclosure, onChange }: Props) {
           <CheckRow
             title={groupNames[group]}
             detail={isWhole ? 'Also any that you add later' : undefined}
-            value={isWhole && (members.every(isShared) || 'mixed')}
+            // Never empty while something inside it is shared, as the list may be folded.
+            value={isWhole ? members.every(isShared) || 'mixed' : members.some(isShared) && 'mixed'}
             onChange={chooseGroup}
           />
         </View>

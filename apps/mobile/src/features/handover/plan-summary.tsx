@@ -1,9 +1,11 @@
+import { listContacts } from '@organizer/core/api/contacts';
 import type { PlanView } from '@organizer/core/api/plan';
 import { isUnderWay, NOTICE_DAYS } from '@organizer/core/handover/plan';
 import { countOf } from '@organizer/core/text/count';
 import type { ReactNode } from 'react';
+import { useServerData } from '../../data/server-data';
 import { Card } from '../../ui/card';
-import type { Status } from '../../ui/status';
+import { Banner, type Status } from '../../ui/status';
 import { Text } from '../../ui/text';
 import { type Stage, Timeline } from '../../ui/timeline';
 import { date, dateOfInstant } from '../shell/formats';
@@ -20,7 +22,7 @@ export const statusBadges: Record<PlanView['status'], Status> = {
 function explanationOf({ status, periodMonths, lastActiveAt, pausedUntil }: PlanView): string {
   switch (status) {
     case 'active':
-      return `Only if you stay away. Using the app restarts the ${periodMonths} months.`;
+      return `Each visit restarts the ${periodMonths} months.`;
     case 'warning':
       return `Your last visit was on ${dateOfInstant(lastActiveAt)}. It is not too late to stop it.`;
     case 'released':
@@ -63,6 +65,12 @@ function stagesOf({ status, lastActiveAt, warningAt, reminders, releaseAt }: Pla
 
 export function PlanSummary({ plan, children }: { plan: PlanView; children: ReactNode }) {
   const isCalm = plan.status === 'active';
+  const contacts = useServerData(listContacts).data?.contacts;
+  const isUnshared =
+    plan.deadline &&
+    plan.status !== 'released' &&
+    !plan.returnedFrom &&
+    contacts?.every(({ grant }) => !grant);
   return (
     <>
       <Card fill={isCalm ? 'hero' : plan.deadline ? 'warnSoft' : 'sunken'}>
@@ -70,10 +78,18 @@ export function PlanSummary({ plan, children }: { plan: PlanView; children: Reac
           {countdownOf(plan)}
         </Text>
         <Text variant="secondary" color={isCalm ? 'onHeroMuted' : 'text'}>
-          {explanationOf(plan)}
+          {`${isUnshared ? 'Your contacts can see nothing yet. ' : ''}${explanationOf(plan)}`}
         </Text>
         {children}
       </Card>
+      {plan.deadline && contacts?.every(({ verifiedAt }) => !verifiedAt) && (
+        <Banner
+          icon="warning"
+          tone="warn"
+          lead="Nobody would receive it."
+          text="A handover needs a contact who has confirmed their address."
+        />
+      )}
       {plan.deadline && <Timeline stages={stagesOf(plan)} tone={isCalm ? 'accent' : 'warn'} />}
     </>
   );

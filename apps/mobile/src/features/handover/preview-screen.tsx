@@ -1,6 +1,6 @@
 import { previewPackage } from '@organizer/core/api/contacts';
 import type { Package, SharedAsset } from '@organizer/core/handover/package';
-import { describeSharedAsset } from '@organizer/core/handover/package-wording';
+import { describeSharedAsset, INCOMPLETE } from '@organizer/core/handover/package-wording';
 import { describeFile } from '@organizer/core/register/file-types';
 import { countOf } from '@organizer/core/text/count';
 import { useQuery } from '@tanstack/react-query';
@@ -14,7 +14,7 @@ import { Card, Rows, Section } from '../../ui/card';
 import { EmptyState } from '../../ui/placeholders';
 import { Row } from '../../ui/row';
 import { Screen } from '../../ui/screen';
-import { Note } from '../../ui/status';
+import { Banner, Note } from '../../ui/status';
 import { Amount, Text } from '../../ui/text';
 import { Loading } from './loading';
 
@@ -35,8 +35,9 @@ const section = (noun: string, rows: ReactElement[]) =>
     </Section>
   );
 
-const Contents = ({ message, assets, documents }: Package) => (
+const Contents = ({ message, assets, documents, isIncomplete }: Package) => (
   <>
+    {isIncomplete && <Banner icon="warning" tone="warn" text={INCOMPLETE} />}
     {message !== '' && (
       <Card>
         <Text>{message}</Text>

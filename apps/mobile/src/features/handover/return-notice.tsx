@@ -1,6 +1,8 @@
 import { listContacts, revokeGrant } from '@organizer/core/api/contacts';
 import { getPlan, revokeAllGrants } from '@organizer/core/api/plan';
+import { router } from 'expo-router';
 import { useHandoverChange, useServerData } from '../../data/server-data';
+import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { Banner } from '../../ui/status';
 import { Text } from '../../ui/text';
@@ -39,6 +41,9 @@ export function ReturnNotice() {
           tone="warn"
           lead="Welcome back."
           text="Your handover was released while you were away. No new codes will be sent."
+          action={
+            <Button variant="text" label="See who opened what" onPress={() => router.push('/history')} />
+          }
         />
       )}
       {contacts.map(
