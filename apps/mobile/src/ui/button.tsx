@@ -44,6 +44,7 @@ export function Button({
       disabled={busy}
       style={{
         minHeight: compact || !fill ? size.touch : size.control,
+        paddingVertical: fill ? space.sm : 0,
         paddingHorizontal: fill ? space.lg : space.xs,
         borderRadius: radius.control,
         borderWidth: border ? 1 : 0,
@@ -51,7 +52,7 @@ export function Button({
         backgroundColor: fill && colors[fill],
       }}
     >
-      <Line style={{ justifyContent: 'center' }}>
+      <Line gap={fill ? 'sm' : 'xs'} style={{ justifyContent: 'center' }}>
         {icon && <Icon name={icon} color={ink} />}
         <Text variant="section" color={ink} style={{ textAlign: 'center' }}>
           {busy ? busyLabel : label}

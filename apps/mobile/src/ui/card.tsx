@@ -1,9 +1,9 @@
 import { Children, isValidElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 import { Icon, type IconName } from './icon';
 import { Column, Line } from './stack';
 import { Text } from './text';
-import { useColors } from './theme';
+import { useColors, useLayout } from './theme';
 import { type Color, radius, space } from './tokens';
 
 export function Card({ fill = 'surface', children }: { fill?: Color; children: ReactNode }) {
@@ -77,19 +77,37 @@ export interface SectionHeaderProps {
   aside?: ReactNode;
 }
 
-export const SectionHeader = ({ title, icon, aside }: SectionHeaderProps) => (
-  <Line style={{ minHeight: 36, flexWrap: 'wrap', paddingHorizontal: space.xs }}>
-    {icon && <Icon name={icon} color={icon} />}
-    <Text role="heading" aria-level={2} variant="section" style={{ flexGrow: 1 }}>
-      {title}
-    </Text>
-    {typeof aside === 'string' ? <Text variant="secondary">{aside}</Text> : aside}
-  </Line>
-);
+const header = StyleSheet.create({
+  any: { flexWrap: 'wrap', rowGap: 0 },
+  // Nearer to what it names than to what came before.
+  aboveCard: { paddingVertical: space.sm, paddingHorizontal: space.xs },
+  // A button keeps its touch target, and makes the header no taller.
+  action: { marginVertical: -11 },
+});
 
-export const Section = ({ children, ...header }: SectionHeaderProps & { children: ReactNode }) => (
-  <Column gap="xs">
-    <SectionHeader {...header} />
-    {children}
-  </Column>
+function Header({ title, icon, aside, style }: SectionHeaderProps & Pick<ViewProps, 'style'>) {
+  const { fontScale } = useLayout();
+  return (
+    <Line style={[header.any, style]}>
+      {icon && <Icon name={icon} color={icon} />}
+      <Text role="heading" aria-level={2} variant="section" style={{ flexGrow: 1 }}>
+        {title}
+      </Text>
+      {typeof aside === 'string' ? (
+        <Text variant="secondary">{aside}</Text>
+      ) : (
+        aside && <View style={fontScale <= 1 && header.action}>{aside}</View>
+      )}
+    </Line>
+  );
+}
+
+export const CardTitle = (props: SectionHeaderProps) => <Header {...props} />;
+export const SectionHeader = (props: SectionHeaderProps) => <Header {...props} style={header.aboveCard} />;
+
+export const Section = ({ children, ...props }: SectionHeaderProps & { children: ReactNode }) => (
+  <View>
+    <SectionHeader {...props} />
+    <Column gap="sm">{children}</Column>
+  </View>
 );

@@ -24,6 +24,7 @@ export function Chips<Value>({ label, options, nameOf, value, onChange }: Choice
           aria-checked={option === value}
           onPress={() => onChange(option)}
           style={{
+            paddingVertical: space.xs,
             paddingHorizontal: space.lg,
             borderRadius: radius.full,
             backgroundColor: colors[option === value ? 'accent' : 'sunken'],

@@ -5,11 +5,13 @@ import { Line } from './stack';
 import { Note, type Status } from './status';
 import { Text } from './text';
 import { useColors, useLayout } from './theme';
-import { space } from './tokens';
+import { radius, space } from './tokens';
 import { Touchable } from './touchable';
 
 export interface RowProps extends Pick<PressableProps, 'role' | 'aria-checked'> {
   title: string;
+  /** A link among rows that are not, or the sum of the rows above. */
+  titleAs?: 'link' | 'total';
   detail?: string;
   note?: Status | false;
   leading?: ReactNode;
@@ -24,11 +26,15 @@ export interface RowProps extends Pick<PressableProps, 'role' | 'aria-checked'> 
 const styles = StyleSheet.create({
   row: { minHeight: 48, paddingHorizontal: space.lg, paddingVertical: 10 },
   // So that with large text an amount moves below its name, and is never cut.
-  wrapping: { flex: 1, flexWrap: 'wrap', justifyContent: 'flex-end' },
+  wrapping: { flex: 1, flexWrap: 'wrap', justifyContent: 'flex-end', rowGap: 2 },
 });
+
+// A card cuts off what lies outside it, so the focus ring is drawn inside the row.
+const ringInside = { outlineOffset: -4, borderRadius: radius.card };
 
 export function Row({
   title,
+  titleAs,
   detail,
   note,
   leading,
@@ -41,11 +47,13 @@ export function Row({
   const colors = useColors();
   const { fontScale } = useLayout();
   const content = (
-    <Line gap="md" style={styles.row}>
+    <Line gap="md" style={[styles.row, isSelected && { backgroundColor: colors.accentSoft }]}>
       {leading}
       <Line style={styles.wrapping}>
         <View style={{ flexGrow: 1, flexBasis: 110 * fontScale }}>
-          <Text variant="row">{title}</Text>
+          <Text variant={titleAs ? 'section' : 'row'} color={titleAs === 'link' ? 'accent' : 'text'}>
+            {title}
+          </Text>
           {detail ? <Text variant="secondary">{detail}</Text> : null}
           {note && <Note {...note} />}
           {children}
@@ -56,7 +64,7 @@ export function Row({
   );
   if (!onPress) return content;
   return (
-    <Touchable {...access} onPress={onPress} style={isSelected && { backgroundColor: colors.accentSoft }}>
+    <Touchable {...access} onPress={onPress} style={ringInside}>
       {content}
     </Touchable>
   );

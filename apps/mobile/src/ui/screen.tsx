@@ -12,8 +12,8 @@ export interface ScreenProps {
   title: string;
   /** Where Back leads if the screen was opened by a link, with nothing behind it. */
   back?: Href;
-  /** Above the title, in place of Back. */
-  brand?: ReactNode;
+  aboveTitle?: ReactNode;
+  subtitle?: ReactNode;
   action?: ReactNode;
   footer?: ReactNode;
   width?: number;
@@ -28,7 +28,8 @@ export const goBack = (fallback: Href): void =>
 export function Screen({
   title,
   back,
-  brand,
+  aboveTitle,
+  subtitle,
   action,
   footer,
   width = size.form,
@@ -54,17 +55,20 @@ export function Screen({
         scrolls ? { paddingBottom: space.xl + insets.bottom } : { flex: 1 },
       ]}
     >
-      {brand}
       {back && (
         <Line style={{ justifyContent: 'space-between', marginLeft: -space.sm, marginBottom: -space.sm }}>
           <Button variant="text" icon="back" label="Back" onPress={() => goBack(back)} />
           {action}
         </Line>
       )}
-      <Line style={{ minHeight: size.touch, flexWrap: 'wrap', justifyContent: 'space-between' }}>
-        <Text role="heading" aria-level={1} variant="title">
-          {title}
-        </Text>
+      {aboveTitle}
+      <Line style={{ flexWrap: 'wrap', justifyContent: 'space-between' }}>
+        <View style={{ minHeight: size.touch, flexShrink: 1, justifyContent: 'center', gap: 2 }}>
+          <Text role="heading" aria-level={1} variant="title">
+            {title}
+          </Text>
+          {subtitle}
+        </View>
         {!back && action}
       </Line>
       {children}

@@ -24,9 +24,9 @@ export const Note = ({ icon, text, tone = 'neutral' }: Status) => (
   </Line>
 );
 
-export const ErrorNote = ({ message }: { message?: string }) =>
+export const ErrorNote = ({ message, id }: { message?: string; id?: string }) =>
   message ? (
-    <View role="alert">
+    <View id={id} role="alert">
       <Note icon="alert" tone="danger" text={message} />
     </View>
   ) : null;
@@ -57,13 +57,18 @@ export function Banner({
 }: Status & { lead?: string; action?: ReactNode }) {
   const backgroundColor = useColors()[tones[tone].fill];
   return (
-    <Line gap="md" style={{ padding: space.md, borderRadius: radius.control, backgroundColor }}>
+    <Line
+      gap="md"
+      style={{ alignItems: 'flex-start', padding: space.md, borderRadius: radius.control, backgroundColor }}
+    >
       <Icon name={icon} color={tones[tone].ink} />
-      <Text variant="secondary" color="text" style={{ flex: 1 }}>
-        {lead ? <Text variant="label" style={{ fontWeight: '600' }}>{`${lead} `}</Text> : null}
-        {text}
-      </Text>
-      {action}
+      <View style={{ flex: 1 }}>
+        <Text variant="secondary" color="text">
+          {lead ? <Text variant="label" style={{ fontWeight: '600' }}>{`${lead} `}</Text> : null}
+          {text}
+        </Text>
+        {action && <Line style={{ marginLeft: -space.xs, marginBottom: -space.sm }}>{action}</Line>}
+      </View>
     </Line>
   );
 }

@@ -30,9 +30,9 @@ const DIGIT_WIDTH = 0.58;
 export function Figure({ children, ...props }: Props & { children: string }) {
   const { width, fontScale } = useLayout();
   const room = Math.min(width, size.listPane) - 4 * space.lg;
-  const fitting = room / (children.length * DIGIT_WIDTH * fontScale);
+  const fontSize = Math.min(typeScale.figure.fontSize, room / (children.length * DIGIT_WIDTH * fontScale));
   return (
-    <Text {...props} variant="figure" style={{ fontSize: Math.min(typeScale.figure.fontSize, fitting) }}>
+    <Text {...props} variant="figure" style={{ fontSize, lineHeight: fontSize + 6 }}>
       {children}
     </Text>
   );

@@ -5,7 +5,7 @@ import { Button } from '../../ui/button';
 import { FormField, type FormFieldProps } from '../../ui/form-field';
 import { IconTile } from '../../ui/icon';
 import { Screen } from '../../ui/screen';
-import { Line } from '../../ui/stack';
+import { Column, Line } from '../../ui/stack';
 import { ErrorNote } from '../../ui/status';
 import { Text } from '../../ui/text';
 import { space } from '../../ui/tokens';
@@ -26,7 +26,7 @@ interface Props<Values extends FieldValues> {
 }
 
 const brand = (
-  <Line gap="md" style={{ marginTop: space.lg, marginBottom: space.xl }}>
+  <Line gap="md" style={{ marginTop: space.lg, marginBottom: space.xxl }}>
     <IconTile name="logo" tone="brand" />
     <Text variant="section">Personal Asset Organizer</Text>
   </Line>
@@ -42,10 +42,12 @@ export const AuthScreen = <Values extends FieldValues>({
   children,
   otherWays,
 }: Props<Values>) => (
-  <Screen title={title} width={420} {...(isFirst ? { brand } : { back: '/sign-in' })}>
+  <Screen title={title} width={420} {...(isFirst ? { aboveTitle: brand } : { back: '/sign-in' })}>
     <Text color="muted">{text}</Text>
-    {children}
-    <ErrorNote message={state.errors.root?.message} />
+    <Column gap="lg" style={{ marginVertical: space.md }}>
+      {children}
+      <ErrorNote message={state.errors.root?.message} />
+    </Column>
     <Button label={submitLabel} busy={state.isSubmitting} busyLabel="One moment…" onPress={onSubmit} />
     {otherWays}
     <LocalMailNotice />

@@ -66,7 +66,7 @@ export function SignInScreen() {
       />
       <PasskeyButton onFailure={(message) => form.setError('root', { message })} />
       <Button variant="text" label="Forgot your password?" onPress={() => mailCode(requestReset, '/reset')} />
-      <Line gap="xs" style={{ justifyContent: 'center' }}>
+      <Line gap="xs" style={{ flexWrap: 'wrap', justifyContent: 'center' }}>
         <Text color="muted">New here?</Text>
         <Button variant="text" label="Create an account" onPress={() => router.push('/sign-up')} />
       </Line>
@@ -96,7 +96,15 @@ export function SignInScreen() {
           text="Changes that were not sent yet are kept until you sign in again."
         />
       )}
-      <FormField control={form.control} name="email" label="E-mail" autoComplete="email" {...emailInput} />
+      <FormField
+        control={form.control}
+        name="email"
+        label="E-mail"
+        autoComplete="email"
+        enterKeyHint="next"
+        onSubmitEditing={() => form.setFocus('password')}
+        {...emailInput}
+      />
       {isUnverified && <Button variant="soft" label="Enter the code" onPress={() => askForCode('/code')} />}
       <PasswordField
         control={form.control}

@@ -1,9 +1,7 @@
-import { getPlan, type PlanView } from '@organizer/core/api/plan';
+import type { PlanView } from '@organizer/core/api/plan';
 import { isUnderWay } from '@organizer/core/handover/plan';
 import { countOf } from '@organizer/core/text/count';
 import { router } from 'expo-router';
-import { useServerData } from '../../data/server-data';
-import { Rows } from '../../ui/card';
 import { IconTile } from '../../ui/icon';
 import { Row } from '../../ui/row';
 import { dateOfInstant } from '../shell/formats';
@@ -14,18 +12,14 @@ export function countdownOf({ status, daysLeft }: PlanView): string {
   return daysLeft === 0 ? 'Handover is due' : `Handover in ${countOf(daysLeft, 'day')}`;
 }
 
-export function CountdownRow() {
-  const plan = useServerData(getPlan).data;
-  if (!plan) return null;
+export function CountdownRow({ plan }: { plan: PlanView }) {
   const isUrgent = isUnderWay(plan.status);
   return (
-    <Rows>
-      <Row
-        leading={<IconTile name="handover" tone={isUrgent ? 'warn' : 'accent'} />}
-        title={countdownOf(plan)}
-        detail={`Last seen ${dateOfInstant(plan.lastActiveAt)}`}
-        onPress={() => router.navigate('/handover')}
-      />
-    </Rows>
+    <Row
+      leading={<IconTile name="handover" tone={isUrgent ? 'warn' : 'accent'} />}
+      title={countdownOf(plan)}
+      detail={`Last seen ${dateOfInstant(plan.lastActiveAt)}`}
+      onPress={() => router.navigate('/handover')}
+    />
   );
 }

@@ -1,32 +1,34 @@
 import type { CalendarDate } from '@organizer/core/dates/calendar-date';
-import { type AssetKind, groupNames } from '@organizer/core/register/kinds';
-import type { Share } from '@organizer/core/register/position';
+import { groupNames } from '@organizer/core/register/kinds';
+import type { Position, Share } from '@organizer/core/register/position';
 import { router } from 'expo-router';
 import { useCallback, useMemo } from 'react';
-import { Card, SectionHeader } from '../../ui/card';
+import { useRates } from '../../data/rates';
+import { Card, CardTitle } from '../../ui/card';
 import { Donut } from '../../ui/charts/donut';
 import { ShareBars } from '../../ui/charts/share-bars';
 import { RatesDate } from '../assets/notices';
 import { percent } from '../shell/formats';
+import { useMoney } from '../shell/use-money';
 
 export function ByKind({
-  shares,
-  total,
+  position: { byKind: shares, owned },
   count,
 }: {
-  shares: Share<AssetKind>[];
-  total: string;
+  position: Position;
   count: number;
 }) {
+  const [{ baseCurrency }, money] = [useRates(), useMoney()];
   const slices = useMemo(
     () =>
-      shares.map(({ key, permille }) => ({
+      shares.map(({ key, permille, total }) => ({
         name: groupNames[key],
         color: key,
         permille,
         share: percent(permille),
+        amount: money(total, baseCurrency, 0),
       })),
-    [shares],
+    [shares, money, baseCurrency],
   );
   const openKind = useCallback(
     (index: number) => router.navigate({ pathname: '/assets', params: { kind: shares[index]?.key } }),
@@ -35,7 +37,7 @@ export function ByKind({
   if (shares.length === 0) return null;
   return (
     <Card>
-      <SectionHeader title="What you own" aside={total} />
+      <CardTitle title="What you own" aside={money(owned, baseCurrency, 0)} />
       <Donut
         slices={slices}
         center={{ figure: String(count), caption: count === 1 ? 'asset' : 'assets' }}
@@ -49,7 +51,7 @@ export function ByCurrency({ shares, ratesDate }: { shares: Share<string>[]; rat
   if (shares.length === 0) return null;
   return (
     <Card>
-      <SectionHeader title="By currency" />
+      <CardTitle title="By currency" />
       <ShareBars
         bars={shares.map(({ key, permille }) => ({ name: key, permille, share: percent(permille) }))}
       />

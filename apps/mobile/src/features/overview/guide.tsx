@@ -8,6 +8,7 @@ import { Button } from '../../ui/button';
 import { Rows, Section } from '../../ui/card';
 import { Icon } from '../../ui/icon';
 import { Row } from '../../ui/row';
+import { Text } from '../../ui/text';
 
 /** From the first asset to a working handover. It leaves once every step is done. */
 export function Guide() {
@@ -44,7 +45,7 @@ export function Guide() {
           <Row
             key={title}
             title={title}
-            detail={isDone ? 'Done' : undefined}
+            trailing={isDone ? <Text variant="secondary">Done</Text> : undefined}
             leading={<Icon name={isDone ? 'confirmed' : 'open'} color={isDone ? 'accent' : 'muted'} />}
             onPress={isDone ? undefined : () => router.navigate(path)}
           />

@@ -1,3 +1,4 @@
+import type { Asset } from '@organizer/core/register/asset';
 import { router } from 'expo-router';
 import { useDeferredValue, useMemo } from 'react';
 import { useRates } from '../../data/rates';
@@ -8,22 +9,21 @@ import { Column, Line } from '../../ui/stack';
 import { useLayout } from '../../ui/theme';
 import { size } from '../../ui/tokens';
 import { FirstAsset, NoRateNotice } from '../assets/notices';
-import { CountdownRow } from '../handover/countdown-row';
 import { ReturnNotice } from '../handover/return-notice';
 import { Synced } from '../shell/synced';
-import { useMoney } from '../shell/use-money';
 import { ByCurrency, ByKind } from './allocation';
-import { Attention } from './attention';
+import { Attention, Headlines } from './attention';
 import { Guide } from './guide';
 import { Loans } from './loans';
 import { NetWorth } from './net-worth';
 import { usePosition } from './use-position';
 
+const isOwned = ({ isLiability }: Asset) => !isLiability;
+
 export function OverviewScreen() {
   const byId = useSnapshot().register.assets;
-  const { baseCurrency, ratesDateFor } = useRates();
-  const { hasTwoPanes } = useLayout();
-  const money = useMoney();
+  const { ratesDateFor } = useRates();
+  const { hasRail, hasTwoPanes } = useLayout();
   const assets = useMemo(() => [...byId.values()], [byId]);
   const position = usePosition();
   // The total is drawn first, and the rest in the frames after it.
@@ -35,17 +35,11 @@ export function OverviewScreen() {
       <FirstAsset />
     ) : (
       <ByKind
-        shares={position.byKind}
-        total={money(position.owned, baseCurrency, 0)}
-        count={open.filter(({ isLiability }) => !isLiability).length}
+        position={position}
+        count={open.filter(isOwned).length - position.withoutRate.filter(isOwned).length}
       />
     );
-  const toDo = (
-    <>
-      <CountdownRow />
-      <Attention />
-    </>
-  );
+  const gap = hasRail ? 'lg' : 'md';
 
   return (
     <Screen
@@ -54,7 +48,7 @@ export function OverviewScreen() {
       action={
         assets.length > 0 && (
           <Line>
-            {hasTwoPanes && (
+            {hasRail && (
               <Button
                 compact
                 variant="outline"
@@ -71,15 +65,16 @@ export function OverviewScreen() {
       <ReturnNotice />
       <Synced>
         <NoRateNotice assets={position.withoutRate} />
-        <Column gap={hasTwoPanes ? 'lg' : 'md'} style={hasTwoPanes && { flexDirection: 'row' }}>
-          <Column style={hasTwoPanes && { flex: 5 }}>
+        <Column gap={gap} style={hasTwoPanes && { flexDirection: 'row' }}>
+          <Column gap={gap} style={hasTwoPanes && { flex: 5 }}>
             <NetWorth assets={assets} position={position} />
-            {hasRest && (hasTwoPanes ? byKind : toDo)}
+            {hasRest && (hasTwoPanes ? byKind : <Headlines />)}
           </Column>
-          <Column style={hasTwoPanes && { flex: 3 }}>
+          <Column gap={gap} style={hasTwoPanes && { flex: 3 }}>
             {hasRest && (
               <>
-                {hasTwoPanes ? toDo : byKind}
+                {hasTwoPanes ? <Headlines /> : byKind}
+                <Attention />
                 <Guide />
                 <ByCurrency shares={position.byCurrency} ratesDate={ratesDateFor(open)} />
                 <Loans />

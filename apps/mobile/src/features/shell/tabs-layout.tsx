@@ -1,4 +1,6 @@
+import { useIsFocused } from 'expo-router';
 import { type BottomTabBarProps, Tabs } from 'expo-router/js-tabs';
+import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Icon, IconTile } from '../../ui/icon';
 import { Text } from '../../ui/text';
@@ -70,20 +72,31 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   );
   // A phone on its side is wide enough for the rail, and not tall enough.
   return hasRail ? (
-    <ScrollView style={{ flexGrow: 0, flexShrink: 0 }} contentContainerStyle={{ flexGrow: 1 }}>
+    <ScrollView
+      role="navigation"
+      style={{ flexGrow: 0, flexShrink: 0 }}
+      contentContainerStyle={{ flexGrow: 1 }}
+    >
       {bar}
     </ScrollView>
   ) : (
-    bar
+    <View role="navigation">{bar}</View>
   );
 }
+
+/** In a browser the other tabs lie behind this one, where the keyboard would go on reaching them. */
+const TabPage = ({ children }: { children: ReactNode }) => (
+  <View style={{ flex: 1 }} {...{ inert: !useIsFocused() }}>
+    {children}
+  </View>
+);
 
 export function TabsLayout() {
   const { hasRail } = useLayout();
   return (
     <Tabs
       tabBar={(props) => <TabBar {...props} />}
-      screenLayout={inSnapshotScope}
+      screenLayout={(page) => <TabPage>{inSnapshotScope(page)}</TabPage>}
       screenOptions={{ headerShown: false, tabBarPosition: hasRail ? 'left' : 'bottom' }}
     />
   );

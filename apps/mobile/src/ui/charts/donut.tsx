@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, type TextStyle, View } from 'react-native';
+import { Icon } from '../icon';
 import { Line } from '../stack';
 import { Text } from '../text';
 import { useColors, useLayout } from '../theme';
@@ -12,6 +13,8 @@ export interface Slice {
   color: Color;
   permille: number;
   share: string;
+  /** Shown where there is room. */
+  amount: string;
 }
 
 interface Props {
@@ -20,9 +23,12 @@ interface Props {
   onPress(index: number): void;
 }
 
+const figures: TextStyle = { flexShrink: 0, textAlign: 'right', fontVariant: ['tabular-nums'] };
+
 export function Donut({ slices, center, onPress }: Props) {
   const colors = useColors();
-  const size = useLayout().hasRail ? 220 : 140;
+  const { hasRail, fontScale } = useLayout();
+  const size = hasRail || fontScale > 1.3 ? 200 : 136;
   const option = useMemo(() => {
     const data = slices.map(({ permille, color }) => ({
       value: permille,
@@ -44,7 +50,7 @@ export function Donut({ slices, center, onPress }: Props) {
   }, [slices, colors]);
 
   return (
-    <Line gap="lg" style={{ flexWrap: 'wrap', justifyContent: 'center' }}>
+    <Line gap={hasRail ? 'xxl' : 'lg'} style={{ flexWrap: 'wrap', justifyContent: 'center' }}>
       <View testID="donut" style={{ width: size, height: size }}>
         <Chart option={option} width={size} height={size} onPress={onPress} />
         <View
@@ -57,11 +63,11 @@ export function Donut({ slices, center, onPress }: Props) {
           <Text variant="secondary">{center.caption}</Text>
         </View>
       </View>
-      <View style={{ flexGrow: 1, flexBasis: 160 }}>
-        {slices.map(({ name, color, share }, index) => (
+      <View style={{ flexGrow: 1, flexShrink: 1, flexBasis: (hasRail ? 300 : 164) * fontScale }}>
+        {slices.map(({ name, color, share, amount }, index) => (
           <Touchable
             key={name}
-            aria-label={`${name} ${share}`}
+            aria-label={hasRail ? `${name} ${amount} ${share}` : `${name} ${share}`}
             onPress={() => onPress(index)}
             style={{ borderTopWidth: index > 0 ? 1 : 0, borderColor: colors.line }}
           >
@@ -77,7 +83,15 @@ export function Donut({ slices, center, onPress }: Props) {
               <Text variant="secondary" color="text" style={{ flexGrow: 1 }}>
                 {name}
               </Text>
-              <Text variant="label">{share}</Text>
+              {hasRail && (
+                <Text variant="secondary" style={figures}>
+                  {amount}
+                </Text>
+              )}
+              <Text variant="label" style={[figures, hasRail && { minWidth: 60 * fontScale }]}>
+                {share}
+              </Text>
+              {hasRail && <Icon name="forward" size={16} />}
             </Line>
           </Touchable>
         ))}
