@@ -182,3 +182,62 @@ test('a currency with no rate counts once the owner enters one', async ({ page, 
   await button(page, 'Back').click();
   await expect(netWorth(page)).toHaveText('$250');
 });
+
+test('the asset form names every problem at once, and leaves untouched amounts as they were', async ({
+  page,
+  owner,
+}) => {
+  const insured = { amount: '250000', currency: 'EUR' };
+  await owner.push(dollars('Policy', '12.345', { kind: 'insurance', insured }));
+  await signIn(page, owner);
+  await openTab(page, 'Assets');
+  await button(page, /^Policy/).click();
+  await button(page, 'Edit').click();
+  await fill(page, { 'Notes (optional)': 'In the blue folder' });
+  await button(page, 'Save').click();
+  await expect(screen(page)).toContainText('Insured amount€250,000.00NotesIn the blue folder');
+
+  await button(page, 'Mark as sold or closed').click();
+  await fill(page, { 'Closed on': monthsAgo(9) });
+  await button(page, 'Close it').click();
+  await expect(screen(page).getByRole('alert')).toContainText('before its first value');
+
+  await page.goto('/');
+  await submitAsset(page, 'Insurance', {
+    'Current value': '12k',
+    Currency: 'xx',
+    'Insured amount (optional)': '-1',
+  });
+  await expect(screen(page).getByRole('alert')).toHaveText([/a name/, /an amount/, /a currency/, /negative/]);
+});
+
+test('hidden amounts stay hidden in a form, and a chosen look outlasts a reload', async ({ page, owner }) => {
+  const savings = dollars('Savings', '2000');
+  await owner.push(savings);
+  await signIn(page, owner);
+  await openTab(page, 'Settings');
+  await page.getByRole('switch', { name: 'Hide amounts' }).click();
+  await button(page, /^Appearance/).click();
+  await page.getByRole('radio', { name: 'Dark' }).click();
+  await expect(button(page, /^Appearance/)).toContainText('Dark');
+
+  await page.goto(`/app/asset/${savings.id}/edit`);
+  await expect(heading(page, 'Edit Savings')).toHaveCSS('color', 'rgb(241, 238, 230)');
+  await expect(field(page, 'Current value')).toHaveValue('••••');
+  await field(page, 'Current value').focus();
+  await expect(field(page, 'Current value')).toHaveValue('2000');
+});
+
+test('the keyboard reaches only the open tab, and a row’s focus ring lies inside its card', async ({
+  page,
+  owner,
+}) => {
+  await owner.push(dollars('Savings', '2000'));
+  await signIn(page, owner);
+  await openTab(page, 'Assets');
+  await button(page, 'Add').press('Shift+Tab');
+  await expect(page.locator('[aria-hidden=true] :focus')).toHaveCount(0);
+  await page.getByRole('radio', { name: 'Loans' }).press('Tab');
+  await expect(button(page, /^Savings/)).toBeFocused();
+  await expect(button(page, /^Savings/)).toHaveCSS('outline-offset', /^-/);
+});

@@ -121,3 +121,7 @@ export interface Passkeys {
   create(options: object): Promise<{ id: string } | null>;
   prove(options: object): Promise<{ id: string } | null>;
 }
+
+export type Scheme = 'light' | 'dark';
+/** Sets the look of what the system draws, such as pickers. Without a scheme, the device decides. */
+export type ApplyScheme = (scheme?: Scheme) => void;

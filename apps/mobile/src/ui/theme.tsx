@@ -3,7 +3,7 @@ import { useColorScheme, useWindowDimensions } from 'react-native';
 import { breakpoints, type Color, palettes, space } from './tokens';
 
 // Read once and handed down: otherwise every text and row would add a listener of its own.
-const Colors = createContext<Record<Color, string>>(palettes.light);
+export const Colors = createContext<Record<Color, string>>(palettes.light);
 const Window = createContext({ width: 0, fontScale: 1 });
 
 export const Theme = ({ children }: { children: ReactNode }) => (

@@ -60,7 +60,12 @@ test.each([
   ["12'345.00", 'CHF', '.', '12345.00'],
   ['1,23,456', 'INR', '.', '123456'],
   ['463.872', 'LYD', '.', '463.872'],
+  ['KRW 500000', 'KRW', '.', '500000'],
+  ['HUF 1200.50', 'HUF', '.', '1200.50'],
   ['0', 'USD', '.', '0'],
+  ['1 200 zł', 'PLN', ',', '1200'],
+  ['40 eur', 'EUR', '.', '40'],
+  ['$40', 'BBD', '.', '40'],
 ])('typing %s for %s with the local mark %s gives %s', (text, currency, mark, amount) => {
   expect(readTypedAmount(text, currency, mark)).toEqual({ amount, negative: false });
 });
@@ -77,6 +82,11 @@ test.each([
   ['1,234', 'KWD', 'could mean 1234 or 1.234'],
   ['10.5', 'JPY', 'JPY has no decimals'],
   ['100 GBP', 'USD', 'This says GBP'],
+  ['€5,000', 'USD', 'This says EUR'],
+  ['5000 $', 'EUR', 'This says USD'],
+  ['C$5000', 'USD', 'This says CAD'],
+  ['500 GBp', 'GBP', 'This says GBp'],
+  ['₿2', 'USD', 'Leave out'],
   ['1'.repeat(16), 'USD', 'at most 15 digits'],
 ])('typing "%s" for %s is refused with its cause', (text, currency, cause) => {
   expect(readTypedAmount(text, currency, '.')).toEqual({ problem: expect.stringContaining(cause) });

@@ -1,12 +1,29 @@
+import { currencyNamedBy } from '../import/currencies';
 import { countOf } from '../text/count';
-import { isCurrency, minorUnits } from './currencies';
+import { minorUnits } from './currencies';
+import { currencyNames } from './currency-search';
 import { amountSchema } from './money';
 
 export type TypedAmount = { amount: string; negative: boolean } | { problem: string };
 
 const NOT_AN_AMOUNT = { problem: 'Enter an amount, such as 1250.50.' };
 // A sign or brackets, and a currency's symbol or code, may stand on either side of the digits.
-const AMOUNT = /^([-−(]?)(?:([A-Z]{3})|[A-Z]{0,2}\p{Sc})?([-−]?)([\d.,]+)(?:([A-Z]{3})|\p{Sc})?\)?$/u;
+const AMOUNT = /^([-−–(]?)([\p{L}\p{Sc}]*)([-−–]?)([\d.,]+)([\p{L}\p{Sc}]*)\)?$/u;
+const SHARED_SIGNS = new Map([
+  ['$', /Dollar|Peso|Real/],
+  ['£', /Pound/],
+]);
+
+/** Refuses another currency's sign or code, as "€5,000" must never be saved as dollars. */
+function problemWith(unit: string, currency: string): TypedAmount | undefined {
+  if (!unit || SHARED_SIGNS.get(unit)?.test(currencyNames[currency] ?? '')) return undefined;
+  const named = currencyNamedBy(unit, currency);
+  if (!named)
+    return /^[A-Z]{0,2}\p{Sc}$/u.test(unit)
+      ? { problem: `Leave out “${unit}”. The currency is ${currency}.` }
+      : NOT_AN_AMOUNT;
+  return named === currency ? undefined : { problem: `This says ${named}, but the currency is ${currency}.` };
+}
 
 /** The digits, read with one of the two marks as the decimal mark and the other between thousands. */
 export function readWith(digits: string, decimalMark: '.' | ','): string | null {
@@ -23,12 +40,9 @@ const placesOf = (amount: string) => amount.split('.')[1]?.length ?? 0;
 export function readTypedAmount(text: string, currency: string, localDecimalMark: string): TypedAmount {
   const match = AMOUNT.exec(text.replace(/[\s'’]/g, ''));
   if (!match) return NOT_AN_AMOUNT;
-  const [, sign, codeBefore, innerSign, digits = '', codeAfter] = match;
-  const code = codeBefore ?? codeAfter ?? currency;
-  if (code !== currency)
-    return isCurrency(code)
-      ? { problem: `This says ${code}, but the currency is ${currency}.` }
-      : NOT_AN_AMOUNT;
+  const [, sign, unitBefore = '', innerSign, digits = '', unitAfter = ''] = match;
+  const mismatch = problemWith(unitBefore, currency) ?? problemWith(unitAfter, currency);
+  if (mismatch) return mismatch;
 
   const places = minorUnits(currency);
   const local = readWith(digits, localDecimalMark === ',' ? ',' : '.');

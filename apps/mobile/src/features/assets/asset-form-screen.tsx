@@ -4,20 +4,35 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useSnapshot, useToday, useVault } from '../../data/use-vault';
-import { Rows, SectionHeader } from '../../ui/card';
+import { Rows } from '../../ui/card';
 import { ChipField } from '../../ui/choices';
 import { FormField } from '../../ui/form-field';
 import { goBack } from '../../ui/screen';
+import { Text } from '../../ui/text';
 import { SwitchRow } from '../../ui/toggles';
+import { space } from '../../ui/tokens';
 import { Recipients } from '../handover/recipients';
 import { FormScreen } from '../shell/form-screen';
 import { Missing } from '../shell/missing';
 import { changedFields, submitting } from '../shell/submit';
-import { amountInput, assetFormSchema, assetFormValues } from './asset-form';
+import { useAmountMask } from '../shell/use-money';
+import {
+  amountInput,
+  assetFormSchema,
+  assetFormValues,
+  latestDateOf,
+  ownInsuredCurrency,
+} from './asset-form';
 import { AssetLink } from './asset-link';
 import { CurrencyField } from './currency-field';
 import { DateField } from './date-field';
 import { useRoutedAsset } from './routed-asset';
+
+const heading = (title: string) => (
+  <Text role="heading" aria-level={2} variant="heading" style={{ marginTop: space.lg }}>
+    {title}
+  </Text>
+);
 
 export function AssetFormScreen() {
   const { edits } = useVault();
@@ -26,10 +41,9 @@ export function AssetFormScreen() {
   const { assets, preferences } = useSnapshot().register;
   // As it was when the form opened: only what the owner changes from that is saved.
   const [asset] = useState(useRoutedAsset());
-  // A value that was entered further east can be dated tomorrow, and must not block other edits.
-  const latestDate = [today, asset?.current?.date ?? today].sort()[1] ?? today;
+  const mask = useAmountMask();
   const form = useForm({
-    resolver: zodResolver(assetFormSchema(latestDate)),
+    resolver: zodResolver(assetFormSchema(latestDateOf(asset, today), asset)),
     defaultValues: assetFormValues(asset, preferences.baseCurrency, today),
   });
   const { control } = form;
@@ -67,6 +81,12 @@ export function AssetFormScreen() {
         control={control}
         name="amount"
         label={isLiability ? 'Amount owed' : 'Current value'}
+        hint={
+          asset?.current
+            ? 'A change corrects this value. With a later date below, it is a new one.'
+            : undefined
+        }
+        mask={mask}
         {...amountInput}
       />
       <CurrencyField control={control} name="currency" label="Currency" />
@@ -94,6 +114,7 @@ export function AssetFormScreen() {
         hint="If you share it, enter the whole value above."
         {...amountInput}
       />
+      {heading('Details')}
       <FormField control={control} name="institution" label="Institution (optional)" />
       <FormField
         control={control}
@@ -107,7 +128,14 @@ export function AssetFormScreen() {
       {(kind === 'insurance' ||
         form.getValues(['insured', 'policyEndDate', 'beneficiaryNote']).some(Boolean)) && (
         <>
-          <FormField control={control} name="insured" label="Insured amount (optional)" {...amountInput} />
+          <FormField
+            control={control}
+            name="insured"
+            label="Insured amount (optional)"
+            mask={mask}
+            trailing={<Text variant="secondary">{ownInsuredCurrency(asset)}</Text>}
+            {...amountInput}
+          />
           <DateField control={control} name="policyEndDate" label="Policy end date (optional)" />
           <FormField control={control} name="beneficiaryNote" label="Beneficiary note (optional)" multiline />
         </>
@@ -116,7 +144,7 @@ export function AssetFormScreen() {
         <FormField control={control} name="locationText" label="Location (optional)" />
       )}
       <FormField control={control} name="notes" label="Notes (optional)" multiline />
-      <SectionHeader title="For your contact" />
+      {heading('For your contact')}
       <FormField control={control} name="whoToCall" label="Who to call (optional)" />
       <FormField
         control={control}

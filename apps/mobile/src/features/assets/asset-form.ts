@@ -2,6 +2,7 @@ import type { CalendarDate } from '@organizer/core/dates/calendar-date';
 import { asTypedDate, readTypedDate } from '@organizer/core/dates/typed-date';
 import { isCurrency } from '@organizer/core/money/currencies';
 import { readTypedCurrency } from '@organizer/core/money/currency-search';
+import type { Money } from '@organizer/core/money/money';
 import { readTypedAmount } from '@organizer/core/money/typed-amount';
 import { type Asset, assetFieldsSchema, blankAsset, lastFourOf } from '@organizer/core/register/asset';
 import { z } from 'zod';
@@ -10,7 +11,7 @@ import { decimalMark, locale } from '../../platform/locale';
 export const typedCurrencySchema = z
   .string()
   .overwrite(readTypedCurrency)
-  .refine(isCurrency, { error: 'Pick a currency from the list, or type its name or code.', abort: true });
+  .refine(isCurrency, 'Pick a currency from the list, or type its name or code.');
 
 export const asTypedAmount = (amount = ''): string => amount.replace('.', decimalMark);
 export const typedDate = (date: CalendarDate | null): string => (date ? asTypedDate(date, locale) : '');
@@ -32,15 +33,22 @@ export const pastDateSchema = (today: CalendarDate) =>
 
 const NEGATIVE = 'A value cannot be negative. If this is money you owe, mark it as a loan or debt.';
 
+interface TypedMoney {
+  amount: string;
+  currency: string;
+  isLiability?: boolean;
+}
+
 function amountAt(
   field: string,
-  text: string,
-  currency: string,
-  maySign: boolean,
+  { amount, currency, isLiability }: TypedMoney,
+  stored: Money | null | undefined,
   context: z.RefinementCtx,
 ): string {
-  const typed = readTypedAmount(text, currency, decimalMark);
-  if ('amount' in typed && (maySign || !typed.negative)) return typed.amount;
+  // What came from elsewhere may have more decimals than could be typed, and must not block other edits.
+  if (stored?.currency === currency && amount === asTypedAmount(stored.amount)) return stored.amount;
+  const typed = readTypedAmount(amount, currency, decimalMark);
+  if ('amount' in typed && (isLiability || !typed.negative)) return typed.amount;
   context.addIssue({ code: 'custom', path: [field], message: 'problem' in typed ? typed.problem : NEGATIVE });
   return z.NEVER;
 }
@@ -52,15 +60,35 @@ const valueFields = (today: CalendarDate) => ({
   date: pastDateSchema(today),
 });
 
-export const valueFormSchema = (today: CalendarDate) =>
-  z.object(valueFields(today)).transform(({ amount, currency, date, isLiability }, context) => ({
-    amount: amountAt('amount', amount, currency, isLiability, context),
-    currency,
-    date,
-  }));
+/** Also while other fields are wrong, so that the owner sees every problem at once. */
+const ALWAYS = { when: () => true };
 
-export const assetFormSchema = (today: CalendarDate) =>
-  assetFieldsSchema
+/** A value that was entered further east can be dated tomorrow. It must not block edits, nor outrank a newer value. */
+export const latestDateOf = (asset: Asset | undefined, today: CalendarDate): CalendarDate =>
+  asset?.current && asset.current.date > today ? asset.current.date : today;
+
+/** The insured amount follows the asset's currency, unless it already had another. */
+export const ownInsuredCurrency = (asset?: Asset): string | undefined =>
+  asset?.insured?.currency === asset?.current?.currency ? undefined : asset?.insured?.currency;
+
+export const valueFormSchema = (today: CalendarDate, stored?: Money | null) =>
+  z
+    .object(valueFields(today))
+    .superRefine((value, context) => void amountAt('amount', value, stored, context), ALWAYS)
+    .transform((value, context) => ({
+      amount: amountAt('amount', value, stored, context),
+      currency: value.currency,
+      date: value.date,
+    }));
+
+export function assetFormSchema(today: CalendarDate, asset?: Asset) {
+  function insuredOf(amount: string, assetCurrency: string, context: z.RefinementCtx): Money | null {
+    const currency = ownInsuredCurrency(asset) ?? assetCurrency;
+    return amount
+      ? { amount: amountAt('insured', { amount, currency }, asset?.insured, context), currency }
+      : null;
+  }
+  return assetFieldsSchema
     .omit({ closedOn: true })
     .extend({
       ...valueFields(today),
@@ -72,26 +100,22 @@ export const assetFormSchema = (today: CalendarDate) =>
       insured: z.string().trim(),
       policyEndDate: optionalDateSchema(today),
     })
-    // Also while other fields are wrong, so that the owner sees every problem at once.
-    .superRefine(
-      ({ amount, currency, isLiability }, context) =>
-        void amountAt('amount', amount, currency, isLiability, context),
-      { when: () => true },
-    )
-    .transform(({ amount, currency, date, insured, ...fields }, context) => ({
-      valuation: {
-        amount: amountAt('amount', amount, currency, fields.isLiability, context),
-        currency,
-        date,
-      },
-      fields: {
-        ...fields,
-        securedOn: fields.isLiability ? fields.securedOn : null,
-        insured: insured
-          ? { amount: amountAt('insured', insured, currency, false, context), currency }
-          : null,
-      },
-    }));
+    .superRefine((values, context) => {
+      amountAt('amount', values, asset?.current, context);
+      insuredOf(values.insured, values.currency, context);
+    }, ALWAYS)
+    .transform((values, context) => {
+      const { amount, currency, date, insured, ...fields } = values;
+      return {
+        valuation: { amount: amountAt('amount', values, asset?.current, context), currency, date },
+        fields: {
+          ...fields,
+          securedOn: fields.isLiability ? fields.securedOn : null,
+          insured: insuredOf(insured, currency, context),
+        },
+      };
+    });
+}
 
 export type AssetFormValues = z.input<ReturnType<typeof assetFormSchema>>;
 

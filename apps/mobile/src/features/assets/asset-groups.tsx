@@ -36,7 +36,7 @@ const AssetRow = memo(function AssetRow({ asset, isSelected, worthOf, onOpen }: 
   return (
     <Row
       title={asset.name}
-      detail={[detailOf(asset), !isOwnedWhole(asset) && shareOf(asset)].filter(Boolean).join(' · ')}
+      detail={[detailOf(asset), !isOwnedWhole(asset) && shareOf(asset)].filter(Boolean).join('\n')}
       note={pendingNote(snapshot, 'asset', asset.id) || staleNote}
       trailing={
         asset.closedOn ? (
@@ -67,7 +67,7 @@ export const AssetGroups = memo(function AssetGroups({ assets, selectedId, onOpe
     return {
       title: groupNames[group],
       icon: group,
-      aside: money(net, rates.baseCurrency),
+      aside: withoutRate.length === items.length ? undefined : money(net, rates.baseCurrency),
       items,
       withoutRate,
     };

@@ -9,9 +9,11 @@ import { Card, Rows } from '../../ui/card';
 import { Icon } from '../../ui/icon';
 import { Row } from '../../ui/row';
 import { goBack, Screen } from '../../ui/screen';
-import { Line } from '../../ui/stack';
+import { Column, Line } from '../../ui/stack';
 import { Banner, Note } from '../../ui/status';
 import { Figure, Text } from '../../ui/text';
+import { useLayout } from '../../ui/theme';
+import { size } from '../../ui/tokens';
 import { AssetDocuments } from '../documents/document-row';
 import { Recipients } from '../handover/recipients';
 import { usePosition } from '../overview/use-position';
@@ -57,6 +59,7 @@ export function AssetDetail({ asset, isPane }: { asset: Asset; isPane?: boolean 
   const { edits } = useVault();
   const pending = pendingNote(useSnapshot(), 'asset', asset.id);
   const { value, converted } = useWorth()(asset);
+  const hasColumns = useLayout().width >= size.page;
   const group = groupOf(asset);
   const open = (page: string) => () => router.push(`/asset/${asset.id}/${page}`);
 
@@ -68,24 +71,34 @@ export function AssetDetail({ asset, isPane }: { asset: Asset; isPane?: boolean 
   const mainAction = asset.closedOn ? (
     <Button
       variant="outline"
+      compact={isPane}
       label="Reopen"
       onPress={() => edits.saveAsset({ closedOn: null }, undefined, asset.id)}
     />
   ) : (
-    <UpdateValueButton asset={asset} />
+    <UpdateValueButton asset={asset} compact={isPane} />
   );
   return (
     <Screen
       title={asset.name}
       width={720}
       back={isPane ? undefined : '/assets'}
-      action={<Button variant="text" label="Edit" onPress={open('edit')} />}
-      footer={mainAction}
+      action={
+        <Line>
+          <Button compact variant={isPane ? 'outline' : 'text'} label="Edit" onPress={open('edit')} />
+          {isPane && mainAction}
+        </Line>
+      }
+      footer={!isPane && mainAction}
+      subtitle={
+        <Line>
+          <Icon name={group} color={group} />
+          <Text variant="secondary">
+            {[groupNames[group], asset.institution].filter(Boolean).join(' · ')}
+          </Text>
+        </Line>
+      }
     >
-      <Line>
-        <Icon name={group} color={group} />
-        <Text variant="secondary">{[groupNames[group], asset.institution].filter(Boolean).join(' · ')}</Text>
-      </Line>
       <Synced>
         {asset.closedOn && (
           <Banner
@@ -104,11 +117,17 @@ export function AssetDetail({ asset, isPane }: { asset: Asset; isPane?: boolean 
           {pending && <Note {...pending} />}
           <ValueChart asset={asset} />
         </Card>
-        <Ownership asset={asset} />
-        <Facts asset={asset} />
-        <AssetDocuments assetId={asset.id} />
-        <ValueHistory asset={asset} />
-        <Recipients asset={asset} />
+        <Column style={hasColumns && { flexDirection: 'row' }}>
+          <Column style={hasColumns && { flex: 1 }}>
+            <Ownership asset={asset} />
+            <Facts asset={asset} />
+            <AssetDocuments assetId={asset.id} />
+          </Column>
+          <Column style={hasColumns && { flex: 1 }}>
+            <ValueHistory asset={asset} />
+            <Recipients asset={asset} />
+          </Column>
+        </Column>
         {!asset.closedOn && (
           <Button
             variant="outline"

@@ -14,8 +14,13 @@ import { useRoutedAsset } from './routed-asset';
 export function CloseScreen() {
   const { edits } = useVault();
   const [asset, today] = [useRoutedAsset(), useToday()];
+  const first = asset?.history[0]?.date ?? '';
+  const closedOn = pastDateSchema(today).refine(
+    (day) => day >= first || day === today,
+    'This is before its first value, so its whole past would drop out of your net worth.',
+  );
   const form = useForm({
-    resolver: zodResolver(z.object({ closedOn: pastDateSchema(today) })),
+    resolver: zodResolver(z.object({ closedOn })),
     defaultValues: { closedOn: typedDate(today) },
   });
   if (!asset) return <Missing />;

@@ -33,6 +33,7 @@ export function Ownership({ asset }: { asset: Asset }) {
         <Row
           key={loan.id}
           title={loan.name}
+          titleAs="link"
           trailing={<Amount value={worthOf(loan).value} />}
           onPress={() => router.push(`/asset/${loan.id}`)}
         />
@@ -40,6 +41,7 @@ export function Ownership({ asset }: { asset: Asset }) {
       {loans.length > 0 && (
         <Row
           title="Your equity"
+          titleAs="total"
           trailing={<Amount value={equity === null ? 'No rate' : money(equity, currency)} />}
         />
       )}

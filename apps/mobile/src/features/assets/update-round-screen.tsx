@@ -8,6 +8,7 @@ import { Progress } from '../../ui/progress';
 import { goBack, Screen } from '../../ui/screen';
 import { Line } from '../../ui/stack';
 import { Text } from '../../ui/text';
+import { useLayout } from '../../ui/theme';
 import { FormScreen } from '../shell/form-screen';
 import { submitting } from '../shell/submit';
 import { asTypedAmount } from './asset-form';
@@ -16,6 +17,7 @@ import { AmountField, useValueForm } from './value-form';
 
 function Turn({ asset, done, total, onSkip }: { asset: Asset; done: number; total: number; onSkip(): void }) {
   const { edits } = useVault();
+  const { hasTwoPanes } = useLayout();
   const form = useValueForm(asset);
   const submit = submitting(form, (valuation) => edits.saveAsset({}, valuation, asset.id));
 
@@ -33,12 +35,15 @@ function Turn({ asset, done, total, onSkip }: { asset: Asset; done: number; tota
       submitLabel="Save and continue"
       onSubmit={submit}
       secondary={asset.current && <Button variant="outline" label="No change" onPress={keep} />}
+      aboveTitle={
+        <Line gap="md">
+          <Text variant="secondary">{`${done + 1} of ${total}`}</Text>
+          <Progress fraction={(done + 1) / total} />
+        </Line>
+      }
     >
-      <Line>
-        <Text variant="secondary">{`${done + 1} of ${total}`}</Text>
-        <Progress fraction={(done + 1) / total} />
-      </Line>
-      <AmountField asset={asset} form={form} onSubmit={submit} />
+      {/* On a phone the keyboard would rise for each value, and most take only a tap. */}
+      <AmountField autoFocus={hasTwoPanes} asset={asset} form={form} onSubmit={submit} />
     </FormScreen>
   );
 }

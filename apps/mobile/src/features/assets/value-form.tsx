@@ -6,24 +6,27 @@ import { useSnapshot, useToday } from '../../data/use-vault';
 import { FormField } from '../../ui/form-field';
 import { Text } from '../../ui/text';
 import { date } from '../shell/formats';
-import { useMoney } from '../shell/use-money';
-import { amountInput, asTypedAmount, typedDate, valueFormSchema } from './asset-form';
+import { useAmountMask, useMoney } from '../shell/use-money';
+import { amountInput, asTypedAmount, latestDateOf, typedDate, valueFormSchema } from './asset-form';
 
 /** For a new value today, or with `point` for correcting that one. */
-export function useValueForm({ current, isLiability }: Asset, point?: ValuePoint) {
-  const today = useToday();
+export function useValueForm(asset: Asset, point?: ValuePoint) {
+  const today = latestDateOf(asset, useToday());
+  const stored = point ?? asset.current;
   const { baseCurrency } = useSnapshot().register.preferences;
-  const currency = (point ?? current)?.currency ?? baseCurrency;
+  const currency = stored?.currency ?? baseCurrency;
   return useForm({
-    resolver: useMemo(() => zodResolver(valueFormSchema(today)), [today]),
+    resolver: useMemo(() => zodResolver(valueFormSchema(today, stored)), [today, stored]),
     defaultValues: {
       amount: asTypedAmount(point?.amount),
       currency,
       date: typedDate(point?.date ?? today),
-      isLiability,
+      isLiability: asset.isLiability,
     },
   });
 }
+
+const LARGE = { fontSize: 22, fontWeight: '600' } as const;
 
 interface Props {
   asset: Asset;
@@ -40,7 +43,7 @@ export function AmountField({
   autoFocus,
   onSubmit,
 }: Props) {
-  const money = useMoney();
+  const [money, mask] = [useMoney(), useAmountMask()];
   const { current } = asset;
   return (
     <>
@@ -53,6 +56,8 @@ export function AmountField({
         label={label}
         hint={isOwnedWhole(asset) ? undefined : 'Enter the whole, not just your share.'}
         trailing={<Text variant="secondary">{form.getValues('currency')}</Text>}
+        mask={mask}
+        style={LARGE}
         autoFocus={autoFocus}
         onSubmitEditing={onSubmit}
         {...amountInput}

@@ -2,12 +2,17 @@ import { useState } from 'react';
 import { useDeviceSwitch } from '../../data/device-switches';
 import { deviceLock } from '../../platform/device-lock';
 import { Rows, Section } from '../../ui/card';
+import { ChoiceRow } from '../../ui/choice-row';
 import { ErrorNote } from '../../ui/status';
 import { SwitchRow } from '../../ui/toggles';
+import { useChosenScheme } from '../shell/chosen-scheme';
+
+const schemeNames = { automatic: 'Same as the device', light: 'Light', dark: 'Dark' };
 
 export function DeviceSwitches() {
   const [isHidden, setHidden] = useDeviceSwitch('hide-amounts');
   const [isLockOn, setLockOn] = useDeviceSwitch('app-lock');
+  const [scheme, chooseScheme] = useChosenScheme();
   const [problem, setProblem] = useState<string>();
 
   async function switchLock(isOn: boolean) {
@@ -21,6 +26,14 @@ export function DeviceSwitches() {
   return (
     <Section title="On this device">
       <Rows>
+        <ChoiceRow
+          title="Appearance"
+          detail={schemeNames[scheme]}
+          options={['automatic', 'light', 'dark'] as const}
+          nameOf={(option) => schemeNames[option]}
+          value={scheme}
+          onChange={chooseScheme}
+        />
         <SwitchRow
           title="Hide amounts"
           detail="For when others can see your screen"

@@ -10,6 +10,7 @@ import { charts } from '../../ui/charts/chart';
 import { ScheduledWarnings } from '../handover/notifications';
 import { IdentityDialog } from '../security/identity-dialog';
 import { AppLock } from './app-lock';
+import { ChosenScheme } from './chosen-scheme';
 import { Opening } from './opening';
 import { Presence } from './presence';
 import { inSnapshotScope } from './snapshot-scope';
@@ -27,14 +28,16 @@ function OwnerScreens({ ownerId }: { ownerId: string }) {
   return (
     <VaultContext value={vault}>
       <ScheduledWarnings />
-      <AppLock>
-        <Presence>
-          <SyncToasts>
-            <Stack screenLayout={inSnapshotScope} screenOptions={{ headerShown: false }} />
-          </SyncToasts>
-          <IdentityDialog />
-        </Presence>
-      </AppLock>
+      <ChosenScheme>
+        <AppLock>
+          <Presence>
+            <SyncToasts>
+              <Stack screenLayout={inSnapshotScope} screenOptions={{ headerShown: false }} />
+            </SyncToasts>
+            <IdentityDialog />
+          </Presence>
+        </AppLock>
+      </ChosenScheme>
     </VaultContext>
   );
 }

@@ -3,7 +3,11 @@ import { useDeviceSwitch } from '../../data/device-switches';
 import { money } from './formats';
 
 /** The same number of dots for any figure, so that its size is hidden too. */
-const masked = (text: string): string => text.replace(/\d([\d\s.,'’]*\d)?/g, '••••');
+const DOTS = '••••';
+const masked = (text: string): string => text.replace(/\d([\d\s.,'’]*\d)?/g, DOTS);
+
+/** The `mask` of a field that holds an amount. */
+export const useAmountMask = () => (useDeviceSwitch('hide-amounts')[0] ? DOTS : undefined);
 
 /** How screens write an amount, which obeys "Hide amounts". */
 export function useMoney(): typeof money {
