@@ -19,6 +19,8 @@ export interface ScreenProps {
   width?: number;
   /** False for a screen that holds a list of its own. */
   scrolls?: boolean;
+  /** It stands beside another screen, which is the main one. */
+  isPane?: boolean;
   children?: ReactNode;
 }
 
@@ -34,6 +36,7 @@ export function Screen({
   footer,
   width = size.form,
   scrolls = true,
+  isPane,
   children,
 }: ScreenProps) {
   const colors = useColors();
@@ -48,7 +51,8 @@ export function Screen({
 
   const content = (
     <Column
-      role="main"
+      role={isPane ? 'region' : 'main'}
+      aria-label={isPane ? title : undefined}
       style={[
         page,
         { paddingTop: back ? space.sm : gutter },

@@ -82,6 +82,7 @@ export function AssetDetail({ asset, isPane }: { asset: Asset; isPane?: boolean 
     <Screen
       title={asset.name}
       width={720}
+      isPane={isPane}
       back={isPane ? undefined : '/assets'}
       action={
         <Line>
