@@ -1,13 +1,12 @@
 import { listContacts, revokeGrant } from '@organizer/core/api/contacts';
 import { getPlan, revokeAllGrants } from '@organizer/core/api/plan';
-import { router } from 'expo-router';
 import { useHandoverChange, useServerData } from '../../data/server-data';
-import { Button } from '../../ui/button';
-import { Card } from '../../ui/card';
+import { Card, Rows } from '../../ui/card';
 import { Banner } from '../../ui/status';
 import { Text } from '../../ui/text';
 import { DangerButton } from '../shell/danger-button';
 import { dateOfInstant } from '../shell/formats';
+import { LinkRow } from '../shell/link-row';
 
 const NO_TAKING_BACK =
   'The link stops working at once. Anything already seen or downloaded cannot be taken back.';
@@ -41,10 +40,17 @@ export function ReturnNotice() {
           tone="warn"
           lead="Welcome back."
           text="Your handover was released while you were away. No new codes will be sent."
-          action={
-            <Button variant="text" label="See who opened what" onPress={() => router.push('/history')} />
-          }
         />
+      )}
+      {returnedFrom === 'released' && (
+        <Rows>
+          <LinkRow
+            icon="history"
+            to="/history"
+            title="See who opened what"
+            detail="Each e-mail, visit and download"
+          />
+        </Rows>
       )}
       {contacts.map(
         ({ id, name, grant }) =>
