@@ -138,3 +138,14 @@ test('what is no export, or a newer one, is refused with its cause, and a damage
     ).json().missingFiles,
   ).toBe(1);
 });
+
+test('amounts with no, two and three decimals are exported as they were entered', async () => {
+  const server = await startTestServer();
+  const owner = await server.addOwner();
+  const amounts = { KRW: '500000', HUF: '1200.50', LYD: '463.872' };
+  await owner.call('PUT', '/assets', {
+    changes: Object.entries(amounts).map(([currency, amount]) => newAsset({ currency, amount })),
+  });
+  const exported = JSON.stringify(dataIn(await exportOf(server, owner)).assets);
+  for (const amount of Object.values(amounts)) expect(exported).toContain(`"amount":"${amount}"`);
+});
