@@ -60,6 +60,14 @@ export async function raiseDoubt(
   await mailOwner(ctx, trx, doubtMail, { ownerId, contactId: id }, id);
 }
 
+/** For when real mail begins: an invitation that stayed on this computer proved no address. */
+export const checkAllAddressesNow = ({ clock }: Context, trx: Db): Promise<unknown> =>
+  trx
+    .updateTable('contacts')
+    .set({ check_at: clock.now(), check_sent_at: null })
+    .where('verified_at', 'is not', null)
+    .execute();
+
 /** Asks each confirmed contact once a year, and tells the owner if no answer comes. */
 export async function checkAddresses(ctx: Context): Promise<void> {
   const now = ctx.clock.now();

@@ -1,5 +1,6 @@
 import { HOUR } from '@organizer/core/dates/instant';
 import { afterInterruption, type Interruption } from '@organizer/core/handover/notice';
+import { checkAllAddressesNow } from '../contacts/address-checks';
 import type { Context } from '../platform/context';
 import type { Db } from '../platform/db/database';
 import { lockState, readState, writeState } from '../platform/db/server-state';
@@ -51,7 +52,10 @@ async function takeBackLocalReleases(ctx: Context, trx: Db): Promise<void> {
 }
 
 async function hold(ctx: Context, trx: Db, cause: Interruption): Promise<void> {
-  if (cause === 'new-mailer') await takeBackLocalReleases(ctx, trx);
+  if (cause === 'new-mailer') {
+    await takeBackLocalReleases(ctx, trx);
+    await checkAllAddressesNow(ctx, trx);
+  }
   await makeUpForLostYear(ctx, trx);
   const underWay = await trx
     .selectFrom('plans')

@@ -133,6 +133,21 @@ test('a release that only the local mailer saw is taken back when real mail begi
   expect(await real.mailTo(anna.email)).toHaveLength(1);
 });
 
+test('an address confirmed under the local mailer is checked when real mail begins', async () => {
+  const { server, owner, anna, passDays } = await startHousehold();
+  await passDays(1);
+  await server.close();
+  const real = await startTestServer({ ...server, mailer: createTestMailer('smtp') });
+  for (let day = 0; day < 32; day++) {
+    await real.runJob();
+    real.clock.advance(DAY);
+  }
+  expect(await real.mailTo(anna.email)).toMatchObject([{ subject: 'Is this still your address?' }]);
+  expect(await real.mailTo(owner.email)).toMatchObject([
+    { subject: expect.stringMatching(/has not answered/) },
+  ]);
+});
+
 test('an owner with a damaged key stops no hold, and a damaged record no release', async () => {
   const { server, owner, anna, open, passDays, passUntil } = await startHousehold();
   const damaged = newAsset({ kind: 'property' });
