@@ -1,4 +1,5 @@
 import { onceFor } from '../once-for';
+import { withWesternDigits } from '../text/digits';
 import { folded } from '../text/folded';
 import { type CalendarDate, calendarDateSchema } from './calendar-date';
 
@@ -38,7 +39,7 @@ export function monthNamed(word: string, locale: string): number | undefined {
  * so show the reading beside the field.
  */
 export function readTypedDate(text: string, locale: string, today: CalendarDate): CalendarDate | null {
-  const plain = folded(text).replace(/(\d)(st|nd|rd|th)\b/g, '$1');
+  const plain = folded(withWesternDigits(text)).replace(/(\d)(st|nd|rd|th)\b/g, '$1');
   const numbers: string[] = plain.match(/\d+/g) ?? [];
   const words = plain.match(/\p{L}{3,}/gu) ?? [];
   const named = words.map((word) => monthNamed(word, locale)).find(Boolean);

@@ -66,6 +66,8 @@ test.each([
   ['1 200 zł', 'PLN', ',', '1200'],
   ['40 eur', 'EUR', '.', '40'],
   ['$40', 'BBD', '.', '40'],
+  ['١٬٢٥٠٫٥٠', 'EGP', '.', '1250.50'],
+  ['১২৫০', 'BDT', '.', '1250'],
 ])('typing %s for %s with the local mark %s gives %s', (text, currency, mark, amount) => {
   expect(readTypedAmount(text, currency, mark)).toEqual({ amount, negative: false });
 });

@@ -1,5 +1,6 @@
 import { currencyNamedBy } from '../import/currencies';
 import { countOf } from '../text/count';
+import { withWesternDigits } from '../text/digits';
 import { minorUnits } from './currencies';
 import { currencyNames } from './currency-search';
 import { amountSchema } from './money';
@@ -38,7 +39,7 @@ const placesOf = (amount: string) => amount.split('.')[1]?.length ?? 0;
 
 /** Takes a point or a comma as the decimal mark in any language, since keypads offer only one of them. */
 export function readTypedAmount(text: string, currency: string, localDecimalMark: string): TypedAmount {
-  const match = AMOUNT.exec(text.replace(/[\s'’]/g, ''));
+  const match = AMOUNT.exec(withWesternDigits(text).replace(/[\s'’]/g, ''));
   if (!match) return NOT_AN_AMOUNT;
   const [, sign, unitBefore = '', innerSign, digits = '', unitAfter = ''] = match;
   const mismatch = problemWith(unitBefore, currency) ?? problemWith(unitAfter, currency);
