@@ -35,6 +35,7 @@ test('stale values are updated in one round, then corrected, removed and hidden'
   await button(page, 'No change').click();
   await expect(heading(page, 'Savings')).toBeVisible();
   await field(page, 'What is it worth now?').fill('2 500');
+  await expect(screen(page)).toContainText('$500.00 more');
   await button(page, 'Save and continue').click();
   await button(page, 'Done').click();
   await expect(screen(page)).toContainText(/\$3,500Up \$500 since/);

@@ -143,6 +143,7 @@ test('a link opens its screen, and notifications follow the plan', async () => {
   await waitFor(() => expect(phone.scheduled).toEqual(dates));
   await press('Back');
   await press('Turn handover off');
+  await press('Turn it off');
   await waitFor(() => expect(phone.scheduled).toEqual([]));
 });
 

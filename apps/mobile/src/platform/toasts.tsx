@@ -4,10 +4,10 @@ import type { Toasts } from './types';
 
 export const toasts: Toasts = {
   // Around the screens, never over them: on Android this view ignores `pointerEvents`, and would take every touch.
-  Toaster: ({ children }) => (
+  Toaster: ({ children, box, text }) => (
     <GestureHandlerRootView>
       {children}
-      <Toaster />
+      <Toaster toastOptions={{ style: box, titleStyle: text }} />
     </GestureHandlerRootView>
   ),
   show: (message) => void toast(message),

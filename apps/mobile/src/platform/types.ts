@@ -80,7 +80,11 @@ export type OnKeyPress = (listener: () => void) => () => void;
 
 export interface Toasts {
   /** Shows toasts over its children. */
-  Toaster: ComponentType<{ children: ReactNode }>;
+  Toaster: ComponentType<{
+    children: ReactNode;
+    box: { backgroundColor: string; borderColor: string };
+    text: { color: string; fontSize: number; fontFamily?: string };
+  }>;
   show(message: string): void;
 }
 

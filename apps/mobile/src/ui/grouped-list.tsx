@@ -29,6 +29,8 @@ export function GroupedList<Item extends { id: string }>({ groups, renderRow, he
       data={entries}
       keyExtractor={({ key }) => key}
       getItemType={(entry) => ('header' in entry ? 'header' : 'row')}
+      // As on phones. A browser's default is twice that, and each new search would draw those rows too.
+      drawDistance={250}
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={{ disabled: true }}
       ListHeaderComponent={header}

@@ -4,6 +4,7 @@ import { ScrollView, View } from 'react-native';
 import { Chips, type ChoiceProps } from './choices';
 import { Field } from './field';
 import { Icon } from './icon';
+import { Later } from './later';
 import { useColors, useLayout } from './theme';
 import { size, space } from './tokens';
 import { Touchable } from './touchable';
@@ -87,13 +88,15 @@ export function SearchBar<Filter>({
         }
         trailing={text !== '' && clear}
       />
-      <Filters<Filter | 'all'>
-        label="Show"
-        options={['all', ...filters]}
-        nameOf={(option) => (option === 'all' ? 'All' : nameOf(option))}
-        value={filter}
-        onChange={onChangeFilter}
-      />
+      <Later>
+        <Filters<Filter | 'all'>
+          label="Show"
+          options={['all', ...filters]}
+          nameOf={(option) => (option === 'all' ? 'All' : nameOf(option))}
+          value={filter}
+          onChange={onChangeFilter}
+        />
+      </Later>
     </>
   );
 }

@@ -7,6 +7,7 @@ import { useSnapshot, useVault } from '../../data/use-vault';
 import { Button } from '../../ui/button';
 import { Card, Rows } from '../../ui/card';
 import { Icon } from '../../ui/icon';
+import { Later } from '../../ui/later';
 import { Row } from '../../ui/row';
 import { goBack, Screen } from '../../ui/screen';
 import { Column, Line } from '../../ui/stack';
@@ -22,6 +23,7 @@ import { date } from '../shell/formats';
 import { Missing } from '../shell/missing';
 import { pendingNote, Synced } from '../shell/synced';
 import { useMoney } from '../shell/use-money';
+import { RatesDate } from './notices';
 import { Ownership } from './ownership';
 import { useRoutedAsset } from './routed-asset';
 import { ValueChart, ValueHistory } from './value-history';
@@ -59,6 +61,7 @@ export function AssetDetail({ asset, isPane }: { asset: Asset; isPane?: boolean 
   const { edits } = useVault();
   const pending = pendingNote(useSnapshot(), 'asset', asset.id);
   const { value, converted } = useWorth()(asset);
+  const { ratesDateFor } = useRates();
   const hasColumns = useLayout().width >= size.page;
   const group = groupOf(asset);
   const open = (page: string) => () => router.push(`/asset/${asset.id}/${page}`);
@@ -116,35 +119,40 @@ export function AssetDetail({ asset, isPane }: { asset: Asset; isPane?: boolean 
           {converted && <Text variant="secondary">{converted}</Text>}
           <InNetWorth />
           {pending && <Note {...pending} />}
-          <ValueChart asset={asset} />
+          <Later>
+            <ValueChart asset={asset} />
+            {converted && <RatesDate day={ratesDateFor([asset])} />}
+          </Later>
         </Card>
-        <Column style={hasColumns && { flexDirection: 'row' }}>
-          <Column style={hasColumns && { flex: 1 }}>
-            <Ownership asset={asset} />
-            <Facts asset={asset} />
-            <AssetDocuments assetId={asset.id} />
+        <Later>
+          <Column style={hasColumns && { flexDirection: 'row' }}>
+            <Column style={hasColumns && { flex: 1 }}>
+              <Ownership asset={asset} />
+              <Facts asset={asset} />
+              <AssetDocuments assetId={asset.id} />
+            </Column>
+            <Column style={hasColumns && { flex: 1 }}>
+              <ValueHistory asset={asset} />
+              <Recipients asset={asset} />
+            </Column>
           </Column>
-          <Column style={hasColumns && { flex: 1 }}>
-            <ValueHistory asset={asset} />
-            <Recipients asset={asset} />
-          </Column>
-        </Column>
-        {!asset.closedOn && (
-          <Button
-            variant="outline"
-            icon="closed"
-            label={asset.isLiability ? 'Mark as paid off' : 'Mark as sold or closed'}
-            onPress={open('close')}
+          {!asset.closedOn && (
+            <Button
+              variant="outline"
+              icon="closed"
+              label={asset.isLiability ? 'Mark as paid off' : 'Mark as sold or closed'}
+              onPress={open('close')}
+            />
+          )}
+          <DangerButton
+            icon="remove"
+            label="Delete this asset"
+            title={`Delete ${asset.name}?`}
+            text="Its value history goes with it, and its documents stay in your vault."
+            confirmLabel="Delete"
+            action={remove}
           />
-        )}
-        <DangerButton
-          icon="remove"
-          label="Delete this asset"
-          title={`Delete ${asset.name}?`}
-          text="Its value history goes with it, and its documents stay in your vault."
-          confirmLabel="Delete"
-          action={remove}
-        />
+        </Later>
       </Synced>
     </Screen>
   );

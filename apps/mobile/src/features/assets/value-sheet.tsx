@@ -66,13 +66,7 @@ export function ValueSheet({ asset, point, onClose }: Props) {
     return <RemoveDialog asset={asset} point={point} onClose={onClose} onCancel={stay} />;
   return (
     <Dialog isSheet title={asset.name} onDismiss={leave}>
-      <AmountField
-        autoFocus
-        asset={asset}
-        form={form}
-        label={point && 'Correct this value'}
-        onSubmit={submit}
-      />
+      <AmountField autoFocus asset={asset} form={form} isCorrection={Boolean(point)} onSubmit={submit} />
       <DateField control={form.control} name="date" label="Valuation date" />
       <SaveButton form={form} onPress={submit} />
       {point && asset.history.length > 1 && (

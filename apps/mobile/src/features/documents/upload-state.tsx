@@ -12,7 +12,8 @@ export function UploadState({ document: { id } }: { document: VaultDocument }) {
   const { edits } = useVault();
   const upload = useSnapshot().uploads.get(id);
   const progress = useObservable(uploadProgress);
-  if (!upload) return <Note icon="pending" text="Pending on another device" />;
+  if (!upload)
+    return <Note icon="pending" text="No file yet. If no other device is sending it, add it again." />;
   const fraction = progress?.id === id ? progress.fraction : null;
   const status: Status = upload.failure
     ? { icon: 'alert', tone: 'danger', text: `Upload failed. ${upload.failure}` }

@@ -13,6 +13,7 @@ import { Column } from '../../ui/stack';
 import { Badge, Banner, ErrorNote } from '../../ui/status';
 import { useLayout } from '../../ui/theme';
 import { size } from '../../ui/tokens';
+import { DangerButton } from '../shell/danger-button';
 import { DownloadRow } from '../shell/download-row';
 import { LinkRow } from '../shell/link-row';
 import { LocalMailNotice } from '../shell/local-mail-notice';
@@ -23,7 +24,7 @@ import { Readiness } from './readiness';
 import { ReturnNotice } from './return-notice';
 
 function Plan({ plan }: { plan: PlanView }) {
-  const { mutate, isPending, error, variables, reset } = useHandoverChange(putPlan);
+  const { mutate, mutateAsync, isPending, error, variables, reset } = useHandoverChange(putPlan);
   useFocusEffect(reset);
   const { status, periodMonths } = variables?.body ?? {};
   const failure = error && <ErrorNote message={messageOf(error)} />;
@@ -62,7 +63,7 @@ function Plan({ plan }: { plan: PlanView }) {
             onChange={(periodMonths) => mutate({ body: { periodMonths } })}
           />
         </Section>
-        {!isAtTop && failure}
+        {periodMonths && failure}
         <Rows>
           <LinkRow
             icon="bell"
@@ -94,10 +95,12 @@ function Plan({ plan }: { plan: PlanView }) {
           />
         )}
         {plan.status !== 'off' && (
-          <Button
-            variant="text"
+          <DangerButton
             label="Turn handover off"
-            onPress={() => mutate({ body: { status: 'off' } })}
+            title="Turn the handover off?"
+            text="Your contacts and choices are kept. Nobody receives anything until you turn it on again."
+            confirmLabel="Turn it off"
+            action={() => mutateAsync({ body: { status: 'off' } })}
           />
         )}
       </Column>

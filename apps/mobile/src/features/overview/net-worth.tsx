@@ -22,7 +22,7 @@ function LastYear({ assets, net }: { assets: Asset[]; net: bigint }) {
   const movement = movementOver(history, whole);
   return (
     <Touchable aria-label={`${movement}. See net worth over time`} onPress={() => router.push('/net-worth')}>
-      <Line style={{ justifyContent: 'space-between' }}>
+      <Line gap="xs">
         <Text variant="secondary" color="onHeroMuted">
           {movement}
         </Text>

@@ -1,10 +1,14 @@
 import { type ReactNode, useEffect } from 'react';
 import { useVault } from '../../data/use-vault';
 import { toasts } from '../../platform/toasts';
+import { fontFamily } from '../../ui/text';
+import { useColors } from '../../ui/theme';
+import { typeScale } from '../../ui/tokens';
 
 /** Tells of what ends in the background, wherever the owner is by then. */
 export function SyncToasts({ children }: { children: ReactNode }) {
   const { snapshot, isOffline } = useVault();
+  const colors = useColors();
 
   useEffect(() => {
     let before = snapshot.get();
@@ -32,5 +36,12 @@ export function SyncToasts({ children }: { children: ReactNode }) {
     };
   }, [snapshot, isOffline]);
 
-  return <toasts.Toaster>{children}</toasts.Toaster>;
+  return (
+    <toasts.Toaster
+      box={{ backgroundColor: colors.surface, borderColor: colors.line }}
+      text={{ color: colors.text, fontSize: typeScale.label.fontSize, fontFamily }}
+    >
+      {children}
+    </toasts.Toaster>
+  );
 }
