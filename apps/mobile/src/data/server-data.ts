@@ -2,6 +2,7 @@ import { listContacts } from '@organizer/core/api/contacts';
 import type { AnswerOf, Endpoint } from '@organizer/core/api/endpoint';
 import { getPlan } from '@organizer/core/api/plan';
 import {
+  notifyManager,
   QueryClient,
   type UseQueryResult,
   useMutation,
@@ -12,6 +13,15 @@ import { useMemo } from 'react';
 import type { Input } from './http';
 import { api } from './session';
 import { useVault } from './use-vault';
+
+// Answers that arrive together are drawn together. React takes 50 thumbnails, drawn one by one, for an endless loop.
+const news: (() => void)[] = [];
+notifyManager.setScheduler((notify) => {
+  if (news.push(notify) > 1) return;
+  setTimeout(() => {
+    for (const tell of news.splice(0)) tell();
+  });
+});
 
 // A change to the handover fails at once when offline: waiting in a queue, it would look safe when it is not.
 export const createQueryClient = () =>

@@ -33,7 +33,7 @@ export function DocumentList({ documents, selectedId, onOpen }: Props) {
   const isInFolder = ({ folder }: VaultDocument) => filter === 'all' || folder === filter;
   const shown = documents.filter(isInFolder);
   const unread = shown.filter(({ file }) => file && !file.reading).length;
-  const { matches: everywhere, matchOf, isTitlesOnly, isSearching } = useSearch(documents, text);
+  const { query, matches: everywhere, matchOf, isTitlesOnly, isSearching } = useSearch(documents, text);
   const matches = everywhere.filter(isInFolder);
   const isSearch = text.trim() !== '';
 
@@ -78,6 +78,8 @@ export function DocumentList({ documents, selectedId, onOpen }: Props) {
         onChangeFilter={setFilter}
       />
       <GroupedList
+        // Another search or folder starts at its top.
+        key={`${filter} ${query}`}
         groups={groups}
         renderRow={(document) => (
           <DocumentRow

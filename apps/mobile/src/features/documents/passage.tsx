@@ -5,6 +5,7 @@ import { useQuery } from '@tanstack/react-query';
 import { api } from '../../data/session';
 import { Text } from '../../ui/text';
 import { useColors } from '../../ui/theme';
+import { ifRowStays } from './if-row-stays';
 
 export interface Match {
   query: string;
@@ -16,7 +17,7 @@ export function Passage({ id, query, snippet, otherwise }: Match & { id: string;
   const mark = { fontWeight: '600', backgroundColor: useColors().accentSoft } as const;
   const { data } = useQuery({
     queryKey: [getSnippet.url, id, query],
-    queryFn: () => api(getSnippet, { params: { id }, body: { query } }),
+    queryFn: ifRowStays(() => api(getSnippet, { params: { id }, body: { query } })),
     enabled: !snippet,
     staleTime: MINUTE,
     gcTime: 0,

@@ -5,12 +5,13 @@ import { Image, View } from 'react-native';
 import { api } from '../../data/session';
 import { Icon } from '../../ui/icon';
 import { useColors } from '../../ui/theme';
+import { ifRowStays } from './if-row-stays';
 
 export function Thumbnail({ document: { id, file } }: { document: VaultDocument }) {
   const colors = useColors();
   const { data } = useQuery({
     queryKey: [getThumbnail.url, id],
-    queryFn: () => api(getThumbnail, { params: { id } }),
+    queryFn: ifRowStays(() => api(getThumbnail, { params: { id } })),
     enabled: Boolean(file?.reading && !file.reading.problem),
     staleTime: Infinity,
   });

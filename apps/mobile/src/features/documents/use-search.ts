@@ -29,6 +29,7 @@ export function useSearch(documents: VaultDocument[], text: string) {
     documents.filter((_, place) => words.every((word) => titles[place]?.includes(word))),
   );
   return {
+    query,
     matches: [
       ...byTitle,
       ...documents.filter((document) => snippets.has(document.id) && !byTitle.has(document)),
