@@ -59,7 +59,7 @@ export function ValueHistory({ asset }: { asset: Asset }) {
             />
           ))}
       </Rows>
-      {correcting && <ValueSheet asset={asset} point={correcting} onClose={() => correct(undefined)} />}
+      {correcting && <ValueSheet asset={asset} pointId={correcting.id} onClose={() => correct(undefined)} />}
     </Section>
   );
 }

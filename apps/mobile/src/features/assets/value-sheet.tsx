@@ -1,9 +1,9 @@
-import type { Asset, ValuePoint } from '@organizer/core/register/asset';
+import type { Asset } from '@organizer/core/register/asset';
 import { useMutation } from '@tanstack/react-query';
+import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { useFormState } from 'react-hook-form';
 import { messageOf } from '../../data/http';
-import { observable, useObservable } from '../../data/observable';
 import { useVault } from '../../data/use-vault';
 import { Button } from '../../ui/button';
 import { ConfirmDialog } from '../../ui/confirm-dialog';
@@ -16,15 +16,15 @@ import { AmountField, useValueForm } from './value-form';
 
 interface Props {
   asset: Asset;
-  /** The one to correct. Without it, a value is added. */
-  point?: ValuePoint;
+  /** Of the value to correct, or a new one for a value to add. */
+  pointId: string;
   onClose(): void;
 }
 
-function RemoveDialog({ asset, point, onClose, onCancel }: Required<Props> & { onCancel(): void }) {
+function RemoveDialog({ asset, pointId, onClose, onCancel }: Props & { onCancel(): void }) {
   const { edits } = useVault();
   const removal = useMutation({
-    mutationFn: () => edits.removePoint(asset.id, point.id),
+    mutationFn: () => edits.removePoint(asset.id, pointId),
     onSuccess: onClose,
   });
   return (
@@ -51,19 +51,20 @@ function SaveButton({ form, onPress }: { form: ReturnType<typeof useValueForm>; 
   );
 }
 
-export function ValueSheet({ asset, point, onClose }: Props) {
+export function ValueSheet({ asset, pointId, onClose }: Props) {
   const { edits } = useVault();
+  const [point] = useState(() => asset.history.find(({ id }) => id === pointId));
   const form = useValueForm(asset, point);
   const [question, ask] = useState<'leave' | 'remove'>();
   const submit = submitting(form, (valuation) =>
-    edits.saveAsset({}, { ...valuation, id: point?.id }, asset.id).then(onClose),
+    edits.saveAsset({}, { ...valuation, id: pointId }, asset.id).then(onClose),
   );
   const leave = form.formState.isDirty ? () => ask('leave') : onClose;
   const stay = () => ask(undefined);
 
   if (question === 'leave') return <LeaveDialog onStay={stay} onLeave={onClose} />;
-  if (question === 'remove' && point)
-    return <RemoveDialog asset={asset} point={point} onClose={onClose} onCancel={stay} />;
+  if (question === 'remove')
+    return <RemoveDialog asset={asset} pointId={pointId} onClose={onClose} onCancel={stay} />;
   return (
     <Dialog isSheet title={asset.name} onDismiss={leave}>
       <AmountField autoFocus asset={asset} form={form} isCorrection={Boolean(point)} onSubmit={submit} />
@@ -78,12 +79,15 @@ export function ValueSheet({ asset, point, onClose }: Props) {
 }
 
 export function UpdateValueButton({ asset, compact }: { asset: Asset; compact?: boolean }) {
-  // Unlike React's own state, this closes the sheet in the very frame that shows the new value.
-  const [isOpen] = useState(() => observable(false));
+  const [pointId, setPointId] = useState('');
+  // So the sheet goes in the very render that shows the new value.
+  const isSaved = asset.history.some(({ id }) => id === pointId);
   return (
     <>
-      <Button compact={compact} label="Update value" onPress={() => isOpen.set(true)} />
-      {useObservable(isOpen) && <ValueSheet asset={asset} onClose={() => isOpen.set(false)} />}
+      <Button compact={compact} label="Update value" onPress={() => setPointId(randomUUID())} />
+      {pointId !== '' && !isSaved && (
+        <ValueSheet asset={asset} pointId={pointId} onClose={() => setPointId('')} />
+      )}
     </>
   );
 }
