@@ -242,3 +242,21 @@ test('the keyboard reaches only the open tab, and a row’s focus ring lies insi
   await expect(button(page, /^Savings/)).toBeFocused();
   await expect(button(page, /^Savings/)).toHaveCSS('outline-offset', /^-/);
 });
+
+test('a long list draws only the rows in view, also behind another screen, and keeps its place', async ({
+  page,
+  owner,
+}) => {
+  await owner.push(...Array.from({ length: 300 }, (_, index) => dollars(`Account ${index + 1}`, '10')));
+  await signIn(page, owner);
+  await openTab(page, 'Assets');
+  await button(page, /^Account 12\b/).click();
+  await button(page, 'Update value').click();
+  await field(page, 'What is it worth now?').fill('20');
+  await button(page, 'Save').click();
+  await expect(screen(page)).toContainText('Your net worth: $3,010');
+  await expect(screen(page)).not.toContainText('Pending');
+  expect(await page.getByText(/^Account \d+$/).count()).toBeLessThan(50);
+  await button(page, 'Back').click();
+  await expect(button(page, /^Account 12\b.*\$20\.00/)).toBeInViewport();
+});

@@ -16,6 +16,8 @@ import { DocumentDetail } from './document-screen';
 import { droppedFiles } from './intake';
 import { useReadingNews } from './use-reading-news';
 
+const upload = () => router.push('/document/new');
+
 export function DocumentsScreen() {
   const byId = useSnapshot().register.documents;
   const documents = useMemo(() => [...byId.values()].sort(byTitle), [byId]);
@@ -30,7 +32,7 @@ export function DocumentsScreen() {
       () =>
         filePickers.onDrop?.((files) => {
           droppedFiles.push(...files);
-          router.push('/document/new');
+          upload();
         }),
       [],
     ),
@@ -40,7 +42,7 @@ export function DocumentsScreen() {
       title="Documents"
       width={720}
       scrolls={false}
-      action={<Button compact icon="upload" label="Upload" onPress={() => router.push('/document/new')} />}
+      action={<Button compact icon="upload" label="Upload" onPress={upload} />}
     >
       <Synced>
         {documents.length === 0 ? (
@@ -48,6 +50,7 @@ export function DocumentsScreen() {
             icon="documents"
             title="Keep your papers here"
             text="Upload contracts, policies and deeds, as PDFs or photos. You can then find each by any word in it."
+            action={<Button variant="soft" label="Add a document" onPress={upload} />}
           />
         ) : (
           <DocumentList

@@ -14,5 +14,5 @@ export const timeOfInstant = (iso: string): string =>
 export const percent = (permille: number): string =>
   `${Math.floor(permille / 10)}${decimalMark}${permille % 10}%`;
 
-const collator = new Intl.Collator(locale);
+const collator = new Intl.Collator(locale, { numeric: true });
 export const compareNames = (a: string, b: string): number => collator.compare(a, b);

@@ -1,6 +1,7 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { Stack } from 'expo-router';
 import { useEffect, useState } from 'react';
+import { Platform } from 'react-native';
 import { useObservable } from '../../data/observable';
 import { createQueryClient } from '../../data/server-data';
 import { session } from '../../data/session';
@@ -13,8 +14,11 @@ import { AppLock } from './app-lock';
 import { ChosenScheme } from './chosen-scheme';
 import { Opening } from './opening';
 import { Presence } from './presence';
-import { inSnapshotScope } from './snapshot-scope';
+import { screenLayout } from './screen-layout';
 import { SyncToasts } from './sync-toasts';
+
+// Behind any other kind a browser gives a screen no size, and a list whose rows measure nothing draws them all.
+const presentation = Platform.OS === 'web' ? 'transparentModal' : 'card';
 
 function OwnerScreens({ ownerId }: { ownerId: string }) {
   const [vault, setVault] = useState<Vault | 'failed'>();
@@ -32,7 +36,7 @@ function OwnerScreens({ ownerId }: { ownerId: string }) {
         <AppLock>
           <Presence>
             <SyncToasts>
-              <Stack screenLayout={inSnapshotScope} screenOptions={{ headerShown: false }} />
+              <Stack screenLayout={screenLayout} screenOptions={{ headerShown: false, presentation }} />
             </SyncToasts>
             <IdentityDialog />
           </Presence>

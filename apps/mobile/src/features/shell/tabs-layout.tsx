@@ -1,13 +1,11 @@
-import { useIsFocused } from 'expo-router';
 import { type BottomTabBarProps, Tabs } from 'expo-router/js-tabs';
-import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Icon, IconTile } from '../../ui/icon';
 import { Text } from '../../ui/text';
 import { useColors, useLayout } from '../../ui/theme';
 import { radius, size, space } from '../../ui/tokens';
 import { Touchable } from '../../ui/touchable';
-import { inSnapshotScope } from './snapshot-scope';
+import { screenLayout } from './screen-layout';
 
 const tabs = [
   { route: 'index', label: 'Overview', icon: 'overview' },
@@ -84,19 +82,12 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   );
 }
 
-/** In a browser the other tabs lie behind this one, where the keyboard would go on reaching them. */
-const TabPage = ({ children }: { children: ReactNode }) => (
-  <View style={{ flex: 1 }} {...{ inert: !useIsFocused() }}>
-    {children}
-  </View>
-);
-
 export function TabsLayout() {
   const { hasRail } = useLayout();
   return (
     <Tabs
       tabBar={(props) => <TabBar {...props} />}
-      screenLayout={(page) => <TabPage>{inSnapshotScope(page)}</TabPage>}
+      screenLayout={screenLayout}
       screenOptions={{ headerShown: false, tabBarPosition: hasRail ? 'left' : 'bottom' }}
     />
   );
