@@ -80,5 +80,13 @@ export const typeScale = {
 
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
 export const radius = { control: 12, card: 16, full: 999 } as const;
-export const size = { touch: 44, control: 52, rail: 104, listPane: 400, form: 560, page: 1200 } as const;
+export const size = {
+  touch: 44,
+  control: 52,
+  rail: 104,
+  listPane: 400,
+  form: 560,
+  reading: 720,
+  page: 1200,
+} as const;
 export const breakpoints = { rail: 700, twoPanes: 960 } as const;

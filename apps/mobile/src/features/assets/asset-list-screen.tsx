@@ -2,12 +2,12 @@ import { assetGroups, groupNames, groupOf } from '@organizer/core/register/kinds
 import { folded } from '@organizer/core/text/folded';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useDeferredValue, useMemo, useState } from 'react';
-import { View } from 'react-native';
 import { useSnapshot } from '../../data/use-vault';
 import { Button } from '../../ui/button';
 import { Screen } from '../../ui/screen';
 import { SearchBar } from '../../ui/search-bar';
-import { useColors, useLayout } from '../../ui/theme';
+import { SplitView } from '../../ui/split-view';
+import { useLayout } from '../../ui/theme';
 import { size } from '../../ui/tokens';
 import { Synced } from '../shell/synced';
 import { AssetGroups, detailOf } from './asset-groups';
@@ -19,7 +19,6 @@ const openScreenOf = (id: string) => router.push(`/asset/${id}`);
 
 export function AssetListScreen() {
   const { assets } = useSnapshot().register;
-  const colors = useColors();
   const { hasTwoPanes } = useLayout();
   const { kind } = useLocalSearchParams();
   const [search, setSearch] = useState('');
@@ -47,44 +46,41 @@ export function AssetListScreen() {
     : undefined;
 
   return (
-    <View style={{ flex: 1, flexDirection: 'row', backgroundColor: colors.bg }}>
-      <View
-        style={
-          hasTwoPanes ? { width: size.listPane, borderRightWidth: 1, borderColor: colors.line } : { flex: 1 }
-        }
+    <SplitView
+      isSplit={hasTwoPanes && assets.size > 0}
+      detail={selected && <AssetDetail key={selected.id} asset={selected} isPane />}
+      whenNoDetail="Choose an asset to see it here."
+    >
+      <Screen
+        title="Assets"
+        width={size.reading}
+        scrolls={false}
+        action={<Button compact icon="add" label="Add" onPress={() => router.push('/asset/new')} />}
       >
-        <Screen
-          title="Assets"
-          width={size.page}
-          scrolls={false}
-          action={<Button compact icon="add" label="Add" onPress={() => router.push('/asset/new')} />}
-        >
-          <Synced>
-            {assets.size === 0 ? (
-              <FirstAsset />
-            ) : (
-              <>
-                <SearchBar
-                  label="Search assets"
-                  text={search}
-                  onChangeText={setSearch}
-                  filters={assetGroups}
-                  nameOf={(group) => groupNames[group]}
-                  filter={filter}
-                  onChangeFilter={(kind) => router.setParams({ kind })}
-                />
-                <AssetGroups
-                  assets={shown}
-                  selectedId={selected?.id}
-                  onOpen={hasTwoPanes ? select : openScreenOf}
-                  whenNone={wanted ? `Nothing matches “${wanted}”.` : 'Nothing of this kind yet.'}
-                />
-              </>
-            )}
-          </Synced>
-        </Screen>
-      </View>
-      {selected && <AssetDetail key={selected.id} asset={selected} isPane />}
-    </View>
+        <Synced>
+          {assets.size === 0 ? (
+            <FirstAsset />
+          ) : (
+            <>
+              <SearchBar
+                label="Search assets"
+                text={search}
+                onChangeText={setSearch}
+                filters={assetGroups}
+                nameOf={(group) => groupNames[group]}
+                filter={filter}
+                onChangeFilter={(kind) => router.setParams({ kind })}
+              />
+              <AssetGroups
+                assets={shown}
+                selectedId={selected?.id}
+                onOpen={hasTwoPanes ? select : openScreenOf}
+                whenNone={wanted ? `Nothing matches “${wanted}”.` : 'Nothing of this kind yet.'}
+              />
+            </>
+          )}
+        </Synced>
+      </Screen>
+    </SplitView>
   );
 }

@@ -2,6 +2,7 @@ import { toDecimal } from '@organizer/core/money/decimal';
 import { type Asset, isOwnedWhole } from '@organizer/core/register/asset';
 import { groupNames, groupOf } from '@organizer/core/register/kinds';
 import { router } from 'expo-router';
+import { Fragment } from 'react';
 import { useRates } from '../../data/rates';
 import { useSnapshot, useVault } from '../../data/use-vault';
 import { Button } from '../../ui/button';
@@ -63,6 +64,8 @@ export function AssetDetail({ asset, isPane }: { asset: Asset; isPane?: boolean 
   const { value, converted } = useWorth()(asset);
   const { ratesDateFor } = useRates();
   const hasColumns = useLayout().width >= size.page;
+  // The list beside a pane already says how syncing stands.
+  const Content = isPane ? Fragment : Synced;
   const group = groupOf(asset);
   const open = (page: string) => () => router.push(`/asset/${asset.id}/${page}`);
 
@@ -84,7 +87,7 @@ export function AssetDetail({ asset, isPane }: { asset: Asset; isPane?: boolean 
   return (
     <Screen
       title={asset.name}
-      width={720}
+      width={size.reading}
       isPane={isPane}
       back={isPane ? undefined : '/assets'}
       action={
@@ -103,7 +106,7 @@ export function AssetDetail({ asset, isPane }: { asset: Asset; isPane?: boolean 
         </Line>
       }
     >
-      <Synced>
+      <Content>
         {asset.closedOn && (
           <Banner
             icon="closed"
@@ -153,7 +156,7 @@ export function AssetDetail({ asset, isPane }: { asset: Asset; isPane?: boolean 
             action={remove}
           />
         </Later>
-      </Synced>
+      </Content>
     </Screen>
   );
 }

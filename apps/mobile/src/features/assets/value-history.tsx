@@ -1,16 +1,13 @@
 import { toDecimal } from '@organizer/core/money/decimal';
-import { type Asset, isOwnedWhole, signedAmount, type ValuePoint } from '@organizer/core/register/asset';
+import { type Asset, isOwnedWhole, signedAmount } from '@organizer/core/register/asset';
 import { useMemo, useState } from 'react';
-import { Button } from '../../ui/button';
-import { Rows, Section } from '../../ui/card';
 import { LineChart } from '../../ui/charts/line-chart';
+import { LatestRows } from '../../ui/latest-rows';
 import { Row } from '../../ui/row';
 import { Amount, Text } from '../../ui/text';
 import { date } from '../shell/formats';
 import { useMoney } from '../shell/use-money';
 import { ValueSheet } from './value-sheet';
-
-const FIRST_ROWS = 5;
 
 /** Only the values in the asset's present currency, as one line cannot mix two. */
 export function ValueChart({ asset }: { asset: Asset }) {
@@ -39,27 +36,22 @@ export function ValueChart({ asset }: { asset: Asset }) {
 
 export function ValueHistory({ asset }: { asset: Asset }) {
   const money = useMoney();
-  const [count, setCount] = useState(FIRST_ROWS);
-  const [correcting, correct] = useState<ValuePoint>();
-  const more = asset.history.length > count && (
-    <Button variant="text" label="Show older" onPress={() => setCount(count * 5)} />
-  );
+  const [pointId, correct] = useState('');
   return (
-    <Section title="Value history" aside={more}>
-      <Rows>
-        {asset.history
-          .slice(-count)
-          .reverse()
-          .map((point) => (
-            <Row
-              key={point.id}
-              title={date(point.date)}
-              trailing={<Amount value={money(signedAmount(asset, point.amount), point.currency)} />}
-              onPress={() => correct(point)}
-            />
-          ))}
-      </Rows>
-      {correcting && <ValueSheet asset={asset} pointId={correcting.id} onClose={() => correct(undefined)} />}
-    </Section>
+    <>
+      <LatestRows
+        title="Value history"
+        items={asset.history}
+        renderRow={({ id, date: day, amount, currency }) => (
+          <Row
+            key={id}
+            title={date(day)}
+            trailing={<Amount value={money(signedAmount(asset, amount), currency)} />}
+            onPress={() => correct(id)}
+          />
+        )}
+      />
+      {pointId !== '' && <ValueSheet asset={asset} pointId={pointId} onClose={() => correct('')} />}
+    </>
   );
 }

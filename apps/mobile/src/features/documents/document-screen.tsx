@@ -15,6 +15,7 @@ import { goBack, Screen } from '../../ui/screen';
 import { ErrorNote, Note } from '../../ui/status';
 import { Text } from '../../ui/text';
 import { SwitchRow } from '../../ui/toggles';
+import { size } from '../../ui/tokens';
 import { DangerButton } from '../shell/danger-button';
 import { Missing } from '../shell/missing';
 import { detailOf, expiryNote } from './document-row';
@@ -78,7 +79,7 @@ export function DocumentDetail({ document, isPane }: { document: VaultDocument; 
   return (
     <Screen
       title={title}
-      width={720}
+      width={size.reading}
       back={isPane ? undefined : '/documents'}
       action={<Button variant="text" label="Edit" onPress={() => router.push(`/document/${id}/edit`)} />}
       footer={file && <ShareOut id={id} title={title} file={file} />}

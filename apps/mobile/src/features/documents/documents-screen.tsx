@@ -1,13 +1,12 @@
 import { router, useFocusEffect } from 'expo-router';
 import { useCallback, useMemo, useState } from 'react';
-import { View } from 'react-native';
 import { useSnapshot } from '../../data/use-vault';
 import { filePickers } from '../../platform/file-pickers';
 import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/placeholders';
 import { Screen } from '../../ui/screen';
-import { Text } from '../../ui/text';
-import { useColors, useLayout } from '../../ui/theme';
+import { SplitView } from '../../ui/split-view';
+import { useLayout } from '../../ui/theme';
 import { size } from '../../ui/tokens';
 import { Synced } from '../shell/synced';
 import { DocumentList } from './document-list';
@@ -21,7 +20,7 @@ const upload = () => router.push('/document/new');
 export function DocumentsScreen() {
   const byId = useSnapshot().register.documents;
   const documents = useMemo(() => [...byId.values()].sort(byTitle), [byId]);
-  const [colors, { hasTwoPanes }] = [useColors(), useLayout()];
+  const { hasTwoPanes } = useLayout();
   const [selectedId, select] = useState('');
   const isSplit = hasTwoPanes && documents.length > 0;
   // None opens by itself: a paper may show more than its owner wants on the screen just then.
@@ -37,46 +36,35 @@ export function DocumentsScreen() {
       [],
     ),
   );
-  const list = (
-    <Screen
-      title="Documents"
-      width={720}
-      scrolls={false}
-      action={<Button compact icon="upload" label="Upload" onPress={upload} />}
-    >
-      <Synced>
-        {documents.length === 0 ? (
-          <EmptyState
-            icon="documents"
-            title="Keep your papers here"
-            text="Upload contracts, policies and deeds, as PDFs or photos. You can then find each by any word in it."
-            action={<Button variant="soft" label="Add a document" onPress={upload} />}
-          />
-        ) : (
-          <DocumentList
-            documents={documents}
-            selectedId={selected?.id}
-            onOpen={isSplit ? select : undefined}
-          />
-        )}
-      </Synced>
-    </Screen>
-  );
   return (
-    <View style={{ flex: 1, flexDirection: 'row', backgroundColor: colors.bg }}>
-      <View
-        style={
-          isSplit ? { width: size.listPane, borderRightWidth: 1, borderColor: colors.line } : { flex: 1 }
-        }
+    <SplitView
+      isSplit={isSplit}
+      detail={selected && <DocumentDetail key={selected.id} document={selected} isPane />}
+      whenNoDetail="Choose a document to see it here."
+    >
+      <Screen
+        title="Documents"
+        width={size.reading}
+        scrolls={false}
+        action={<Button compact icon="upload" label="Upload" onPress={upload} />}
       >
-        {list}
-      </View>
-      {selected && <DocumentDetail key={selected.id} document={selected} isPane />}
-      {isSplit && !selected && (
-        <Text color="muted" style={{ margin: 'auto' }}>
-          Choose a document to see it here.
-        </Text>
-      )}
-    </View>
+        <Synced>
+          {documents.length === 0 ? (
+            <EmptyState
+              icon="documents"
+              title="Keep your papers here"
+              text="Upload contracts, policies and deeds, as PDFs or photos. You can then find each by any word in it."
+              action={<Button variant="soft" label="Add a document" onPress={upload} />}
+            />
+          ) : (
+            <DocumentList
+              documents={documents}
+              selectedId={selected?.id}
+              onOpen={isSplit ? select : undefined}
+            />
+          )}
+        </Synced>
+      </Screen>
+    </SplitView>
   );
 }

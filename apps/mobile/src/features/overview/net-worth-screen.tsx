@@ -1,13 +1,14 @@
 import type { NetWorthPoint } from '@organizer/core/register/history';
 import { memo, useDeferredValue, useMemo, useState } from 'react';
 import { useSnapshot } from '../../data/use-vault';
-import { Button } from '../../ui/button';
-import { Card, Rows, Section } from '../../ui/card';
+import { Card } from '../../ui/card';
 import { LineChart } from '../../ui/charts/line-chart';
 import { Segmented } from '../../ui/choices';
+import { LatestRows } from '../../ui/latest-rows';
 import { Row } from '../../ui/row';
 import { Screen } from '../../ui/screen';
 import { Amount, Figure, Text } from '../../ui/text';
+import { size } from '../../ui/tokens';
 import { NoRateNotice } from '../assets/notices';
 import { date } from '../shell/formats';
 import { Synced } from '../shell/synced';
@@ -15,30 +16,22 @@ import { monthsIn, movementOver, type Period, useNetWorthHistory } from './use-n
 import { usePosition } from './use-position';
 import { useWholeAmount } from './use-whole-amount';
 
-const FIRST_ROWS = 5;
 const NONE: NetWorthPoint[] = [];
 
 const Days = memo(function Days({ history }: { history: NetWorthPoint[] }) {
   const whole = useWholeAmount();
-  const [count, setCount] = useState(FIRST_ROWS);
-  const more = history.length > count && (
-    <Button variant="text" label="Show older" onPress={() => setCount(count * 5)} />
-  );
   return (
-    <Section title="Figures" aside={more}>
-      <Rows>
-        {history
-          .slice(-count)
-          .reverse()
-          .map(({ date: day, amount, isEstimate }) => (
-            <Row
-              key={day}
-              title={date(day)}
-              trailing={<Amount value={`${isEstimate ? '≈ ' : ''}${whole(amount)}`} />}
-            />
-          ))}
-      </Rows>
-    </Section>
+    <LatestRows
+      title="Figures"
+      items={history}
+      renderRow={({ date: day, amount, isEstimate }) => (
+        <Row
+          key={day}
+          title={date(day)}
+          trailing={<Amount value={`${isEstimate ? '≈ ' : ''}${whole(amount)}`} />}
+        />
+      )}
+    />
   );
 });
 
@@ -83,7 +76,7 @@ function OverTime() {
 }
 
 export const NetWorthScreen = () => (
-  <Screen title="Net worth over time" back="/" width={720}>
+  <Screen title="Net worth over time" back="/" width={size.reading}>
     <Synced>
       <OverTime />
     </Synced>

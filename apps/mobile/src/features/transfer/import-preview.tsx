@@ -10,6 +10,7 @@ import { Screen } from '../../ui/screen';
 import { Column, Line } from '../../ui/stack';
 import { ErrorNote } from '../../ui/status';
 import { Figure, Text } from '../../ui/text';
+import { size } from '../../ui/tokens';
 import { NoRateNotice } from '../assets/notices';
 import { useMoney } from '../shell/use-money';
 import { ImportList } from './import-list';
@@ -85,7 +86,7 @@ export function ImportPreview({ file, onClose }: { file: PickedFile; onClose(): 
     </>
   );
   return (
-    <Screen title="Before you import" back="/settings" width={720} scrolls={false} footer={footer}>
+    <Screen title="Before you import" back="/settings" width={size.reading} scrolls={false} footer={footer}>
       <ImportList header={header} outcome={outcome} plan={plan} leftOut={leftOut} onChoose={chooseGroup} />
     </Screen>
   );

@@ -1,4 +1,11 @@
-import { createCipheriv, createDecipheriv, hkdfSync, randomBytes } from 'node:crypto';
+import {
+  createCipheriv,
+  createDecipheriv,
+  createSecretKey,
+  hkdfSync,
+  type KeyObject,
+  randomBytes,
+} from 'node:crypto';
 
 const FORMAT = 1;
 const NONCE_BYTES = 12;
@@ -11,10 +18,10 @@ export const SEAL_OVERHEAD = 1 + NONCE_BYTES + TAG_BYTES;
  * `binding` names the record, so that ciphertext moved to another row does not open.
  */
 export class Sealer {
-  readonly #key: Buffer;
+  readonly #key: KeyObject;
 
   constructor(key: Buffer) {
-    this.#key = key;
+    this.#key = createSecretKey(key);
   }
 
   /** For bytes that lie in several pieces, which are not copied into one. */
