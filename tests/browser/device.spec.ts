@@ -48,7 +48,7 @@ test('sign-in names each problem in place, and a password can be reset', async (
   );
 });
 
-test('a sign-in passes through no other address, and a sign-out made offline is finished later', async ({
+test('a start passes through no other address, and a sign-out made offline is finished later', async ({
   page,
   context,
   owner,
@@ -56,10 +56,13 @@ test('a sign-in passes through no other address, and a sign-out made offline is 
   const paths = new Set();
   page.on('framenavigated', (frame) => paths.add(new URL(frame.url()).pathname.replace(/\/$/, '')));
   await signIn(page, owner);
-  expect([...paths]).toEqual(['/app', '/app/sign-in']);
+  await page.goto('/app/warnings');
+  await expect(heading(page, 'Where we warn you')).toBeVisible();
+  expect([...paths]).toEqual(['/app', '/app/sign-in', '/app/warnings']);
 
   await page.goto('/app/settings');
   await button(page, 'Sign out').click();
+  await expect(page).toHaveURL('/app/settings');
   await context.setOffline(true);
   await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
   await expect(button(page, 'Sign in')).toBeVisible();

@@ -8,7 +8,7 @@ const [visit] = performance.getEntriesByType('navigation');
 if (visit?.type === 'reload')
   navigator.serviceWorker?.ready.then(({ waiting }) => {
     if (!waiting) return;
-    // Not reload(): until the store is open, the router shows another screen's address.
+    // Not reload(): until the store is open, the router shows the Overview's address for any tab.
     navigator.serviceWorker.addEventListener('controllerchange', () => location.replace(visit.name));
     waiting.postMessage({ type: 'SKIP_WAITING' });
   });

@@ -1,3 +1,1 @@
-import { ownerScreen } from '../../features/shell/owner-screen';
-
-export default ownerScreen('OwnerLayout');
+export { OwnerLayout as default } from '../../features/shell/owner-layout';

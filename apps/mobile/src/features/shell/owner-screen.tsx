@@ -1,12 +1,13 @@
+import type { ComponentType, PropsWithChildren } from 'react';
 import { onDemand } from '../../ui/on-demand';
 
 export const ownerScreens = onDemand(() => import('./owner-screens'));
 
 /** What a route file behind the sign-in exports. */
 export const ownerScreen = (name: keyof typeof import('./owner-screens')) =>
-  function OwnerScreen() {
+  function OwnerScreen({ children }: PropsWithChildren) {
     const { module, error } = ownerScreens.useLoaded();
     if (error) throw error;
-    const Screen = module?.[name];
-    return Screen && <Screen />;
+    const Screen: ComponentType<PropsWithChildren> | undefined = module?.[name];
+    return Screen && <Screen>{children}</Screen>;
   };

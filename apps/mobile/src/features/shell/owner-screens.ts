@@ -27,5 +27,5 @@ export { SecurityScreen } from '../security/security-screen';
 export { OwnRatesScreen } from '../settings/own-rates-screen';
 export { SettingsScreen } from '../settings/settings-screen';
 export { ImportScreen } from '../transfer/import-screen';
-export { OwnerLayout } from './owner-layout';
+export { OpenVault } from './open-vault';
 export { TabsLayout } from './tabs-layout';

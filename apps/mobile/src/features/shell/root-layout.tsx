@@ -1,7 +1,7 @@
 import { SECOND } from '@organizer/core/dates/instant';
 import { Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { sendCrash } from '../../data/crashes';
 import { useObservable } from '../../data/observable';
 import { restoreSession, session } from '../../data/session';
@@ -25,9 +25,6 @@ function RootScreens() {
     const timer = setTimeout(ownerScreens.fetchAhead, SECOND);
     return () => clearTimeout(timer);
   }, []);
-  // Unless told, the router puts any one screen's address in the bar after a sign-in, until the store is open.
-  const landing = useRef<{ screen: string }>(undefined);
-  if (status === 'signed-out' || status === 'expired') landing.current = { screen: '(tabs)' };
   const backgroundColor = useColors().bg;
   // The keychain refuses while the phone is locked. The error screen offers another try.
   if (failure) throw failure;
@@ -37,7 +34,7 @@ function RootScreens() {
       <StatusBar style="auto" />
       <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor } }}>
         <Stack.Protected guard={status === 'signed-in'}>
-          <Stack.Screen name="(owner)" initialParams={landing.current} />
+          <Stack.Screen name="(owner)" />
         </Stack.Protected>
         <Stack.Protected guard={status !== 'signed-in'}>
           {['sign-in', 'sign-up', 'code', 'reset'].map((name) => (

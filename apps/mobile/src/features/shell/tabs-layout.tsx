@@ -1,4 +1,6 @@
+import { useNavigation } from 'expo-router';
 import { type BottomTabBarProps, Tabs } from 'expo-router/js-tabs';
+import { useEffect } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Icon, IconTile } from '../../ui/icon';
 import { Text } from '../../ui/text';
@@ -83,7 +85,9 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps) {
 }
 
 export function TabsLayout() {
-  const { hasRail } = useLayout();
+  const [{ hasRail }, navigation] = [useLayout(), useNavigation()];
+  // The router wrote the address before there were tabs to ask. Any change has it write that again.
+  useEffect(() => navigation.setParams(undefined), [navigation]);
   return (
     <Tabs
       tabBar={(props) => <TabBar {...props} />}
