@@ -23,6 +23,8 @@ const phone = (platform) => ({
 module.exports = {
   projects: [phone('ios'), phone('android')],
   testTimeout: 600_000,
+  // One for each platform, also on two cores.
+  maxWorkers: 2,
   // As on a phone, the app is ended in mid-work, and may leave a request's timer running.
   forceExit: true,
 };
