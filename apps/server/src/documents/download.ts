@@ -15,8 +15,11 @@ const nameOf = ({ title, mimeType }: Downloadable) => fileNameOf(title, fileExte
 
 export async function readerOf(ctx: Context, ownerId: string, id: string): Promise<() => Readable> {
   const sealer = await ctx.keys.forOwner(ctx.db, ownerId);
-  return () =>
-    Readable.from(openChunks(sealer, id, ctx.files.read(`${ownerId}/${id}`)), { objectMode: false });
+  // The file is opened by the first read, so one that nobody reads can neither stay open nor fail unheard.
+  async function* chunks() {
+    yield* openChunks(sealer, id, ctx.files.read(`${ownerId}/${id}`));
+  }
+  return () => Readable.from(chunks(), { objectMode: false });
 }
 
 /** Reads the file through once first, so that no part of a damaged one is served. */

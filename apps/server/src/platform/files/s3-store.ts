@@ -1,6 +1,7 @@
 import { createReadStream } from 'node:fs';
 import { stat } from 'node:fs/promises';
-import { Readable } from 'node:stream';
+import { PassThrough, type Readable } from 'node:stream';
+import { pipeline } from 'node:stream/promises';
 import { setTimeout as sleep } from 'node:timers/promises';
 import {
   DeleteObjectCommand,
@@ -35,16 +36,26 @@ export function createS3Store(url: string, dataDir: string): FileStore {
     requestHandler: { connectionTimeout: 10 * SECOND, socketTimeout: 120 * SECOND },
   });
 
-  async function* chunksOf(key: string): AsyncGenerator<Buffer> {
-    yield* (await client.send(new GetObjectCommand(objectAt(key)))).Body as Readable;
+  function read(key: string): Readable {
+    const request = new AbortController();
+    const content = new PassThrough().once('close', () => request.abort());
+    client
+      .send(new GetObjectCommand(objectAt(key)), { abortSignal: request.signal })
+      .then(({ Body }) => pipeline(Body as Readable, content))
+      .catch((error) => content.destroy(error));
+    return content;
   }
 
   /** A store may fail any one request. The client repeats those by itself, but not one whose body is a stream. */
   async function put(key: string, path: string, tries = 1): Promise<void> {
-    const [{ size }, Body] = [await stat(path), createReadStream(path)];
+    const [{ size }, Body, attempt] = [await stat(path), createReadStream(path), new AbortController()];
     try {
-      await client.send(new PutObjectCommand({ ...objectAt(key), ContentLength: size, Body }));
+      await client.send(new PutObjectCommand({ ...objectAt(key), ContentLength: size, Body }), {
+        abortSignal: attempt.signal,
+      });
     } catch (error) {
+      // A refusal can come before the body has gone out, and the connection would then wait for the rest.
+      attempt.abort();
       Body.destroy();
       if (tries === PUT_TRIES) throw error;
       await sleep((tries * SECOND) / 5);
@@ -58,7 +69,7 @@ export function createS3Store(url: string, dataDir: string): FileStore {
       const { path, discard } = await writeDraft(dataDir, content, { flush: false });
       return { discard, publish: (key) => put(key, path) };
     },
-    read: (key) => Readable.from(chunksOf(key), { objectMode: false }),
+    read,
     async remove(key) {
       if (key.includes('/')) return void (await client.send(new DeleteObjectCommand(objectAt(key))));
       for await (const { Contents = [] } of paginateListObjectsV2(
