@@ -44,21 +44,22 @@ export interface Life {
 }
 
 const unserved = { latestRelease: undefined, servedAt: undefined, hasOpened: false, daysTrying: 0 };
+const unasked = { requestToldAt: undefined, daysAsking: undefined };
 
 export function witnessVisit(life: Life, now: number): void {
   Object.assign(life, { lastActiveAt: now, warnedAt: undefined, checkInLink: undefined });
-  for (const heir of life.heirs)
-    Object.assign(heir, unserved, { requestToldAt: undefined, daysAsking: undefined, notBefore: 0 });
+  for (const heir of life.heirs) Object.assign(heir, unserved, unasked, { notBefore: 0 });
 }
 
 export function witnessRestore(life: Life): void {
   life.notBefore = Infinity;
 }
 
-/** What the local mailer released never reached anyone. */
+/** What the local mailer sent never reached anyone, and so proved no address. */
 export function witnessNewMailer(life: Life): void {
   life.notBefore = Infinity;
-  for (const heir of life.heirs) Object.assign(heir, unserved);
+  for (const heir of life.heirs)
+    Object.assign(heir, unserved, unasked, { isConfirmed: false, invitation: undefined });
 }
 
 /** Call for mail that was delivered, or that bounced from the address the owner signs in with. */

@@ -1,4 +1,5 @@
 import { addMonths, DAY } from '@organizer/core/dates/instant';
+import { isUnderWay, type PlanStatus } from '@organizer/core/handover/plan';
 import { mailOwner, signInButton, type ToOwner, toOwner } from '../handover/owner-mail';
 import { lockPlan } from '../handover/plans';
 import type { Context } from '../platform/context';
@@ -6,6 +7,7 @@ import type { Db } from '../platform/db/database';
 import { eachInTransaction } from '../platform/db/each';
 import { type MailKind, queueMail } from '../platform/mail/outbox';
 import { type Contact, findContact, updateContact } from './contacts';
+import { invite } from './invitations';
 import { aboutContact, answerUrl, type ToContact, whatBeingNamedMeans } from './mails';
 
 const TIME_TO_ANSWER = 30 * DAY;
@@ -60,13 +62,22 @@ export async function raiseDoubt(
   await mailOwner(ctx, trx, doubtMail, { ownerId, contactId: id }, id);
 }
 
-/** For when real mail begins: an invitation that stayed on this computer proved no address. */
-export const checkAllAddressesNow = ({ clock }: Context, trx: Db): Promise<unknown> =>
-  trx
-    .updateTable('contacts')
-    .set({ check_at: clock.now(), check_sent_at: null })
-    .where('verified_at', 'is not', null)
-    .execute();
+/** For contacts from before real mail. It is repeated while the owner is not there to remind them, until they answer. */
+async function inviteByRealMail(
+  ctx: Context,
+  trx: Db,
+  contact: Contact,
+  status: PlanStatus,
+): Promise<unknown> {
+  if (contact.doubt === 'declined') return updateContact(trx, contact.id, { check_at: null });
+  const now = ctx.clock.now();
+  const isDue = !contact.checkSentAt || isUnderWay(status);
+  if (isDue) await invite(ctx, trx, contact);
+  return updateContact(trx, contact.id, {
+    check_at: now + TIME_TO_ANSWER,
+    ...(isDue && { check_sent_at: now }),
+  });
+}
 
 /** Asks each confirmed contact once a year, and tells the owner if no answer comes. */
 export async function checkAddresses(ctx: Context): Promise<void> {
@@ -79,6 +90,7 @@ export async function checkAddresses(ctx: Context): Promise<void> {
   await eachInTransaction(ctx, due, 'checking an address', async (trx, { id, owner_id: ownerId }) => {
     const [{ status }, contact] = [await lockPlan(ctx, trx, ownerId), await findContact(ctx, trx, id)];
     if (!contact?.checkAt || contact.checkAt > now) return;
+    if (!contact.verifiedAt) return inviteByRealMail(ctx, trx, contact, status);
     const isQuietTime =
       (status === 'active' || status === 'paused') && !contact.servedAt && contact.doubt !== 'declined';
     if (!isQuietTime) return updateContact(trx, id, { check_at: now + TIME_TO_ANSWER });

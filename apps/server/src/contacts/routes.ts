@@ -14,39 +14,20 @@ import type { Context } from '../platform/context';
 import { type Db, transact } from '../platform/db/database';
 import type { App } from '../platform/http/app-type';
 import { ApiError, fieldError } from '../platform/http/errors';
-import { cancelMail, queueMail } from '../platform/mail/outbox';
+import { cancelMail } from '../platform/mail/outbox';
 import { viewContact } from './contact-view';
-import { type Contact, contactsOf, insertContact, storePerson, updateContact } from './contacts';
-import { invitationMail, spendInvitation } from './mails';
+import { contactsOf, insertContact, storePerson } from './contacts';
+import { forgetAddress, invite } from './invitations';
+import { spendInvitation } from './mails';
 import { changeContact, ownContact } from './own-contact';
 
 export function contactRoutes(app: App, ctx: Context): void {
-  const invite = (trx: Db, { id, ownerId }: Contact) =>
-    queueMail(ctx, trx, invitationMail, { contactId: id }, { ownerId, topic: id });
-
   async function checkAddressIsNew(trx: Db, ownerId: string, email: string): Promise<void> {
     const own = [await getOwner(ctx, trx, ownerId), await findSecondAddress(ctx, trx, ownerId)];
     if (own.some((address) => address?.email === email))
       throw fieldError(400, 'own_address', 'email', 'This is your own address. Enter your contact’s.');
     if ((await contactsOf(ctx, trx, ownerId)).some((other) => other.email === email))
       throw fieldError(409, 'duplicate_contact', 'email', 'You already have a contact with this address.');
-  }
-
-  /** Nothing that was sent to, or proved by, the old address carries over. */
-  async function forgetAddress(trx: Db, { id, ownerId, addressedAt }: Contact): Promise<void> {
-    await cancelMail(ctx, trx, { ownerId, topic: id });
-    await trx.deleteFrom('grants').where('contact_id', '=', id).execute();
-    await updateContact(trx, id, {
-      addressed_at: Math.max(ctx.clock.now(), addressedAt + 1),
-      ...{
-        verified_at: null,
-        ready_at: null,
-        reminded_at: null,
-        doubt: null,
-        check_at: null,
-        check_sent_at: null,
-      },
-    });
   }
 
   app.route({
@@ -71,7 +52,7 @@ export function contactRoutes(app: App, ctx: Context): void {
             `You can name up to ${limits.contacts} contacts. Remove one first.`,
           );
         const added = await insertContact(ctx, trx, ownerId, { name, email, relationship });
-        await invite(trx, added);
+        await invite(ctx, trx, added);
         await tellOwner(ctx, trx, ownerId, `${name} (${email}) was added as a trusted contact`);
         return added;
       });
@@ -87,14 +68,14 @@ export function contactRoutes(app: App, ctx: Context): void {
       return changeContact(ctx, request, async (trx, contact) => {
         if (email !== contact.email) {
           await checkAddressIsNew(trx, contact.ownerId, email);
-          await forgetAddress(trx, contact);
+          await forgetAddress(ctx, trx, contact);
           await tellOwner(
             ctx,
             trx,
             contact.ownerId,
             `The address of ${contact.name} was changed to ${email}`,
           );
-          await invite(trx, contact);
+          await invite(ctx, trx, contact);
         }
         await storePerson(ctx, trx, contact, { name, email, relationship });
       });
@@ -105,7 +86,7 @@ export function contactRoutes(app: App, ctx: Context): void {
     ...inviteAgain,
     async handler(request) {
       await spendInvitation(ctx, request.ownerId, (await ownContact(ctx, ctx.db, request)).email);
-      return changeContact(ctx, request, invite);
+      return changeContact(ctx, request, (trx, contact) => invite(ctx, trx, contact));
     },
   });
 

@@ -1,17 +1,15 @@
 import { HOUR } from '@organizer/core/dates/instant';
 import { afterInterruption, type Interruption } from '@organizer/core/handover/notice';
-import { checkAllAddressesNow } from '../contacts/address-checks';
 import type { Context } from '../platform/context';
 import type { Db } from '../platform/db/database';
-import { lockState, readState, writeState } from '../platform/db/server-state';
-import { cancelMail } from '../platform/mail/outbox';
+import { lockState, writeState } from '../platform/db/server-state';
 import { OperatorError } from '../platform/operator-error';
 import { makeUpForLostYear } from '../release/grants';
-import { releaseMail } from '../release/mails';
 import { holdRequests } from '../requests/steps';
 import { mailOwner } from './owner-mail';
-import { restoredMail } from './plan-mails';
+import { confirmAgainMail, restoredMail } from './plan-mails';
 import { lockPlan, recipientsOf, savePlan } from './plans';
+import { hasRealMailBegun, takeBackLocalMail } from './real-mail';
 import { announceLateContact, warnOwner } from './steps';
 
 const OUTAGE = 48 * HOUR;
@@ -35,27 +33,13 @@ async function forReadableOwners(
   }
 }
 
-/** With the local mailer neither the warning nor the release reached anyone, so the owner is asked first. */
-async function takeBackLocalReleases(ctx: Context, trx: Db): Promise<void> {
-  for (const { owner_id } of await trx
-    .selectFrom('contacts')
-    .select('owner_id')
-    .distinct()
-    .where('served_at', 'is not', null)
-    .execute()) {
-    const plan = await lockPlan(ctx, trx, owner_id);
-    await cancelMail(ctx, trx, { ownerId: owner_id, kinds: [releaseMail] });
-    await trx.deleteFrom('grants').where('owner_id', '=', owner_id).execute();
-    await trx.updateTable('contacts').set({ served_at: null }).where('owner_id', '=', owner_id).execute();
-    await savePlan(ctx, trx, owner_id, plan.status === 'released' ? { ...plan, status: 'warning' } : plan);
-  }
+async function confirmContactsAgain(ctx: Context, trx: Db): Promise<void> {
+  const owners = await trx.selectFrom('contacts').select('owner_id').distinct().execute();
+  for (const { owner_id } of owners) await takeBackLocalMail(ctx, trx, owner_id);
+  await forReadableOwners(ctx, trx, owners, (ownerId) => mailOwner(ctx, trx, confirmAgainMail, { ownerId }));
 }
 
 async function hold(ctx: Context, trx: Db, cause: Interruption): Promise<void> {
-  if (cause === 'new-mailer') {
-    await takeBackLocalReleases(ctx, trx);
-    await checkAllAddressesNow(ctx, trx);
-  }
   await makeUpForLostYear(ctx, trx);
   const underWay = await trx
     .selectFrom('plans')
@@ -82,14 +66,15 @@ async function hold(ctx: Context, trx: Db, cause: Interruption): Promise<void> {
 export async function holdAfterInterruption(ctx: Context, trx: Db): Promise<void> {
   const now = ctx.clock.now();
   const lastRun = Number(await lockState(trx, 'job_ran_at', String(now)));
-  const isNewMailer = (await readState(trx, 'mail_transport')) === 'local' && ctx.mailer.transport === 'smtp';
   await writeState(trx, 'job_ran_at', String(now));
-  await writeState(trx, 'mail_transport', ctx.mailer.transport);
+  const isNewMailer = await hasRealMailBegun(ctx, trx);
+  if (isNewMailer) await confirmContactsAgain(ctx, trx);
   if (isNewMailer || now - lastRun > OUTAGE) await hold(ctx, trx, isNewMailer ? 'new-mailer' : 'outage');
 }
 
 /** The backup knows nothing of later visits, or of what was withdrawn since. */
 export async function holdAfterRestore(ctx: Context, trx: Db): Promise<void> {
+  if (await hasRealMailBegun(ctx, trx)) await confirmContactsAgain(ctx, trx);
   await hold(ctx, trx, 'restore');
   await writeState(trx, 'job_ran_at', String(ctx.clock.now()));
   const owners = await trx.selectFrom('owners').select('id as owner_id').execute();

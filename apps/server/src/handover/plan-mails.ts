@@ -61,6 +61,19 @@ export const restoredMail: MailKind<ToOwner> = {
   },
 };
 
+export const confirmAgainMail: MailKind<ToOwner> = {
+  name: 'confirm-again',
+  compose: toOwner((ctx) => ({
+    subject: 'Your trusted contacts must confirm again',
+    heading: 'This server now sends real e-mail',
+    blocks: [
+      'Until now its e-mail never left the computer, so nothing has shown that your contacts’ addresses are right. We are inviting each of them again. They receive nothing until they confirm.',
+      'Please check their addresses, and tell them to expect our e-mail.',
+      signInButton(ctx),
+    ],
+  })),
+};
+
 export const secondAddressMail: MailKind<{ ownerId: string }> = {
   name: 'second-address',
   async compose(ctx, { ownerId }) {
@@ -86,4 +99,4 @@ export const secondAddressMail: MailKind<{ ownerId: string }> = {
   },
 };
 
-export const planMails = [pausedMail, resumedMail, restoredMail, secondAddressMail];
+export const planMails = [pausedMail, resumedMail, restoredMail, confirmAgainMail, secondAddressMail];

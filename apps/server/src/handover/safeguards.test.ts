@@ -1,11 +1,9 @@
 import { DAY } from '@organizer/core/dates/instant';
 import { newAsset } from '@organizer/core/testing/changes';
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { MailboxFull, NoSuchMailbox } from '../platform/mail/mailer';
 import { markRestored, settleRestore } from '../platform/restored';
 import { pathIn, startHousehold } from '../testing/household';
-import { createTestMailer } from '../testing/test-mailer';
-import { startTestServer } from '../testing/test-server';
 
 const SECOND_ADDRESS = 'margaret.work@example.com';
 
@@ -116,36 +114,55 @@ test('after a restore, a contact who confirmed late waits until 7 days after the
   expect(await ben.releases()).toHaveLength(1);
 });
 
-test('a release that only the local mailer saw is taken back when real mail begins', async () => {
-  const { server, owner, anna, passUntil } = await startHousehold();
-  await passUntil('released');
-  await server.close();
-  const real = await startTestServer({ ...server, mailer: createTestMailer('smtp') });
-  for (let day = 0; day < 7; day++) {
-    await real.runJob();
-    real.clock.advance(DAY);
+describe('when real mail begins', () => {
+  async function beginRealMail({ server }) {
+    await server.ctx.courier.idle();
+    Object.assign(server.mailer, { transport: 'smtp', sent: [] });
+    await server.runJob();
   }
-  expect([(await real.mailTo(owner.email))[0].subject, await real.mailTo(anna.email)]).toEqual([
-    expect.stringMatching(/^Please sign in/),
-    [],
-  ]);
-  await real.runJob();
-  expect(await real.mailTo(anna.email)).toHaveLength(1);
-});
 
-test('an address confirmed under the local mailer is checked when real mail begins', async () => {
-  const { server, owner, anna, passDays } = await startHousehold();
-  await passDays(1);
-  await server.close();
-  const real = await startTestServer({ ...server, mailer: createTestMailer('smtp') });
-  for (let day = 0; day < 32; day++) {
-    await real.runJob();
-    real.clock.advance(DAY);
-  }
-  expect(await real.mailTo(anna.email)).toMatchObject([{ subject: 'Is this still your address?' }]);
-  expect(await real.mailTo(owner.email)).toMatchObject([
-    { subject: expect.stringMatching(/has not answered/) },
-  ]);
+  test.each(['active', 'warning', 'released'])(
+    'with the plan %s, a contact gets nothing until they confirm by real mail, and is asked until they do',
+    async (status) => {
+      const home = await startHousehold();
+      const { server, owner, anna, mails, contacts, passDays, passUntil } = home;
+      await passUntil(status);
+      await beginRealMail(home);
+      expect(await contacts()).toMatchObject([{ verifiedAt: null, grant: null }]);
+      expect(await mails(owner.email, /must confirm again/)).toHaveLength(1);
+      expect((await anna.confirm()).statusCode).toBe(410);
+
+      await passUntil('warning');
+      await passDays(40);
+      const received = await server.mailTo(anna.email);
+      expect(received.length).toBeGreaterThan(1);
+      expect(received).toEqual(await mails(anna.email, /has named you/));
+      await server.submit(pathIn(received.at(-1)));
+      await server.ctx.courier.idle();
+      expect(await passUntil('released')).toBe(7);
+      expect(await anna.releases()).toHaveLength(1);
+    },
+  );
+
+  test('a request that was made with a code from the terminal is dropped', async () => {
+    const home = await startHousehold();
+    await home.owner.call('PUT', `/contacts/${home.anna.id}/access`, { requestWaitDays: 7 });
+    expect((await home.ask(home.anna.email)).statusCode).toBe(200);
+    await beginRealMail(home);
+    await home.passDays(31);
+    expect(await home.server.mailTo(home.anna.email)).toMatchObject([
+      { subject: expect.stringMatching(/has named you/) },
+    ]);
+  });
+
+  test('someone who declines the real invitation is not asked again', async () => {
+    const home = await startHousehold();
+    await home.passUntil('warning');
+    await beginRealMail(home);
+    await home.server.submit(pathIn((await home.server.mailTo(home.anna.email))[0]), { answer: 'decline' });
+    await home.passDays(31);
+    expect(await home.server.mailTo(home.anna.email)).toHaveLength(1);
+  });
 });
 
 test('an owner with a damaged key stops no hold, and a damaged record no release', async () => {

@@ -2,7 +2,7 @@ import { DAY } from '@organizer/core/dates/instant';
 import { noticeOf } from '@organizer/core/handover/notice';
 import { isOn, isUnderWay, type Plan } from '@organizer/core/handover/plan';
 import { type Contact, contactsAt, findContact } from '../contacts/contacts';
-import { invitationMail } from '../contacts/mails';
+import { invite } from '../contacts/invitations';
 import { lockPlan, readPlan } from '../handover/plans';
 import { recordEvent } from '../history/events';
 import type { Context } from '../platform/context';
@@ -42,14 +42,7 @@ export async function mailCodesTo(ctx: Context, email: string): Promise<void> {
     const grant = await grantOf(ctx.db, contact.id);
     const isLate = !contact.verifiedAt && isUnderWay((await readPlan(ctx, ctx.db, contact.ownerId)).status);
     if ((isLate || contact.servedAt) && (await isWithin(ctx, resends, contact.id))) {
-      if (isLate)
-        await queueMail(
-          ctx,
-          ctx.db,
-          invitationMail,
-          { contactId: contact.id },
-          { ownerId: contact.ownerId, topic: contact.id },
-        );
+      if (isLate) await invite(ctx, ctx.db, contact);
       else if (grant) await renewCode(ctx, grant);
     }
     await transact(ctx.db, async (trx) => {
