@@ -23,6 +23,7 @@ const expectNoConnections = (server) =>
 
 test('a file is sent whole again when the store fails, and a store that keeps failing is an error', async () => {
   const received = [];
+  const warn = vi.spyOn(console, 'warn');
   const store = await storeAt(
     createServer(async (request, response) => {
       received.push(await text(request));
@@ -34,6 +35,7 @@ test('a file is sent whole again when the store fails, and a store that keeps fa
   await draft.publish('owner/deed');
   expect(received).toEqual(['sealed', 'sealed']);
   await expect(draft.publish('owner/will')).rejects.toMatchObject({ name: 'InternalError' });
+  expect(warn).not.toHaveBeenCalled();
 });
 
 test('a store that refuses a file before it is sent is left with no connection open', async () => {

@@ -11,6 +11,7 @@ import {
   S3Client,
 } from '@aws-sdk/client-s3';
 import { SECOND } from '@organizer/core/dates/instant';
+import { pino } from 'pino';
 import { writeDraft } from './drafts';
 import type { FileStore } from './file-store';
 
@@ -33,6 +34,8 @@ export function createS3Store(url: string, dataDir: string): FileStore {
     // Not every store knows the newer checksums, and the files carry their own.
     requestChecksumCalculation: 'WHEN_REQUIRED',
     responseChecksumValidation: 'WHEN_REQUIRED',
+    // Without one it writes to the console. Ours would get the names of files, and every failure is thrown anyway.
+    logger: pino({ enabled: false }),
     requestHandler: { connectionTimeout: 10 * SECOND, socketTimeout: 120 * SECOND },
   });
 
