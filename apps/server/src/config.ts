@@ -122,6 +122,7 @@ export function readConfig(environment: Environment) {
     BACKUP_DIR: settings.BACKUP_DIR ?? join(settings.DATA_DIR, 'backups'),
     MAIL_FROM: settings.MAIL_FROM ?? `Personal Asset Organizer <no-reply@${publicUrl.hostname}>`,
     isLocal,
+    mayHaveOtherProcesses: Boolean(settings.DATABASE_URL),
     namesPublicUrl: !isLoopback(publicUrl.hostname) && settings.PUBLIC_URL !== undefined,
     isHttps: publicUrl.protocol === 'https:',
   };

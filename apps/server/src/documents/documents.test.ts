@@ -130,6 +130,19 @@ test('a slow store holds nobody up, and neither a rival upload nor a deletion me
   expect([await send(deleted.id, PDF), await stored.read(deleted.id)]).toEqual([404, null]);
 });
 
+test('a process that starts leaves the room that another may be filling, until it expires', async () => {
+  const { server, announce } = await setUp();
+  const reserved = () => server.ctx.db.selectFrom('files').selectAll().execute();
+  await announce(99);
+  await (await startTestServer(server)).runJob();
+  expect(await reserved()).toHaveLength(server.ctx.config.DATABASE_URL ? 1 : 0);
+  server.clock.advance(30 * MINUTE);
+  const { id } = (await announce(99)).json();
+  server.clock.advance(30 * MINUTE);
+  await server.runJob();
+  expect(await reserved()).toMatchObject([{ document_id: id }]);
+});
+
 test('a link lasts 15 minutes and cannot be altered', async () => {
   const { server, owner, link } = await setUp();
   const [first, second] = [await upload(owner), await upload(owner)];

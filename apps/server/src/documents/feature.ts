@@ -1,11 +1,16 @@
 import type { Feature } from '../platform/feature';
 import { sweepDrafts } from '../platform/files/drafts';
+import { dropExpiredReservations } from './quota';
 import { queueRemoval, removeDeletedFiles } from './removal';
 import { documentRoutes } from './routes';
 
 export const documents: Feature = {
   routes: documentRoutes,
-  chores: { removeDeletedFiles, sweepUploads: (ctx) => sweepDrafts(ctx.config.DATA_DIR) },
+  chores: {
+    removeDeletedFiles,
+    dropExpiredReservations,
+    sweepUploads: (ctx) => sweepDrafts(ctx.config.DATA_DIR),
+  },
   async onDocumentsDeleted(ctx, trx, ownerId, documentIds) {
     await trx
       .deleteFrom('files')

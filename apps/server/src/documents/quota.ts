@@ -55,6 +55,14 @@ export const giveRoomBack = (db: Db, ownerId: string, documentId: string): Promi
     .where('digest', 'is', null)
     .execute();
 
-/** For the uploads that a crash cut. One that another process has in hand claims its room again when it arrives. */
-export const dropReservations = ({ db }: Context): Promise<unknown> =>
-  db.deleteFrom('files').where('digest', 'is', null).execute();
+const reservations = (db: Db) => db.deleteFrom('files').where('digest', 'is', null);
+
+export const dropExpiredReservations = ({ db, clock }: Context): Promise<unknown> =>
+  reservations(db)
+    .where('reserved_at', '<=', clock.now() - RESERVATION_LIFETIME)
+    .execute();
+
+/** At the start, for uploads that a crash cut. Where another process may have one in hand, they are left to expire. */
+export async function dropCutReservations({ db, config }: Context): Promise<void> {
+  if (!config.mayHaveOtherProcesses) await reservations(db).execute();
+}

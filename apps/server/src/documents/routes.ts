@@ -7,11 +7,11 @@ import { idsInLink, signedLink } from '../platform/keys/links';
 import { linkedPage } from '../platform/pages/page';
 import { loadRecords } from '../sync/records';
 import { sendDocument } from './download';
-import { dropReservations, giveRoomBack } from './quota';
+import { dropCutReservations, giveRoomBack } from './quota';
 import { announce, checkSize, receiveFile } from './upload';
 
 export function documentRoutes(app: App, ctx: Context): void {
-  app.addHook('onReady', async () => void (await dropReservations(ctx)));
+  app.addHook('onReady', () => dropCutReservations(ctx));
 
   async function storedDocument(ownerId: string, id: string) {
     const [record] = await loadRecords(ctx, ctx.db, ownerId, { type: 'document', ids: [id] });
