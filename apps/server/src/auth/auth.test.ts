@@ -1,6 +1,7 @@
 import { DAY, MINUTE } from '@organizer/core/dates/instant';
 import { expect, test } from 'vitest';
 import { codeIn, PASSWORD } from '../../../../tests/support/client';
+import { EVEN_PAUSE } from '../platform/even-pause';
 import { startTestServer } from '../testing/test-server';
 
 const email = 'margaret@example.com';
@@ -42,6 +43,28 @@ test('a stranger’s sign-up never gives the account their password', async () =
   expect(await use(await post('code/verify', { email, code: await lastCode() }))).toBe(200);
   await signUp('the stranger’s own');
   expect(await use(await post('sign-in', { email, password: 'the stranger’s own' }))).toBe(401);
+});
+
+test('a public server does not answer sooner for an address that it does not know', async () => {
+  // Nothing is mailed to an unknown address, so this mail server is never called.
+  const { server, post } = await setUp({
+    PUBLIC_URL: 'https://organizer.example.com',
+    SMTP_URL: 'smtps://mail.invalid',
+    ALLOWED_SIGN_UPS: '*',
+    TEST_HOOKS: '0',
+  });
+  const code = '123456';
+  const started = performance.now();
+  const answers = [
+    post('code', { email }),
+    post('code/verify', { email, code }),
+    post('reset', { email }),
+    server.submit('/ask', { email }),
+    server.submit('/ask/code', { email, code }),
+  ];
+  await Promise.race(answers);
+  expect(performance.now() - started).toBeGreaterThan(EVEN_PAUSE - 5);
+  await Promise.all(answers);
 });
 
 test('a stranger’s sign-up neither shows them who has an account, nor buys more guesses', async () => {

@@ -4,6 +4,7 @@ import { emailDigest, findOwnerId } from '../account/owners';
 import type { Context } from '../platform/context';
 import { type Db, transact } from '../platform/db/database';
 import type { AccountTables } from '../platform/db/tables/accounts';
+import { evenPause } from '../platform/even-pause';
 import { fieldError } from '../platform/http/errors';
 import { randomCode } from '../platform/keys/codes';
 import { queueMail } from '../platform/mail/outbox';
@@ -94,6 +95,7 @@ export async function redeemCode(
   { email, code, codeId, client }: { email: string; code: string; codeId?: string; client: string },
   secondStep?: () => Promise<void>,
 ): Promise<SignUp | undefined> {
+  const pause = evenPause(ctx);
   // Also for an address with no codes, or a refusal would show who has an account.
   await spend(ctx, guessesFromClient, `${email} ${client}`);
   await spend(ctx, guessesForAddress, email);
@@ -122,6 +124,7 @@ export async function redeemCode(
     match &&
     (await ctx.db.deleteFrom('email_codes').where('email_digest', '=', address).returning('id').execute());
   if (!used?.some(({ id }) => id === match?.id)) {
+    await pause;
     throw fieldError(
       401,
       'wrong_code',

@@ -2,6 +2,7 @@ import { PREFERENCES_ID } from '@organizer/core/register/preferences';
 import { createOwner, findOwnerId } from '../account/owners';
 import type { Context } from '../platform/context';
 import { type Db, transact } from '../platform/db/database';
+import { evenPause } from '../platform/even-pause';
 import { fieldError } from '../platform/http/errors';
 import { spend } from '../platform/throttle';
 import { checkSecondFactor } from '../security/authenticator';
@@ -61,12 +62,14 @@ export async function beginSignUp(
 }
 
 export async function sendCode(ctx: Context, email: string, purpose: 'sign-in' | 'reset'): Promise<void> {
+  const pause = evenPause(ctx);
   await spend(ctx, mailsToAddress, email);
   const ownerId = await findOwnerId(ctx, ctx.db, email);
   const signUp = await latestSignUp(ctx, email);
   if (ownerId) await mailCode(ctx, email, purpose, { ownerId });
   // Anyone can begin a sign-up for an address, so its password never passes to another code.
   else if (signUp) await mailCode(ctx, email, purpose, { signUp: { ...signUp, passwordHash: undefined } });
+  await pause;
 }
 
 export async function signInWithCode(

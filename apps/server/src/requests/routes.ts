@@ -2,6 +2,7 @@ import { HOUR } from '@organizer/core/dates/instant';
 import { emailSchema } from '@organizer/core/text/schemas';
 import { z } from 'zod';
 import type { Context } from '../platform/context';
+import { evenPause } from '../platform/even-pause';
 import { html } from '../platform/html';
 import type { App } from '../platform/http/app-type';
 import { codeField, formField, withoutSpacing } from '../platform/pages/form-field';
@@ -40,7 +41,7 @@ export async function requestRoutes(app: App, ctx: Context): Promise<void> {
       const { data: email, error } = emailSchema.safeParse(body.email);
       if (!email) return sendPage(reply, addressPage(body.email, error?.issues[0]?.message), 400);
       await spend(ctx, codesToAddress, email);
-      await mailCodesTo(ctx, email);
+      await Promise.all([evenPause(ctx), mailCodesTo(ctx, email)]);
       return sendPage(reply, codePage(email));
     },
   );
@@ -50,7 +51,7 @@ export async function requestRoutes(app: App, ctx: Context): Promise<void> {
     { config, schema: { body: z.object({ email: emailSchema, code: z.string().max(100) }) } },
     async ({ body: { email, code } }, reply) => {
       await spend(ctx, triesForAddress, email);
-      const waitDays = await askEarly(ctx, email, withoutSpacing(code));
+      const [, waitDays] = await Promise.all([evenPause(ctx), askEarly(ctx, email, withoutSpacing(code))]);
       if (!waitDays)
         return sendPage(reply, codePage(email, 'That code doesn’t match, or it has expired.'), 403);
       return sendPage(
