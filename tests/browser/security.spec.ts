@@ -6,7 +6,7 @@ import { button, expectAccessible, field, fill, heading, screen, test } from '..
 import { clientOf, codeIn, PASSWORD } from '../support/client';
 import { freePort, startLiveServer } from '../support/live-server';
 
-test('an owner adds a second factor and a passkey, signs in with each, and changes address', async ({
+test('an owner confirms who they are to share more, adds a second factor and a passkey, signs in with each, and changes address', async ({
   page,
   context,
 }) => {
@@ -15,7 +15,9 @@ test('an owner adds a second factor and a passkey, signs in with each, and chang
   const server = await startLiveServer({ PORT, PUBLIC_URL: `http://localhost:${PORT}` });
   try {
     const client = clientOf(server.url);
-    const { email } = await client.signUp('ruth@example.com');
+    const owner = await client.signUp('ruth@example.com');
+    const { email } = owner;
+    const contactId = await owner.addContact({ name: 'Anna', email: 'anna@example.com' });
     const browser = await context.newCDPSession(page);
     await browser.send('WebAuthn.enable');
     await browser.send('WebAuthn.addVirtualAuthenticator', {
@@ -45,6 +47,17 @@ test('an owner adds a second factor and a passkey, signs in with each, and chang
     await open('');
     await submitPassword();
     await expect(heading(page, 'Overview')).toBeVisible();
+    ageSignIns();
+    await open(`contact/${contactId}`);
+    await fill(page, { 'Your message': 'Call Ben first.' });
+    await button(page, 'Save').click();
+    await button(page, 'Cancel').click();
+    await expect(page.getByRole('alert')).toContainText('Please confirm that it is you');
+    await button(page, 'Save and preview').click();
+    await fill(page, { Password: PASSWORD });
+    await button(page, 'Continue').click();
+    await expect(screen(page)).toContainText(/What they will see.*Call Ben first/s);
+
     ageSignIns();
     await open('security');
     await button(page, 'Add a passkey').click();

@@ -1,11 +1,9 @@
-import { MINUTE } from '@organizer/core/dates/instant';
 import type { Context } from '../platform/context';
 import type { App } from '../platform/http/app-type';
-import { ApiError, routeOf } from '../platform/http/errors';
+import { ApiError } from '../platform/http/errors';
 import { readAccessToken } from './access-token';
+import { requireRecentSignIn } from './recent-sign-in';
 import { signInTimeOf } from './sessions';
-
-const RECENT = 15 * MINUTE;
 
 export const signedOut = (): ApiError => new ApiError(401, 'signed_out', 'Please sign in again.');
 
@@ -14,6 +12,7 @@ export function guardRoutes(app: App, ctx: Context): void {
   const { ADMIN_TOKEN } = ctx.config;
   app.decorateRequest('ownerId', '');
   app.decorateRequest('sessionId', '');
+  app.decorateRequest('signedInAt', 0);
 
   app.addHook('onRequest', async (request) => {
     const { access = 'owner', needsRecentSignIn } = request.routeOptions.config;
@@ -29,9 +28,7 @@ export function guardRoutes(app: App, ctx: Context): void {
     if (!bearer || !signedInAt) throw signedOut();
     request.ownerId = bearer.ownerId;
     request.sessionId = bearer.sessionId;
-    if (!needsRecentSignIn) return;
-    if (ctx.clock.now() - signedInAt > RECENT)
-      throw new ApiError(403, 'confirm_identity', 'Please confirm that it is you first.');
-    ctx.log.info({ route: routeOf(request), ownerId: bearer.ownerId }, 'allowed');
+    request.signedInAt = signedInAt;
+    if (needsRecentSignIn) requireRecentSignIn(ctx, request);
   });
 }

@@ -1,3 +1,5 @@
+import { MINUTE } from '@organizer/core/dates/instant';
+import { newAsset } from '@organizer/core/testing/changes';
 import { expect, test } from 'vitest';
 import { NoSuchMailbox } from '../platform/mail/mailer';
 import { pathIn, startHousehold } from '../testing/household';
@@ -75,4 +77,46 @@ test('a form left open cannot bring back what another device withdrew', async ()
     'changed_elsewhere',
   );
   expect((await contacts())[0].disclosure.groups).toEqual([]);
+});
+
+test('giving a contact more needs a recent sign-in, and giving them less never does', async () => {
+  const { server, owner, anna, savings, documentId, contacts } = await startHousehold();
+  const sold = newAsset({ closedOn: '2027-03-01' });
+  await owner.call('PUT', '/assets', { changes: [sold] });
+
+  async function needsSignIn(path, before, after) {
+    const url = `/contacts/${anna.id}${path}`;
+    expect((await owner.call('PUT', url, before)).statusCode).toBe(200);
+    const [{ refreshToken }, stored] = [await owner.signIn(), await contacts()];
+    server.clock.advance(16 * MINUTE);
+    const { accessToken } = (await server.call('POST', '/auth/refresh', { refreshToken })).json();
+    const answer = await server.call('PUT', url, after, { authorization: `Bearer ${accessToken}` });
+    if (answer.statusCode === 200) return false;
+    expect([answer.json().code, await contacts()]).toEqual(['confirm_identity', stored]);
+    return true;
+  }
+
+  const bank = { groups: ['bank'] };
+  for (const [path, less, more] of [
+    ['/disclosure', {}, { assetIds: [savings.id] }],
+    ['/disclosure', {}, { assetIds: [sold.id] }],
+    ['/disclosure', {}, { assetIds: [crypto.randomUUID()] }],
+    ['/disclosure', { assetIds: [savings.id] }, bank],
+    ['/disclosure', { ...bank, excludedAssetIds: [savings.id] }, bank],
+    ['/disclosure', {}, { ...bank, excludedAssetIds: [savings.id] }],
+    ['/disclosure', {}, { documentIds: [documentId] }],
+    ['/disclosure', {}, { includeValues: true }],
+    ['/disclosure', {}, { includeNotes: true }],
+    ['/disclosure', {}, { message: 'Call Ben.' }],
+    ['/access', { requestWaitDays: null }, { requestWaitDays: 30 }],
+    ['/access', { requestWaitDays: 14 }, { requestWaitDays: 7 }],
+    ['/access', { passphrase: 'Harbor lights' }, { passphrase: null }],
+  ]) {
+    const asked = [await needsSignIn(path, less, more), await needsSignIn(path, more, less)];
+    expect(asked, JSON.stringify([less, more])).toEqual([true, false]);
+  }
+  expect([
+    await needsSignIn('/access', { passphrase: 'Harbor lights' }, { passphrase: 'Winter garden' }),
+    await needsSignIn('', { name: 'Anna', email: anna.email }, { name: 'Anna', email: 'else@example.com' }),
+  ]).toEqual([true, true]);
 });

@@ -6,7 +6,9 @@ import {
   revokeGrant,
 } from '@organizer/core/api/contacts';
 import { DAY } from '@organizer/core/dates/instant';
+import { easesAccess, sharesMore } from '@organizer/core/handover/widening';
 import { tellOwner } from '../account/notices';
+import { requireRecentSignIn } from '../auth/recent-sign-in';
 import { lockPlan } from '../handover/plans';
 import type { Context } from '../platform/context';
 import { transact } from '../platform/db/database';
@@ -16,6 +18,7 @@ import { queueMail } from '../platform/mail/outbox';
 import { spend, type Throttle } from '../platform/throttle';
 import { grantPackage, revoke } from '../release/grants';
 import { packageFor } from '../release/package';
+import { salvageRegister } from '../sync/records';
 import { revisionOf } from './contact-view';
 import { storeDisclosure, updateContact } from './contacts';
 import { invitationMail, stillNamedMail } from './mails';
@@ -40,6 +43,8 @@ export function disclosureRoutes(app: App, ctx: Context): void {
             'These choices were changed on another device. Please look at them again.',
           );
         if (JSON.stringify(disclosure) === JSON.stringify(contact.disclosure)) return;
+        const { register } = await salvageRegister(ctx, trx, contact.ownerId);
+        if (sharesMore(contact.disclosure, disclosure, register)) requireRecentSignIn(ctx, request);
         await storeDisclosure(ctx, trx, contact, disclosure);
         await tellOwner(ctx, trx, contact.ownerId, `What ${contact.name} would receive was changed`);
       }),
@@ -51,6 +56,8 @@ export function disclosureRoutes(app: App, ctx: Context): void {
       const { requestWaitDays, passphrase } = request.body;
       const hash = passphrase && (await hashPassphrase(passphrase));
       return changeContact(ctx, request, async (trx, contact) => {
+        if (easesAccess({ ...contact, hasPassphrase: contact.passphraseHash !== null }, request.body))
+          requireRecentSignIn(ctx, request);
         if (requestWaitDays !== undefined)
           await updateContact(trx, contact.id, { request_wait_days: requestWaitDays });
         if (hash !== undefined) await storePassphraseHash(ctx, trx, contact, hash);

@@ -75,9 +75,9 @@ export const editContact = endpoint({
 export const putAccess = endpoint({
   method: 'PUT',
   url: '/contacts/:id/access',
-  config: { needsRecentSignIn: true },
   schema: {
-    summary: 'Let a contact ask early, or set their passphrase. Null turns either off',
+    summary:
+      'Let a contact ask early, or set their passphrase. Null turns either off. Easier access needs a recent sign-in',
     params,
     body: z.object({
       requestWaitDays: requestWaitDays.optional(),
@@ -123,7 +123,8 @@ export const putDisclosure = endpoint({
   method: 'PUT',
   url: '/contacts/:id/disclosure',
   schema: {
-    summary: 'Choose what a contact receives. With `revision`, only if that is still the current one',
+    summary:
+      'Choose what a contact receives. With `revision`, only if that is still the current one. Sharing more needs a recent sign-in',
     params,
     body: disclosureSchema.extend({ revision: z.string().max(100).optional() }),
     response: { 200: doneSchema },

@@ -25,5 +25,6 @@ declare module 'fastify' {
     /** Set on owners' routes only. */
     ownerId: string;
     sessionId: string;
+    signedInAt: number;
   }
 }
