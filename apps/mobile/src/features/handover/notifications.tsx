@@ -2,7 +2,7 @@ import { getPlan } from '@organizer/core/api/plan';
 import { useEffect, useState } from 'react';
 import { Linking } from 'react-native';
 import { sendCrash } from '../../data/crashes';
-import { useDeviceSwitch } from '../../data/device-switches';
+import { useDeviceSetting } from '../../data/device-settings';
 import { useServerData } from '../../data/server-data';
 import { notifications } from '../../platform/notifications';
 import { Button } from '../../ui/button';
@@ -15,7 +15,7 @@ const CONTENT = { title: 'Are you still there?', body: 'Open the app to restart 
 
 /** Keeps this phone's notifications on the dates of the warning and its reminders. */
 export function ScheduledWarnings() {
-  const [isOn] = useDeviceSwitch('notifications');
+  const [isOn] = useDeviceSetting('notifications');
   const plan = useServerData(getPlan).data;
   useEffect(() => {
     const dates = isOn && plan?.warningAt ? [plan.warningAt, ...plan.reminders.map(({ at }) => at)] : [];
@@ -30,7 +30,7 @@ export function ScheduledWarnings() {
 }
 
 export function NotificationSwitch() {
-  const [isOn, setOn] = useDeviceSwitch('notifications');
+  const [isOn, setOn] = useDeviceSetting('notifications');
   const [isDenied, setDenied] = useState(false);
   if (!notifications) return null;
 

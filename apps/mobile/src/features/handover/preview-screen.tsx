@@ -6,7 +6,7 @@ import { countOf } from '@organizer/core/text/count';
 import { useQuery } from '@tanstack/react-query';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useDeviceSwitch } from '../../data/device-switches';
+import { useDeviceSetting } from '../../data/device-settings';
 import { api } from '../../data/session';
 import { useSnapshot } from '../../data/use-vault';
 import { locale } from '../../platform/locale';
@@ -65,7 +65,7 @@ const Contents = ({ message, assets, documents, isIncomplete }: Package) => (
 export function PreviewScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
   // Asked for again whenever an edit has reached the server, and never shown from memory.
-  const [isHidden] = useDeviceSwitch('hide-amounts');
+  const [isHidden] = useDeviceSetting('hide-amounts');
   const unsent = useSnapshot().pendingKeys.size;
   const query = useQuery({
     queryKey: [previewPackage.url, id, unsent],

@@ -1,7 +1,7 @@
 import { listContacts } from '@organizer/core/api/contacts';
 import { getPlan } from '@organizer/core/api/plan';
 import { router } from 'expo-router';
-import { useDeviceSwitch } from '../../data/device-switches';
+import { useDeviceSetting } from '../../data/device-settings';
 import { useServerData } from '../../data/server-data';
 import { useSnapshot } from '../../data/use-vault';
 import { Button } from '../../ui/button';
@@ -13,7 +13,7 @@ import { Text } from '../../ui/text';
 /** From the first asset to a working handover. It leaves once every step is done. */
 export function Guide() {
   const { assets, documents } = useSnapshot().register;
-  const [isDismissed, setDismissed] = useDeviceSwitch('guide-dismissed');
+  const [isDismissed, setDismissed] = useDeviceSetting('guide-dismissed');
   const plan = useServerData(getPlan).data;
   const contacts = useServerData(listContacts).data?.contacts;
   if (isDismissed || !plan || !contacts || assets.size === 0) return null;

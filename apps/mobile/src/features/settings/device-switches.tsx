@@ -1,18 +1,17 @@
 import { useState } from 'react';
-import { useDeviceSwitch } from '../../data/device-switches';
+import { useDeviceSetting } from '../../data/device-settings';
 import { deviceLock } from '../../platform/device-lock';
 import { Rows, Section } from '../../ui/card';
 import { ChoiceRow } from '../../ui/choice-row';
 import { ErrorNote } from '../../ui/status';
 import { SwitchRow } from '../../ui/toggles';
-import { useChosenScheme } from '../shell/chosen-scheme';
 
 const schemeNames = { automatic: 'Same as the device', light: 'Light', dark: 'Dark' };
 
 export function DeviceSwitches() {
-  const [isHidden, setHidden] = useDeviceSwitch('hide-amounts');
-  const [isLockOn, setLockOn] = useDeviceSwitch('app-lock');
-  const [scheme, chooseScheme] = useChosenScheme();
+  const [isHidden, setHidden] = useDeviceSetting('hide-amounts');
+  const [isLockOn, setLockOn] = useDeviceSetting('app-lock');
+  const [scheme, chooseScheme] = useDeviceSetting('scheme');
   const [problem, setProblem] = useState<string>();
 
   async function switchLock(isOn: boolean) {

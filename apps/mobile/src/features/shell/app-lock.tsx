@@ -1,7 +1,7 @@
 import { MINUTE } from '@organizer/core/dates/instant';
 import { type ReactNode, useCallback, useEffect, useState } from 'react';
 import { AppState, BackHandler, Keyboard, StyleSheet, View } from 'react-native';
-import { useDeviceSwitch } from '../../data/device-switches';
+import { useDeviceSetting } from '../../data/device-settings';
 import { deviceLock } from '../../platform/device-lock';
 import { isAwayOnErrand } from '../../platform/errands';
 import { Button } from '../../ui/button';
@@ -59,7 +59,7 @@ function LockScreen({ errandBeganAt, onOpen }: Locking & { onOpen(): void }) {
 
 /** Locks at launch and whenever the app leaves the screen. What is behind the lock keeps its state and its place. */
 export function AppLock({ children }: { children: ReactNode }) {
-  const [isOn] = useDeviceSwitch('app-lock');
+  const [isOn] = useDeviceSetting('app-lock');
   const [locking, setLocking] = useState<Locking | null>(isOn ? {} : null);
   const open = useCallback(() => setLocking(null), []);
 
