@@ -1,3 +1,4 @@
+import { createHash } from 'node:crypto';
 import { DAY, HOUR } from '@organizer/core/dates/instant';
 import { startSession } from '../../../apps/server/src/auth/sessions';
 import { type Message, NoSuchMailbox } from '../../../apps/server/src/platform/mail/mailer';
@@ -39,6 +40,8 @@ function seeded(seed: number) {
 /** Lives on one troubled server. In the end every owner is gone, and every heir must have been served. */
 export async function simulate(seed: number, count: number) {
   const { below, chance, pick } = seeded(seed);
+  // Drawn apart, so that a seed has the same troubles on PostgreSQL, where the order of concurrent work varies.
+  const fate = seeded(-seed);
   const world = await startWorld();
   const { clock, mailer } = world.server;
   const faults: string[] = [];
@@ -54,6 +57,7 @@ export async function simulate(seed: number, count: number) {
     revocations: 0,
     secondAddresses: 0,
   };
+  const allMail = createHash('sha256');
   const latestMail = new Map<string, Message>();
   const closed = new Set<string>();
   let lives: Life[] = [];
@@ -85,6 +89,7 @@ export async function simulate(seed: number, count: number) {
   }
 
   mailer.send = async (message) => {
+    allMail.update(`${clock.now()} ${message.to} ${message.subject}\n`);
     if (!isMailUp() || (!isCalm && chance(0.05))) throw new Error('Try later');
     witness(message, !closed.has(message.to));
     if (closed.has(message.to)) throw new NoSuchMailbox();
@@ -185,29 +190,29 @@ export async function simulate(seed: number, count: number) {
   }
 
   async function runTroubledJob(): Promise<void> {
-    if (chance(0.01)) mailDownUntil = clock.now() + below(20) * DAY;
-    if (chance(0.01)) {
+    if (fate.chance(0.01)) mailDownUntil = clock.now() + fate.below(20) * DAY;
+    if (fate.chance(0.01)) {
       seen.outages++;
-      clock.advance(below(40) * DAY);
+      clock.advance(fate.below(40) * DAY);
     }
-    if (chance(0.015)) {
+    if (fate.chance(0.015)) {
       await world.backUp();
       backup = structuredClone(lives);
-    } else if (backup && chance(0.006)) {
+    } else if (backup && fate.chance(0.006)) {
       // What happened after the backup is lost to the server, so the witness forgets it too.
       seen.restores++;
       lives = structuredClone(backup);
       lives.forEach(witnessRestore);
       // A server that was rebuilt in haste often cannot send mail at first.
-      if (chance(0.5)) mailDownUntil = clock.now() + below(20) * DAY;
+      if (fate.chance(0.5)) mailDownUntil = clock.now() + fate.below(20) * DAY;
       await world.restore();
     }
     const { ctx, runJob } = world.server;
     await ctx.courier.idle();
-    if (chance(0.15)) {
+    if (fate.chance(0.15)) {
       seen.crashes++;
-      await world.runJobAndCrash(below(20 + count));
-    } else if (chance(0.1)) {
+      await world.runJobAndCrash(fate.below(20 + count));
+    } else if (fate.chance(0.1)) {
       // Past the queue that keeps one process's runs apart, as a second process would be.
       await Promise.all([
         runJob(),
@@ -260,19 +265,20 @@ export async function simulate(seed: number, count: number) {
     await act(life, 'PUT', '/plan', { status: 'active', periodMonths: life.periodMonths });
   }
 
-  const lastDays = lives.map(() => below(TROUBLED_DAYS * 1.5));
-  const firstDayOfSmtp = below(TROUBLED_DAYS);
+  const lastDays = lives.map(() => fate.below(TROUBLED_DAYS * 1.5));
+  const firstDayOfSmtp = fate.below(TROUBLED_DAYS);
   for (let day = 0; day < TROUBLED_DAYS + CALM_DAYS; day++) {
     isCalm = day >= TROUBLED_DAYS;
-    clock.advance(DAY + (below(13) - 6) * HOUR);
+    clock.advance(DAY + (fate.below(13) - 6) * HOUR);
     if (day === firstDayOfSmtp) await moveToSmtp();
     await (isCalm ? world.server.runJob() : runTroubledJob());
     for (const [index, life] of lives.entries())
       await liveOneDay(life, !isCalm && day < (lastDays[index] ?? 0));
   }
 
+  // Since the move to SMTP, every heir is invited until they confirm.
   for (const heir of lives.flatMap(({ isOn, heirs }) => (isOn ? heirs : [])))
-    if (heir.isConfirmed && !heir.latestRelease) blame('lost release', heir);
+    if (!heir.latestRelease) blame('lost release', heir);
   await world.server.close();
-  return { faults, seen };
+  return { faults, seen, fingerprint: allMail.digest('hex') };
 }

@@ -1,8 +1,12 @@
 import { copyFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { sql } from 'kysely';
+import { documents } from '../../../apps/server/src/documents/feature';
+import { features } from '../../../apps/server/src/features';
+import { health } from '../../../apps/server/src/health/feature';
 import { DATABASE_FILE } from '../../../apps/server/src/platform/db/sqlite';
 import { markRestored, settleRestore } from '../../../apps/server/src/platform/restored';
+import { rates } from '../../../apps/server/src/rates/feature';
 import { startTestServer, type TestServer } from '../../../apps/server/src/testing/test-server';
 import { administer } from '../../support/shared-storage';
 
@@ -31,6 +35,8 @@ export async function startWorld() {
     const server = await startTestServer(previous);
     // A dead process's commits are all that outlive it, so waiting for the disk would only slow the run.
     if (!server.ctx.config.DATABASE_URL) await sql`pragma synchronous = off`.execute(server.ctx.db);
+    // Their chores wait for the disk, in real time, and so no seed would replay. None of them touches a handover.
+    server.ctx.features = features.filter((feature) => ![documents, rates, health].includes(feature));
     server.ctx.report = (error) => error instanceof Crash || server.reported.push(error);
     server.ctx.db = server.ctx.db.withPlugin({
       transformQuery({ node }) {

@@ -1,4 +1,4 @@
-import { randomUUID } from 'node:crypto';
+import { v7 as orderedId } from 'uuid';
 import type { Context } from '../platform/context';
 import type { Db } from '../platform/db/database';
 
@@ -16,7 +16,7 @@ export const emailDigest = (ctx: Context, email: string): string =>
   ctx.keys.digest('email', email.toLowerCase());
 
 export async function createOwner(ctx: Context, trx: Db, profile: Profile): Promise<Owner> {
-  const id = randomUUID();
+  const id = orderedId();
   await ctx.keys.createForOwner(trx, id, (sealer) =>
     trx
       .insertInto('owners')
