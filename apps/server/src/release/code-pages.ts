@@ -1,6 +1,7 @@
 import { html } from '../platform/html';
 import { dayOf } from '../platform/mail/wording';
 import { codeField, formField } from '../platform/pages/form-field';
+import { icon } from '../platform/pages/icons';
 import { type Page, plainPage } from '../platform/pages/page';
 import type { Refusal } from './entry';
 
@@ -44,7 +45,7 @@ export const codePage = (options: CodeForm & { openUntil: number; renewable: boo
   heading: 'Something has been shared with you, in trust',
   body: html`<p class="muted">Our e-mail holds an 8-digit code. Type it here; no account is needed.</p>
 ${codeForm(options)}
-<p class="note">There is no hurry. You can come back here until <b>${dayOf(options.openUntil)}</b>.</p>
+<p class="note">${icon('clock')}<span>There is no hurry. You can come back here until <b>${dayOf(options.openUntil)}</b>.</span></p>
 <p><small>If our e-mail is missing, it may be among your spam. This page costs nothing, and never wants a password of yours.</small></p>
 ${options.renewable && renewForm(options.path, 'outline')}`,
 });

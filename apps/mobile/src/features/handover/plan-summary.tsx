@@ -60,7 +60,12 @@ function stagesOf({ status, lastActiveAt, warningAt, reminders, releaseAt }: Pla
       isDone: status === 'released',
     },
   ] as const;
-  return stages.map(({ at, ...stage }) => ({ ...stage, when: at ? dateOfInstant(at) : '' }));
+  const current = status === 'warning' ? stages.findIndex(({ isDone }) => !isDone) : -1;
+  return stages.map(({ at, ...stage }, index) => ({
+    ...stage,
+    isCurrent: index === current,
+    when: at ? dateOfInstant(at) : '',
+  }));
 }
 
 export function PlanSummary({ plan, children }: { plan: PlanView; children: ReactNode }) {

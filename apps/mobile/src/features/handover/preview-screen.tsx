@@ -2,6 +2,7 @@ import { previewPackage } from '@organizer/core/api/contacts';
 import type { Package, SharedAsset } from '@organizer/core/handover/package';
 import { describeSharedAsset, INCOMPLETE } from '@organizer/core/handover/package-wording';
 import { describeFile } from '@organizer/core/register/file-types';
+import { groupOf } from '@organizer/core/register/kinds';
 import { countOf } from '@organizer/core/text/count';
 import { useQuery } from '@tanstack/react-query';
 import { useLocalSearchParams } from 'expo-router';
@@ -11,6 +12,7 @@ import { api } from '../../data/session';
 import { useSnapshot } from '../../data/use-vault';
 import { locale } from '../../platform/locale';
 import { Card, Rows, Section } from '../../ui/card';
+import { Icon } from '../../ui/icon';
 import { EmptyState } from '../../ui/placeholders';
 import { Row } from '../../ui/row';
 import { Screen } from '../../ui/screen';
@@ -25,7 +27,16 @@ function assetRow(asset: SharedAsset) {
   ) : (
     <Text variant="secondary">Value not shared</Text>
   );
-  return <Row key={asset.id} title={asset.name} detail={[detail, ...lines].join('\n')} trailing={value} />;
+  const group = groupOf(asset);
+  return (
+    <Row
+      key={asset.id}
+      leading={<Icon name={group} color={group} />}
+      title={asset.name}
+      detail={[detail, ...lines].join('\n')}
+      trailing={value}
+    />
+  );
 }
 
 const section = (noun: string, rows: ReactElement[]) =>
@@ -49,7 +60,12 @@ const Contents = ({ message, assets, documents, isIncomplete }: Package) => (
     {section(
       'document',
       documents.map((document) => (
-        <Row key={document.id} title={document.title} detail={describeFile(document)} />
+        <Row
+          key={document.id}
+          leading={<Icon name="document" />}
+          title={document.title}
+          detail={describeFile(document)}
+        />
       )),
     )}
     {assets.length + documents.length === 0 && (

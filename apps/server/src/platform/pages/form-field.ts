@@ -1,4 +1,5 @@
 import { type Html, html } from '../html';
+import { icon } from './icons';
 
 interface FormField {
   name: string;
@@ -16,7 +17,7 @@ export const formField = ({
   attributes,
 }: FormField): Html => html`<label for="${name}">${label}</label>
 <input id="${name}" name="${name}" value="${value}" required ${attributes} ${problem && html`aria-invalid="true" aria-describedby="${name}-problem"`}>
-${problem && html`<p id="${name}-problem" class="error" role="alert">${problem}</p>`}`;
+${problem && html`<p id="${name}-problem" class="error" role="alert">${icon('alert')}${problem}</p>`}`;
 
 export const codeField = (value?: string, problem?: string | false): Html =>
   formField({

@@ -5,6 +5,7 @@ import type { Context } from '../context';
 import { type Html, html } from '../html';
 import type { App } from '../http/app-type';
 import { answerTo } from '../http/errors';
+import { icon } from './icons';
 import { styles } from './styles';
 
 export interface Page {
@@ -33,7 +34,7 @@ export const sendPage = (reply: FastifyReply, { heading, body }: Page, status = 
 <html lang="en">
 <head><meta charset="utf-8"><meta name="viewport" content="width=device-width,initial-scale=1"><title>Personal Asset Organizer</title><link rel="icon" href="data:,">${styles}</head>
 <body>
-<header><svg width="40" height="40" viewBox="0 0 24 24" fill="none" stroke="currentColor" stroke-width="1.75" stroke-linecap="round" aria-hidden="true"><circle cx="15.5" cy="8.5" r="5"/><path d="M12 12 3.5 20.5M6.5 17.5 9 20"/></svg>Personal Asset Organizer</header>
+<header>${icon('logo')}Personal Asset Organizer</header>
 <main><h1>${heading}</h1>${body}</main>
 </body>
 </html>`.text,
