@@ -1,7 +1,10 @@
+import { readFileSync } from 'node:fs';
+import { buffer } from 'node:stream/consumers';
 import { createCanvas } from '@napi-rs/canvas';
 import { HOUR } from '@organizer/core/dates/instant';
 import { deletionOf, newDocument } from '@organizer/core/testing/changes';
 import { PDFDocument } from 'pdf-lib';
+import PdfKit from 'pdfkit';
 import sharp from 'sharp';
 import { expect, onTestFinished, test } from 'vitest';
 import { makeLockedPdf, makeScan } from '../../../../tests/support/pdf';
@@ -91,6 +94,28 @@ test('a word is found however it was typeset, also far down a till receipt', asy
   expect(idsOf(await search('dishwasher'))).toEqual([receipt]);
 });
 
+test('Arabic is found, whether its letters were printed from the left or even set backwards', async () => {
+  const { add, read, search } = await startVault();
+  // As a browser prints it: each letter by itself, and here with the Persian yeh.
+  function printed(letters) {
+    const pdf = new PdfKit().text('More terms. '.repeat(30));
+    pdf.font('node_modules/dejavu-fonts-ttf/ttf/DejaVuSans.ttf');
+    let left = 72;
+    for (const [place, letter] of letters.entries()) {
+      pdf.fontSize(12 + (place % 2) / 10).text(letter, left, 300, { lineBreak: false });
+      left += pdf.widthOfString(letter);
+    }
+    pdf.end();
+    return buffer(pdf);
+  }
+  const letters = [...'وثیقة سكن'];
+  await add('Printed', await printed([...letters].reverse()));
+  await add('Backwards', await printed(letters));
+  await read();
+  const endings = (await search('وثيقة سكن')).map(({ snippet }) => snippet.slice(-3).map(({ text }) => text));
+  expect(endings).toEqual(Array(2).fill(['وثیقة', ' ', 'سكن']));
+});
+
 test('a search follows each reading, renaming and deletion, and every match of a long list has a snippet', async () => {
   const { owner, add, read, search } = await startVault();
   const push = (...changes) => owner.call('PUT', '/assets', { changes });
@@ -138,6 +163,29 @@ test('a turned photo is shown upright, and a locked PDF asks for its password ea
   expect((await draw(locked, { password: 'open sesame', page: 3 })).statusCode).toBe(404);
   for (const body of [{}, { password: 'wrong' }])
     expect((await draw(locked, body)).json().code).toBe('password');
+});
+
+// Drawn 128 by 64, red on the left and blue on the right, and encoded by libheif with a quarter turn, as phones do.
+test('a HEIC is decoded, and turned upright', async () => {
+  const { add, draw } = await startVault();
+  const { uri, width, height } = (
+    await draw(await add('Photo', readFileSync(new URL('turned.heic', import.meta.url))))
+  ).json();
+  const pixels = await sharp(Buffer.from(uri.split(',')[1], 'base64'))
+    .raw()
+    .toBuffer();
+  const colorOf = (pixel) => [...pixel].map((level) => Math.round(level / 255));
+  expect({
+    width,
+    height,
+    top: colorOf(pixels.subarray(0, 3)),
+    bottom: colorOf(pixels.subarray(-3)),
+  }).toEqual({
+    width: 64,
+    height: 128,
+    top: [1, 0, 0],
+    bottom: [0, 0, 1],
+  });
 });
 
 test('a file that cannot be read says why, stays stored, and does not hold up the next', async () => {

@@ -6,9 +6,15 @@ export type Snippet = { text: string; isMatch: boolean }[];
 const [WORDS_BEFORE, WORDS_AFTER] = [4, 9];
 const LONG_WORD = 40;
 
-/** The form in which searches compare: also without dashes and invisible marks, and with "m²" as "m2". */
+/**
+ * The form in which searches compare: also without dashes and invisible marks, and with "m²" as "m2".
+ * Arabic and Persian each have their own yeh and kaf, which share glyphs, so a PDF may give either.
+ */
 export const searchable = (text: string): string =>
-  folded(text.normalize('NFKC')).replace(/[\p{Pd}\p{Cf}]/gu, '');
+  folded(text.normalize('NFKC'))
+    .replace(/[\p{Pd}\p{Cf}\u0640]/gu, '')
+    .replace(/[\u0649\u06cc]/g, '\u064a')
+    .replace(/\u06a9/g, '\u0643');
 
 export const searchWordsOf = (query: string): string[] =>
   searchable(query)

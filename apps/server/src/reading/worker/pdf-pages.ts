@@ -6,6 +6,7 @@ import { getDocument, VerbosityLevel } from 'pdfjs-dist/legacy/build/pdf.mjs';
 import sharp from 'sharp';
 import { longestSideOf, type Pages } from './pages';
 import type { Source } from './protocol';
+import { inReadingOrder } from './reading-order';
 
 const library = dirname(createRequire(import.meta.url).resolve('pdfjs-dist/package.json'));
 
@@ -39,9 +40,7 @@ export async function openPdf({ bytes, password }: Source): Promise<Pages> {
     },
     async textLayer(number) {
       const page = await pdf.getPage(number);
-      const text = (await page.getTextContent()).items
-        .map((item) => ('str' in item ? item.str + (item.hasEOL ? '\n' : '') : ''))
-        .join('');
+      const text = inReadingOrder((await page.getTextContent()).items.filter((item) => 'str' in item));
       // What was typed into a form is not part of the page's own text.
       const entries = (await page.getAnnotations())
         .filter(({ fieldType }) => fieldType === 'Tx')
