@@ -1,89 +1,118 @@
 import { setImmediate as yieldToRequests } from 'node:timers/promises';
-import { MINUTE } from '@organizer/core/dates/instant';
 import type { RecordOf } from '@organizer/core/sync/record';
 import { searchable } from '@organizer/core/text/search';
-import { LRUCache } from 'lru-cache';
-import { type Context, perContext } from '../platform/context';
-import { prepared } from '../platform/db/prepared';
+import type { Context } from '../platform/context';
+import type { Db } from '../platform/db/database';
 import { bindingOf } from '../sync/records';
+import {
+  bytesOf,
+  emptyVolume,
+  isFull,
+  marksFor,
+  type Volume,
+  volumeIn,
+  withDocument,
+  withoutDocuments,
+} from './volume';
 
-const BATCH = 250;
-const MEMORY = 32 * 2 ** 20;
-
-/** What a document is found by, as of one version of its record. */
-interface Entry {
-  id: string;
-  seq: number;
-  index: Buffer;
+/** An owner's volumes, which are stored only sealed. They are changed only while the owner's register is locked. */
+async function shelfOf(ctx: Context, db: Db, ownerId: string) {
+  const sealer = await ctx.keys.forOwner(db, ownerId);
+  const volumes = db.selectFrom('catalog_volumes').where('owner_id', '=', ownerId);
+  return {
+    numbers: (await volumes.select('number').orderBy('number').execute()).map(({ number }) => number),
+    async open(number: number): Promise<Volume> {
+      const row = await volumes.select('sealed').where('number', '=', number).executeTakeFirst();
+      return row ? volumeIn(sealer.openBytes(`catalog/${number}`, row.sealed)) : emptyVolume;
+    },
+    async store(number: number, volume: Volume): Promise<void> {
+      const sealed = sealer.sealBytes(`catalog/${number}`, bytesOf(volume));
+      await db
+        .insertInto('catalog_volumes')
+        .values({ owner_id: ownerId, number, sealed })
+        .onConflict((conflict) => conflict.columns(['owner_id', 'number']).doUpdateSet({ sealed }))
+        .execute();
+    },
+  };
 }
 
-const sizeOf = ({ index }: Entry) => index.length + 200;
+export async function removeFromCatalog(
+  ctx: Context,
+  trx: Db,
+  ownerId: string,
+  ids: string[],
+): Promise<void> {
+  const entries = await trx
+    .deleteFrom('catalog_entries')
+    .where('owner_id', '=', ownerId)
+    .where('document_id', 'in', ids)
+    .returning('volume')
+    .execute();
+  if (entries.length === 0) return;
+  const shelf = await shelfOf(ctx, trx, ownerId);
+  for (const number of new Set(entries.map(({ volume }) => volume)))
+    await shelf.store(number, withoutDocuments(await shelf.open(number), ids));
+}
 
-// Someone who is typing searches many times in a row.
-const recentEntries = perContext(
-  () => new LRUCache<string, Entry[]>({ maxSize: MEMORY, ttl: 5 * MINUTE, ttlAutopurge: true }),
-);
+/** The document's record must be the last one that `trx` wrote. */
+export async function addToCatalog(
+  ctx: Context,
+  trx: Db,
+  ownerId: string,
+  { id, fields: { title = '' } }: RecordOf<'document'>,
+  text: string,
+): Promise<void> {
+  // A reader that outlives its claim delivers a second time.
+  await removeFromCatalog(ctx, trx, ownerId, [id]);
+  const shelf = await shelfOf(ctx, trx, ownerId);
+  const lastNumber = shelf.numbers.at(-1) ?? 0;
+  const last = await shelf.open(lastNumber);
+  const [number, volume] = isFull(last) ? [lastNumber + 1, emptyVolume] : [lastNumber, last];
+  await shelf.store(number, withDocument(volume, id, title, text));
+  const seq = trx.selectFrom('registers').select('seq').where('owner_id', '=', ownerId);
+  await trx
+    .insertInto('catalog_entries')
+    .values({ owner_id: ownerId, document_id: id, volume: number, title_seq: seq })
+    .execute();
+}
 
-/** A line with the title, and one with each word of the text once. Stored only sealed. */
-export const indexOf = (title = '', text = ''): Buffer =>
-  Buffer.from(`${searchable(title)}\n${[...new Set(searchable(text).split(' '))].join(' ')}`);
-
-const changedSince = prepared((db, { ownerId, after }: { ownerId: string; after: number }) =>
-  db
-    .selectFrom('records')
-    .leftJoin('readings', (join) =>
-      join.onRef('readings.owner_id', '=', 'records.owner_id').onRef('document_id', '=', 'id'),
-    )
-    .select((row) => [
-      'id',
-      'seq',
-      'sealed_index',
-      // Opening a record costs as much as opening an index, so it is done only if the title may have changed.
-      row
-        .case()
-        .when('indexed_seq', 'is distinct from', row.ref('seq'))
-        .then(row.ref('sealed'))
-        .end()
-        .as('edited'),
-    ])
-    .where('records.owner_id', '=', ownerId)
-    .where('seq', '>', after)
-    .where('type', '=', 'document')
-    .orderBy('seq')
-    .limit(BATCH),
-);
-
-async function entriesAfter(ctx: Context, ownerId: string, after = 0): Promise<Entry[]> {
+/** By id, for the documents that were edited since they were read, or are not read yet. */
+async function newerTitles(ctx: Context, ownerId: string): Promise<Map<string, string>> {
   const sealer = await ctx.keys.forOwner(ctx.db, ownerId);
-  return (await changedSince(ctx, ctx.db, { ownerId, after })).map(({ id, seq, sealed_index, edited }) => {
-    const index = sealed_index ? sealer.openBytes(`index/${id}`, sealed_index) : indexOf();
-    if (!edited) return { id, seq, index };
-    const { title } = sealer.open<RecordOf<'document'>>(bindingOf({ type: 'document', id }), edited).fields;
-    return { id, seq, index: Buffer.concat([indexOf(title), index.subarray(index.indexOf('\n') + 1)]) };
-  });
+  const catalogued = ctx.db.selectFrom('catalog_entries').select('title_seq').where('owner_id', '=', ownerId);
+  const rows = await ctx.db
+    .selectFrom('records')
+    .select(['id', 'sealed'])
+    .where('owner_id', '=', ownerId)
+    .where('type', '=', 'document')
+    .where('seq', 'not in', catalogued)
+    .execute();
+  return new Map(
+    rows.map(({ id, sealed }) => {
+      const { fields } = sealer.open<RecordOf<'document'>>(bindingOf({ type: 'document', id }), sealed);
+      return [id, searchable(fields.title ?? '')];
+    }),
+  );
 }
 
-/**
- * The documents whose title and text, between them, hold every word. Like a device's pull, it goes on from the last
- * change that it has seen, and a later entry replaces an earlier one. Entries that do not fit in memory are read each time.
- */
+/** The documents whose title and text, between them, hold every word. */
 export async function documentsWith(ctx: Context, ownerId: string, words: string[]): Promise<string[]> {
-  const [found, kept] = [new Set<string>(), new Map<string, Entry>()];
-  let [seenSize, keptSize] = [0, 0];
-  let entries = recentEntries(ctx).get(ownerId) ?? (await entriesAfter(ctx, ownerId));
-  while (entries.length > 0) {
-    for (const entry of entries) {
-      if (words.every((word) => entry.index.includes(word))) found.add(entry.id);
-      else found.delete(entry.id);
-      seenSize += sizeOf(entry);
-      if (seenSize > MEMORY) continue;
-      kept.delete(entry.id);
-      kept.set(entry.id, entry);
-      keptSize = seenSize;
+  const titles = await newerTitles(ctx, ownerId);
+  const found = new Set(
+    [...titles.keys()].filter((id) => words.every((word) => titles.get(id)?.includes(word))),
+  );
+  const shelf = await shelfOf(ctx, ctx.db, ownerId);
+  for (const number of shelf.numbers) {
+    const volume = await shelf.open(number);
+    let left = volume.documents;
+    for (const word of new Set(words)) {
+      const marks = left.length > 0 ? marksFor(volume, word) : '';
+      left = left.filter(
+        ({ id, title, mark }) => marks.includes(mark) || (titles.get(id) ?? title).includes(word),
+      );
     }
+    for (const { id } of left) found.add(id);
     await yieldToRequests();
-    entries = await entriesAfter(ctx, ownerId, entries.at(-1)?.seq);
   }
-  if (kept.size > 0) recentEntries(ctx).set(ownerId, [...kept.values()], { size: keptSize });
   return [...found];
 }

@@ -6,7 +6,7 @@ import { readerOf } from '../documents/download';
 import { type Context, perContext } from '../platform/context';
 import { afterCommit, type Db, transact } from '../platform/db/database';
 import { writeRegister } from '../sync/register-writer';
-import { indexOf } from './catalog';
+import { addToCatalog } from './catalog';
 import { type Extract, extract, READING_TIME_LIMIT } from './extract';
 import { languageFiles } from './languages';
 import { createReader } from './reader-process';
@@ -55,13 +55,12 @@ const store = (
       return found;
     });
     if (!record?.file) return;
+    await addToCatalog(ctx, trx, ownerId, record, text);
     const sealer = await ctx.keys.forOwner(trx, ownerId);
     await rowOf(trx, ownerId, id)
       .set({
         due_at: null,
         sealed_text: sealer.sealBytes(`text/${id}`, Buffer.from(text)),
-        sealed_index: sealer.sealBytes(`index/${id}`, indexOf(record.fields.title, text)),
-        indexed_seq: trx.selectFrom('registers').select('seq').where('owner_id', '=', ownerId),
         sealed_thumbnail: thumbnail ? sealer.seal(`thumbnail/${id}`, pictureOf(thumbnail)) : null,
       })
       .execute();

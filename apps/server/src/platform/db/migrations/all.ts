@@ -12,6 +12,7 @@ import { ratesByCurrency } from './100-rates-by-currency';
 import { security } from './110-security';
 import { arrivingFiles } from './120-arriving-files';
 import { indexedTitles } from './140-indexed-titles';
+import { catalog } from './160-catalog';
 
 /** Run in order of name. A released migration never changes. */
 export const migrations: Record<string, Migration> = {
@@ -28,4 +29,5 @@ export const migrations: Record<string, Migration> = {
   '110-security': security,
   '120-arriving-files': arrivingFiles,
   '140-indexed-titles': indexedTitles,
+  '160-catalog': catalog,
 };

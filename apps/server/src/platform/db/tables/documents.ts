@@ -15,12 +15,16 @@ export interface DocumentTables {
     /** Null once it is read. While it is being read, the time at which another process may take it over. */
     due_at: number | null;
     attempts: number;
-    /** The title and the words, in the form that searches compare. */
-    sealed_index: Buffer | null;
-    /** The version of the document's record that the title was taken from. */
-    indexed_seq: number | null;
     sealed_thumbnail: Buffer | null;
     sealed_text: Buffer | null;
+  };
+  catalog_volumes: { owner_id: string; number: number; sealed: Buffer };
+  catalog_entries: {
+    owner_id: string;
+    document_id: string;
+    volume: number;
+    /** The version of the document's record that the volume has its title from. */
+    title_seq: number;
   };
   /** Files to remove. Written with the deletion, so that a crash cannot leave one behind. */
   file_removals: { key: string };
