@@ -1,8 +1,9 @@
 import { minorUnits } from '../money/currencies';
 import { type Decimal, magnitude, toDecimal, toFixed } from '../money/decimal';
 import { readWith } from '../money/typed-amount';
+import { withWesternDigits } from '../text/digits';
 import { type Cell, textOf } from './cells';
-import { currencyNamedBy, PENCE } from './currencies';
+import { currencyNamedBy, namesCurrency, PENCE } from './currencies';
 import { scaleNamedBy, type Unit } from './units';
 
 type DecimalMark = '.' | ',';
@@ -20,14 +21,16 @@ const LONGEST = 60;
 // Most cells of a long file are of the first two forms, which need less work.
 const PLAIN = /^-?\d{1,15}(\.\d\d?)?$/;
 const BARE = /^-?\d[\d.,]*$/;
-const DRESSED = /^(\D*?(?:\p{L}\.)?)([.,]?\d[\d.,]*)(?:[eE]([+-]?\d{1,2}))?([a-zA-Z]*\.?)(\D*)$/u;
+const DRESSED =
+  /^(\D*?(?:\p{L}\.)?)([.,]?\d[\d.,]*)(?:[eE]([+-]?\d{1,2}))?([万萬만億亿억]|[a-zA-Z]*\.?)(\D*)$/u;
 
 /** "(€ 1.250,50)" is the digits 1.250,50, a minus and the sign €. */
 function partsOf(text: string): Parts | null {
   if (text.length > LONGEST) return null;
   if (BARE.test(text)) return { digits: text.replace('-', ''), isNegative: text[0] === '-', sign: '' };
-  const tight = text
+  const tight = withWesternDigits(text)
     .normalize('NFKC')
+    .replace(/^(about|around|approx|circa|ca)\b\.? |\p{Cf}/giu, '')
     // A space is kept only between two words, as in "2 Mio EUR".
     .replace(/['’]|\s(?![a-z])|(?<![a-z])\s/gi, '')
     // In "80,-", "80:-" and "80/-" the dash stands for no cents. Accountants write one by itself for zero.
@@ -51,7 +54,7 @@ function partsOf(text: string): Parts | null {
 export function isAmount(cell: Cell): boolean {
   if (typeof cell === 'object') return 'number' in cell;
   const sign = partsOf(cell)?.sign;
-  return sign === '' || Boolean(sign && currencyNamedBy(sign, 'SEK'));
+  return sign === '' || Boolean(sign && namesCurrency(sign));
 }
 
 /** Nobody who writes "$45,000" means 45, and a number with an exponent has no thousands. */
@@ -82,6 +85,14 @@ export function numberIn(cell: Cell, usualMark: DecimalMark): { value: Decimal; 
   return { value: parts.isNegative ? -size : size, sign: parts.sign };
 }
 
+function faultOf(sign = ''): string {
+  if (/(^|\P{L})[CD]R\.?$/iu.test(sign))
+    return 'is marked as a credit or a debit, which banks and ledgers mean in opposite ways. Write only debts with a minus.';
+  return /^[\p{L}\p{Sc}.]+$/u.test(sign)
+    ? 'is not an amount in a currency that we can tell.'
+    : 'is not an amount.';
+}
+
 /** The unit is that of the cell's row or column. Amounts are rounded to their currency's smallest coin. */
 export function readAmount(
   cell: Cell,
@@ -92,10 +103,7 @@ export function readAmount(
   // A cell's format is often a whole column's, and says less than a currency that is written out.
   const sign = stated && typeof cell === 'object' ? '' : number?.sign;
   const own = sign && currencyNamedBy(sign, stated ?? usual);
-  if (!number || (sign && !own))
-    return {
-      problem: `“${textOf(cell)}” is not an amount${/^[\p{L}\p{Sc}.]+$/u.test(sign ?? '') ? ' in a currency that we can tell' : ''}.`,
-    };
+  if (!number || (sign && !own)) return { problem: `“${textOf(cell)}” ${faultOf(sign)}` };
   if (own && stated && own !== stated)
     return { problem: `“${textOf(cell)}” is in ${own}, but the currency is given as ${stated}.` };
   const unit = own || stated || usual;

@@ -16,7 +16,11 @@ export interface NumberedRow {
 }
 
 /** Cut where it is too long to store anyway, so that no huge cell holds up the search for headings. */
-export const textCell = (text: string): string => text.trim().slice(0, 2 * limits.textLength);
+export const textCell = (text: string): string =>
+  text
+    .trim()
+    .slice(0, 2 * limits.textLength)
+    .replaceAll('\xa0', ' ');
 
 export const textOf = (cell: Cell | undefined): string =>
   typeof cell === 'object' ? ('number' in cell ? cell.number : cell.date) : (cell ?? '');

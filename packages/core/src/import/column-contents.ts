@@ -1,21 +1,46 @@
 import { magnitude, ONE } from '../money/decimal';
+import { withWesternDigits } from '../text/digits';
 import { isAmount, numberIn } from './amounts';
 import { type Cell, textOf } from './cells';
+import type { Role } from './columns';
 import { headingIn } from './headings';
 
 // What the first cells of a column show, where its heading leaves doubt.
 
 /** Ones and zeros alone are a yes or a no. */
-export const holdNumbers = (cells: Cell[]): boolean => cells.some((cell) => /\d\d|[2-9]/.test(textOf(cell)));
+export const holdNumbers = (cells: Cell[]): boolean =>
+  cells.some((cell) => /\d\d|[2-9]/.test(withWesternDigits(textOf(cell))));
 
-export const countNames = (cells: Cell[]): number =>
-  [...new Set(cells)].filter((cell) => /\p{L}/u.test(textOf(cell)) && !isAmount(cell)).length;
+export const isName = (cell: Cell): boolean => /\p{L}/u.test(textOf(cell)) && !isAmount(cell);
 
-/** With a word at the top, the real heading is that one. */
+const countNames = (cells: Cell[]) => [...new Set(cells)].filter(isName).length;
+
+/** Under an empty corner or a heading that we do not know: the column with the most different words. */
+export function likeliestNames<Column extends { role: Role; cells(): Cell[] }>(
+  columns: Column[],
+  among: Role[],
+): Column | undefined {
+  return among
+    .flatMap((role) => columns.filter((column) => column.role === role))
+    .map((column) => ({ column, names: countNames(column.cells()) }))
+    .filter(({ names }) => names > 0)
+    .sort((a, b) => b.names - a.names)[0]?.column;
+}
+
+/** Of those that are filled. */
+export function areMostly(cells: Cell[], fits: (cell: Cell) => boolean): boolean {
+  const filled = cells.filter(Boolean);
+  return filled.filter(fits).length > filled.length / 2;
+}
+
+export const areRowNumbers = (cells: Cell[]): boolean =>
+  cells.filter(isAmount).every((cell, place) => Number(textOf(cell)) === place + 1);
+
+/** With a word at the top, the real heading is that one, unless it is an error such as #REF!. */
 export const areAmounts = (cells: Cell[]): boolean =>
   holdNumbers(cells) &&
   !cells
-    .filter(Boolean)
+    .filter((cell) => cell && !textOf(cell).startsWith('#'))
     .slice(0, 1)
     .some((top) => /\p{L}{3}|\(k\)/u.test(textOf(top)) && !isAmount(top));
 

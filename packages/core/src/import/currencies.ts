@@ -43,6 +43,8 @@ const bySign = new Map(
     'cn¥': 'CNY',
     zł: 'PLN',
     kč: 'CZK',
+    руб: 'RUB',
+    грн: 'UAH',
     ft: 'HUF',
     fr: 'CHF',
     sfr: 'CHF',
@@ -54,14 +56,20 @@ const bySign = new Map(
   }).map(([sign, codes]) => [sign, codes.split(' ')]),
 );
 
-const byName = new Map(Object.entries(currencyNames).map(([code, name]) => [folded(name), code]));
+const byName = new Map(Object.entries(currencyNames).map(([code, name]) => [folded(name), [code]]));
+
+function currenciesCalled(text: string): string[] {
+  if (text === PENCE || text.toUpperCase() === 'GBX') return [PENCE];
+  if (isCurrency(text.toUpperCase())) return [text.toUpperCase()];
+  return bySign.get(text.toLowerCase().replace(/\.$/, '')) ?? byName.get(folded(text)) ?? [];
+}
+
+export const namesCurrency = (text: string): boolean => currenciesCalled(text).length > 0;
 
 /** A code in any case, a sign or a name. */
 export function currencyNamedBy(text: string, likely: string): string | undefined {
-  if (text === PENCE || text.toUpperCase() === 'GBX') return PENCE;
-  if (isCurrency(text.toUpperCase())) return text.toUpperCase();
-  const codes = bySign.get(text.toLowerCase().replace(/\.$/, ''));
+  const codes = currenciesCalled(text);
+  if (codes.includes(likely)) return likely;
   // Nothing but the owner's own currency tells the crowns apart.
-  if (codes) return codes.includes(likely) ? likely : codes.includes('SEK') ? undefined : codes[0];
-  return byName.get(folded(text));
+  return codes === bySign.get('kr') ? undefined : codes[0];
 }

@@ -1,4 +1,4 @@
-import { currencyNamedBy } from './currencies';
+import { namesCurrency } from './currencies';
 
 // A workbook keeps the £ of £1,200 in the cell's format, which the reading library does not hand out.
 // So it is written behind the number first, where the library's `parseNumber` sees it.
@@ -19,7 +19,7 @@ function signIn(format: string): string | undefined {
   const [, tagged] = /\[\$([^\]-][^\]]*)\]/.exec(format) ?? [];
   const literal = format.split(/(?<!&quot);/)[0]?.replace(/\[.*?\]|&quot;|[_*].|[\\\s#0?.,()-]/g, '');
   const sign = tagged ? (dollarsAndYen[tagged.toUpperCase()] ?? tagged.replace(/-.*/, '')) : literal;
-  return sign && !/[<>&]/.test(sign) && currencyNamedBy(sign, 'SEK') ? sign : undefined;
+  return sign && !/[<>&]/.test(sign) && namesCurrency(sign) ? sign : undefined;
 }
 
 /** By the style's place. */

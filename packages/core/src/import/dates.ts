@@ -1,6 +1,7 @@
 import { type CalendarDate, calendarDateSchema, utcDateOf } from '../dates/calendar-date';
 import { DAY, SPREADSHEET_DAY_ZERO } from '../dates/instant';
 import { monthNamed } from '../dates/typed-date';
+import { withWesternDigits } from '../text/digits';
 import { folded } from '../text/folded';
 import { type Cell, textOf } from './cells';
 
@@ -17,9 +18,9 @@ const TIME = /[t ]+(at )?\d{1,2}:\d\d.*$/;
 const DAY_AND_MONTH = /^(\d{1,2}) ?([-/.]) ?(\d{1,2}) ?\2 ?(\d\d|\d{4})$/;
 
 const plainOf = (cell: Cell) =>
-  folded(textOf(cell))
+  folded(withWesternDigits(textOf(cell)).replace(/\p{Cf}/gu, ''))
     .replace(
-      /^(current |market )?(value|balance|amount|worth|as of|as at|wert|saldo|stand|solde|valeur|valor)( (as of|as at|at|on|in|per|am|zum|au))?\W+(.*?)\)?$/,
+      /^(current |market )?(value|balance|amount|worth|as of|as at|wert|saldo|stand|solde|valeur|valore?|situacao)( (as of|as at|at|on|in|per|am|zum|au|al|em))?\W+(.*?)\)?$/,
       '$5',
     )
     .replace(TIME, '')
@@ -109,3 +110,7 @@ export function readDate(cell: Cell, { today, dateOrder, isHeading }: Reading): 
     return isHeading ? null : utcDateOf(SPREADSHEET_DAY_ZERO + Number.parseInt(text, 10) * DAY);
   return readNamed(text, today);
 }
+
+/** A date that is no number too, as a year, 2026.11 and a spreadsheet's count of days are. */
+export const isPlainlyDate = (cell: Cell, today: CalendarDate): boolean =>
+  !/^\d{4,}([.,]\d+)?$/.test(textOf(cell)) && readDate(cell, { today, dateOrder: 'dmy' }) !== null;

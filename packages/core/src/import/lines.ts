@@ -47,7 +47,7 @@ interface AmountColumn {
 const NO_VALUE = /^(n\/?a|null|none|\?)?$/i;
 
 export function lineReader(
-  { header, roles, unit: titled, debtColumns }: Table,
+  { header, roles, unit: titled, asOf, debtColumns }: Table,
   choices: Conventions & Choices,
 ) {
   const [lines, problems, totals] = [[] as Line[], [] as Problem[], [] as OwnTotal[]];
@@ -120,7 +120,7 @@ export function lineReader(
     role === 'owed' || (role === 'value' && /[1-9]/.test(textIn(cells, 'owed')));
 
   function entriesIn({ cells, row }: NumberedRow, filled: AmountColumn[]): Entry[] {
-    const rowDate = dateIn(textIn(cells, 'date'));
+    const rowDate = dateIn(textIn(cells, 'date')) ?? asOf?.date;
     const rowCurrency = currencyIn(textIn(cells, 'currency'));
     const { owned, owed } = details.ofRow(cells);
     const kindText = textIn(cells, 'kind');

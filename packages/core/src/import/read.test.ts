@@ -30,6 +30,7 @@ const EXPECTED = ['Müller savings bank EUR 1250.50 @2026-03-14', 'Card (USD 300
 test.each([
   ['as it is', CLEAN],
   ['with a byte-order mark and Windows line ends', `\uFEFF${CLEAN.replaceAll('\n', '\r\n')}`],
+  ['with spaces that do not break', CLEAN.replaceAll(' ', '\xa0')],
   ['as Excel’s Unicode text', Buffer.from(`\uFEFF${CLEAN.replaceAll(',', '\t')}`, 'utf16le')],
   [
     'with title, blank and total rows',
@@ -42,6 +43,10 @@ test.each([
   [
     'as an American sheet',
     'account_name, as of, balance, accountType\n"Müller savings", 3/14/2026, "€1,250.50", savings\nCard, 4/2/2026, ($300), CreditCard',
+  ],
+  [
+    'with Arabic digits and direction marks',
+    'Name,Type,Value,Currency,Date\nMüller savings,Bank,١٬٢٥٠٫٥٠,EUR,٢٠٢٦/٠٣/١٤\nCard,Loan,\u200f٣٠٠,USD,\u200f2026-04-02',
   ],
   [
     'with named months',
@@ -61,7 +66,7 @@ test('a workbook’s first usable sheet is read, with its own numbers and dates'
   ];
   const outcome = await read(
     await writeExcelFile([
-      { sheet: 'Cover', data: [['Hello']] },
+      { sheet: 'Cover', data: [['Hello'], ['Version', 3]] },
       { sheet: 'Money', data },
     ]).toBuffer(),
   );
@@ -90,6 +95,12 @@ describe('layouts', () => {
       'a column for each asset',
       'Month,Savings,Mortgage,Total,Change %\n2026-11,10,(90),-80,\n12/2026,12,0,12,115',
     ],
+    ['a year and a month', 'Year,Month,Savings,Mortgage\n2026,November,10,90\n,Dec,12,0'],
+    [
+      'a day, a month and a year',
+      'Tag;Monat;Jahr;Konto;Saldo\n30;11;26;Savings;10\n31;12;26;Savings;12\n30;11;26;Mortgage;90\n31;12;26;Mortgage;0',
+    ],
+    ['a year beside months', 'Name,Year,Oct,Nov,Dec\nSavings,2026,,10,12\nMortgage,2026,,90,0'],
   ])('%s', async (_layout, file) => expect(brief(await read(file))).toEqual(history));
 
   test('headings above rows say what is owed, and only real totals are dropped', async () => {
@@ -203,7 +214,7 @@ test('a huge cell costs only its row', async () => {
 });
 
 test('columns and kinds can be corrected', async () => {
-  const file = 'Thing,Bucks\nPiano,40';
+  const file = 'Thing,Bucks,Keys\nPiano,40,88';
   expect((await read(file)).problems[0].message).toContain('No column of values');
   const roles = { 0: 'name', 1: 'value' };
   const [{ key }] = (await read(file, { roles })).assets;
@@ -292,6 +303,32 @@ test('the year of bare months is asked, and runs on past December', async () => 
   ]);
 });
 
+test('a year that is written once does not hold past December, and a quarter means its end', async () => {
+  const outcome = await read('Year,Month,Piano\n2025,Dec,10\n,Jan,20');
+  expect([brief(outcome), outcome.problems[0].row]).toEqual([['Piano other USD 10.00 @2025-12-31'], 3]);
+  expect(brief(await read('Year,Quarter,Piano\n2025,Q2,10'))).toEqual(['Piano other USD 10.00 @2025-06-30']);
+});
+
+test.each([
+  ['Net worth as of 15 Dec 2026\nName,Value\nPiano,40', '2026-12-15', 'apply to the amounts'],
+  ['Name,Value,Seen\nPiano,40,2026-12-15', today, 'If “Seen” holds their dates'],
+  ['As of 03/04/2026\nName,Value,Bought\nPiano,40,2026-12-15', today, /^$/],
+])('a sheet with no column of dates is dated by its title, or today: %#', async (file, date, remark) => {
+  const { assets, problems } = await read(file);
+  expect([assets[0].history[0].date, problems[0]?.message ?? '']).toEqual([
+    date,
+    expect.stringMatching(remark),
+  ]);
+});
+
+test('a heading may count in ten thousands', async () =>
+  expect(brief(await read('項目,残高（万円）\nピアノ,12'))).toEqual(['ピアノ other JPY 120000']));
+
+test.each(['Purchase price', 'Account no', 'Quantity'])(
+  '“%s” is no value, though there is no other',
+  async (heading) => expect((await read(`Name,${heading}\nPiano,4000`)).assets).toEqual([]),
+);
+
 test('a row of amounts is never taken for the headings', async () => {
   expect((await read('Account,Alex,Sam\nChecking,2000,2050\nPension,7,8')).assets).toEqual([]);
   expect((await read('Piano,40\nBoat,50', { roles: { 0: 'name', 1: 'value' } })).assets).toHaveLength(2);
@@ -325,6 +362,19 @@ describe('a workbook', () => {
       limit,
     ),
   );
+
+  test.each(['1', 'true'])('counts its dates from 1904 if it says so with “%s”', async (yes) => {
+    const day = { value: new Date('2020-01-01'), format: 'dd/mm/yyyy' };
+    const parts = unzipSync(
+      await writeExcelFile([
+        ['Name', 'Value', 'Date'],
+        ['Piano', 40, day],
+      ]).toBuffer(),
+    );
+    const book = strFromU8(parts['xl/workbook.xml']).replace('<workbookPr', `$& date1904="${yes}"`);
+    const file = zipSync({ ...parts, 'xl/workbook.xml': strToU8(book) });
+    expect(brief(await read(file))).toEqual(['Piano other USD 40.00 @2024-01-02']);
+  });
 
   test('is not read from another sheet than the one that was named', async () =>
     expect(read(await withRow(''), { sheet: 'Loans' })).rejects.toThrow('no sheet called “Loans”'));

@@ -7,12 +7,11 @@ import { hasAmounts, isUsable } from './columns';
 import { type Conventions, conventionsOf } from './conventions';
 import { readDelimited } from './delimited';
 import { readGhostfolio } from './ghostfolio';
-import { findHeader } from './header';
 import { lineReader } from './lines';
 import { type Choices, type OnProgress, type Outcome, type Problem, Unreadable } from './outcome';
 import { outlineOf } from './outline';
 import { checkAgainstOwnTotal } from './own-total';
-import { endedEarly, withoutUnfilledDates } from './series';
+import { endedEarly, withoutChanges, withoutUnfilledDates } from './series';
 import { checkSheetSize } from './sheet-size';
 import { type Table, tableIn } from './table';
 import { doubtsAbout } from './table-doubts';
@@ -57,11 +56,23 @@ export async function openImport(
   return { sheets: [{ name: '', rows }], problems };
 }
 
-function chosenSheet(sheets: Sheet[], { sheet, today }: Choices): Sheet {
-  const chosen = sheet
-    ? sheets.find(({ name }) => name === sheet)
-    : (sheets.find(({ rows }) => isUsable(findHeader(rows, today).roles)) ??
-      sheets.find(({ rows }) => rows.length > 0));
+/** The first with headings that we know, or else the first that can be read at all. */
+function likeliestSheet(sheets: Sheet[], { currency, today }: Choices): Sheet | undefined {
+  const filled = sheets.filter(({ rows }) => rows.length > 0);
+  if (filled.length < 2) return filled[0];
+  let readable: Sheet | undefined;
+  for (const sheet of filled) {
+    const table = tableIn(sheet, { currency, today });
+    if ('answers' in table) readable ??= sheet;
+    else if (isUsable(table.roles) && table.inferred.length === 0) return sheet;
+    else if (isUsable(table.roles)) readable ??= sheet;
+  }
+  return readable ?? filled[0];
+}
+
+function chosenSheet(sheets: Sheet[], choices: Choices): Sheet {
+  const { sheet } = choices;
+  const chosen = sheet ? sheets.find(({ name }) => name === sheet) : likeliestSheet(sheets, choices);
   if (!chosen)
     throw new Unreadable(sheet ? `This file has no sheet called “${sheet}”.` : 'This file is empty.');
   checkSheetSize(
@@ -85,9 +96,11 @@ async function readTable(table: Table, choices: Choices & Conventions, onProgres
   );
   await onProgress?.(0.9);
 
-  const problems = [...doubtsAbout(table), ...reader.problems, ...outline.problems];
+  const problems = [...doubtsAbout(table, choices.today), ...reader.problems, ...outline.problems];
   const isGrid = roles.includes('period') || roles.includes('asset');
-  const entries = isGrid ? withoutUnfilledDates(outline.entries, problems) : outline.entries;
+  const entries = isGrid
+    ? withoutChanges(withoutUnfilledDates(outline.entries, problems), problems)
+    : outline.entries;
   const assets = assetsOf(entries, choices, problems);
   if ('message' in assets) return { problems: [assets] };
   await onProgress?.(1);

@@ -3,14 +3,17 @@ import { type Cell, textOf } from './cells';
 import {
   areAllocation,
   areAmounts,
+  areMostly,
   arePercentages,
   areSides,
-  countNames,
   holdNumbers,
+  isName,
+  likeliestNames,
 } from './column-contents';
 import { hasAmounts, type Role } from './columns';
-import { monthCalled, readDate } from './dates';
-import { bareWordsOf, usualHeadings } from './usual-headings';
+import { isPlainlyDate, monthCalled, readDate } from './dates';
+import { unitInHeading } from './units';
+import { bareWordsOf, isUsualHeading, usualHeadings } from './usual-headings';
 import { isStatistic, saysClosed, totalIn, wordsOf } from './vocabulary';
 
 interface Column {
@@ -21,12 +24,15 @@ interface Column {
   cells(): Cell[];
 }
 
+const firstWith = (role: Role, columns: Column[]) => columns.find((column) => column.role === role);
+
 /** Beside a price, an amount or a share is a number of units, and the total is the value. */
 const besidePrice: Record<string, string> = { amount: '', share: '', total: 'value' };
 
 /** "Assets" may stand above names or amounts, and "My share" above amounts or percentages. */
 function fits(role: Role, { words, cells }: Column): boolean {
   if (role === 'owed' || words === 'assets') return areAmounts(cells());
+  if (words === 'asset') return areMostly(cells(), isAmount) === (role === 'value');
   if (/^((my|our) share|owned)$/.test(words)) return arePercentages(cells()) === (role === 'share');
   return words !== 'status' || cells().some((cell) => saysClosed(textOf(cell)));
 }
@@ -53,15 +59,6 @@ function giveUsualRoles(columns: Column[]): void {
   }
 }
 
-/** Under an empty corner or a heading that we do not know: the column with the most different words. */
-function likeliestNames(columns: Column[], among: Role[]): Column | undefined {
-  return among
-    .flatMap((role) => columns.filter((column) => column.role === role))
-    .map((column) => ({ column, names: countNames(column.cells()) }))
-    .filter(({ names }) => names > 0)
-    .sort((a, b) => b.names - a.names)[0]?.column;
-}
-
 /** "Exported, 2026-12-31" is a title, and "Savings, 2000, 2050" an asset. */
 const isRunOfPeriods = ([first, second]: Column[]) =>
   first && second && !(Math.abs(Number(first.heading) - Number(second.heading)) > 1);
@@ -73,63 +70,93 @@ function roleBesideDates({ role, heading, cells }: Column): Role {
   return heading && !isDerived && holdNumbers(cells()) ? 'asset' : 'ignored';
 }
 
+/** Under an empty corner or a heading that we do not know: the first column, if only numbers stand beside its dates. */
+function leadingDates(columns: Column[], body: Cell[][], today: string): Column | undefined {
+  const top = body.find((row) => row.some(Boolean)) ?? [];
+  const place = top.findIndex(Boolean);
+  return isPlainlyDate(top[place] ?? '', today) && !top.slice(place + 1).some(isName)
+    ? columns[place]
+    : undefined;
+}
+
+/** The roles in a sheet with a column for each asset, if this is one. */
+function rolesBesideDates(columns: Column[], today: string): Role[] | undefined {
+  const dates = firstWith('date', columns)?.cells() ?? [];
+  if (!dates.some((cell) => readDate(cell, { today, dateOrder: 'dmy' }) ?? monthCalled(textOf(cell))))
+    return undefined;
+  const roles = columns.map(roleBesideDates);
+  const namesEachRow = ({ role, heading, cells }: Column) =>
+    role === 'ignored' &&
+    !isUsualHeading(heading, 'date') &&
+    !isStatistic(heading) &&
+    cells().every((cell, row) => !dates[row] || isName(cell));
+  const isList = roles.filter((role) => role === 'asset').length === 1 && columns.some(namesEachRow);
+  return isList ? undefined : roles;
+}
+
+function unheadedNames(columns: Column[]): Column | undefined {
+  const periods = columns.filter(({ role }) => role === 'period');
+  const describing: Role[] = ['ignored', 'kind', 'institution', 'location'];
+  if (isRunOfPeriods(periods)) return likeliestNames(columns, [...describing, 'date']);
+  if (firstWith('value', columns) ?? firstWith('owed', columns))
+    return likeliestNames(columns, [...describing, 'isLiability']);
+  const corners = columns.filter(({ words }) => /^(assets)?$/.test(words));
+  return periods[0] && likeliestNames(corners, ['ignored']);
+}
+
+/** "Balance (CAD), Balance (USD)", where each row fills one. If a row fills both, one is the other converted. */
+function valuesBeside(value: Column, columns: Column[], body: Cell[][]): Column[] {
+  const isFilled = (cell: Cell | undefined) => /[1-9]/.test(textOf(cell));
+  const isTotal = (row: number) => body[row]?.some((cell) => totalIn(textOf(cell)) === 'surely');
+  const alike = columns.filter(
+    (column) =>
+      column === value ||
+      (column.role === 'ignored' &&
+        bareWordsOf(column.heading) === bareWordsOf(value.heading) &&
+        unitInHeading(column.heading, '').currency),
+  );
+  const places = alike.map((column) => columns.indexOf(column));
+  return body.every(
+    (cells, row) => places.filter((place) => isFilled(cells[place])).length < 2 || isTotal(row),
+  )
+    ? alike
+    : [];
+}
+
 /** What each column would be for, if this row held the headings. */
 export function rolesOf(header: Cell[], body: Cell[][], today: string): Role[] {
-  const isDate = (cell: Cell, isHeading = false) => readDate(cell, { today, dateOrder: 'dmy', isHeading });
-  const isData = header.some((cell) => isAmount(cell) && !isDate(cell, true));
+  const isPeriod = (cell: Cell) => readDate(cell, { today, dateOrder: 'dmy', isHeading: true });
+  const isData = header.some((cell) => isAmount(cell) && !isPeriod(cell));
   const columns = header.map(
     (cell, place): Column => ({
       heading: textOf(cell),
       words: wordsOf(textOf(cell)),
-      role: !isData && isDate(cell, true) ? 'period' : 'ignored',
+      role: !isData && isPeriod(cell) ? 'period' : 'ignored',
       cells: () => body.map((row) => row[place] ?? ''),
     }),
   );
-  const all = (role: Role) => columns.filter((column) => column.role === role);
-  const give = (role: Role, column: Column | undefined) => column && Object.assign(column, { role });
+  function fill(role: Role, find: () => Column | undefined): void {
+    const column = firstWith(role, columns) ?? find();
+    if (column) column.role = role;
+  }
   giveUsualRoles(columns);
 
-  const [[name], [value], [share]] = [all('name'), all('value'), all('share')];
-  if (!name && (!value || /^(assets|total value)$/.test(value.words))) {
-    const below = body.find((row) => row.some(Boolean)) ?? [];
-    const corner = below.find(Boolean) ?? '';
-    if (
-      !all('date')[0] &&
-      !isData &&
-      !isAmount(corner) &&
-      isDate(corner) &&
-      countNames(below.filter((cell) => cell !== corner)) === 0
-    )
-      give('date', columns[below.indexOf(corner)]);
-    if (
-      all('date')[0]
-        ?.cells()
-        .some((cell) => isDate(cell) ?? monthCalled(textOf(cell)))
-    )
-      return columns.map(roleBesideDates);
+  const [value, share] = [firstWith('value', columns), firstWith('share', columns)];
+  if (!firstWith('name', columns) && (!value || /^(assets?|total value)$/.test(value.words))) {
+    if (!isData) fill('date', () => leadingDates(columns, body, today));
+    const roles = rolesBesideDates(columns, today);
+    if (roles) return roles;
   }
 
-  if (!all('isLiability')[0])
-    give(
-      'isLiability',
-      all('ignored').find(({ heading, cells }) => heading && areSides(cells())),
-    );
-  if (!name && isRunOfPeriods(all('period')))
-    give('name', likeliestNames(columns, ['ignored', 'kind', 'institution', 'location', 'date']));
-  else if (!name && (value || all('owed')[0]))
-    give('name', likeliestNames(columns, ['ignored', 'kind', 'institution', 'location', 'isLiability']));
-  else if (!name && all('period')[0])
-    give(
-      'name',
-      likeliestNames(
-        columns.filter(({ words }) => /^(assets)?$/.test(words)),
-        ['ignored'],
-      ),
-    );
+  fill('isLiability', () =>
+    columns.find(({ role, heading, cells }) => role === 'ignored' && heading && areSides(cells())),
+  );
+  fill('name', () => unheadedNames(columns));
+  for (const column of value ? valuesBeside(value, columns, body) : []) column.role = 'value';
   if (
     share?.words.startsWith('share') &&
     columns.some(({ role, cells }) => hasAmounts(role) && areAllocation(share.cells(), cells()))
   )
-    give('ignored', share);
+    share.role = 'ignored';
   return columns.map(({ role }) => role);
 }

@@ -2,6 +2,7 @@ import type { CalendarDate } from '../dates/calendar-date';
 import { onceFor } from '../once-for';
 import { type AssetFields, assetFieldsSchema, lastFourOf } from '../register/asset';
 import type { AssetGroup } from '../register/kinds';
+import { withWesternDigits } from '../text/digits';
 import { type Cell, textOf } from './cells';
 import type { Role } from './columns';
 import type { ImportedAsset } from './outcome';
@@ -34,7 +35,7 @@ const describingRoles: Role[] = [
 ];
 
 function shareIn(text: string): string {
-  const share = Number(text.replace(',', '.').replace(/[\s%]/g, ''));
+  const share = Number(withWesternDigits(text).replace(',', '.').replace(/[\s%]/g, ''));
   // A spreadsheet stores 50% as 0.5.
   const isFraction = share <= 1 && !text.includes('%');
   return String(Number((isFraction ? share * 100 : share).toFixed(4)));

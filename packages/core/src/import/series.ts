@@ -1,6 +1,9 @@
 import type { CalendarDate } from '../dates/calendar-date';
+import { type Decimal, toDecimal } from '../money/decimal';
 import type { Entry } from './lines';
 import type { ImportedAsset, Problem } from './outcome';
+import { isOwed, SHORT_SHEET } from './sums';
+import { groupNamedBy } from './vocabulary';
 
 // In a grid of assets and dates, each date is meant to give the whole picture.
 
@@ -14,6 +17,41 @@ export function withoutUnfilledDates(entries: Entry[], problems: Problem[]): Ent
   if (held < 2 || entries.length - filled.length < held) return entries;
   problems.push({ message: `Left out. After ${lastFilled} there are only zeros, as if not filled in yet.` });
   return filled;
+}
+
+/** What each name comes to on one date, and all of them together. */
+function pictureOn(date: Entry['date'], entries: Entry[]) {
+  const worth = new Map<string, Decimal>();
+  const of = (name: string) => worth.get(name) ?? 0n;
+  for (const entry of entries)
+    if (entry.date === date)
+      worth.set(
+        entry.stated.name,
+        of(entry.stated.name) + toDecimal(entry.amount) * (isOwed(entry) ? -1n : 1n),
+      );
+  const net = [...worth.values()].reduce((sum, one) => sum + one, 0n);
+  return { names: [...worth.keys()], of, without: (name: string) => net - of(name) };
+}
+
+/** In any language, the change since the date before gives itself away by its last two amounts. */
+export function withoutChanges(entries: Entry[], problems: Problem[]): Entry[] {
+  const dates = [...new Set(entries.map(({ date }) => date))].sort().slice(-3);
+  const [first, second, last] = dates.map((date) => pictureOn(date, entries));
+  if (!first || !second || !last || last.names.length > SHORT_SHEET) return entries;
+  const change = last.names.find((name) => {
+    const [earlier, latest] = [second.of(name), last.of(name)];
+    // A steady 500 beside savings that grow by 500 a month is chance.
+    if (!earlier || !latest || earlier === latest || groupNamedBy(name)) return false;
+    return (
+      earlier === second.without(name) - first.without(name) &&
+      latest === last.without(name) - second.without(name)
+    );
+  });
+  if (!change) return entries;
+  problems.push({
+    message: `Left out. “${change}” is what the others changed by from one date to the next.`,
+  });
+  return entries.filter(({ stated }) => stated.name !== change);
 }
 
 /** An empty cell may mean that nothing has changed, or that the account is closed. */

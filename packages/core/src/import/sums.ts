@@ -2,7 +2,7 @@ import { type Decimal, toDecimal } from '../money/decimal';
 import type { Entry } from './lines';
 import { groupNamedBy } from './vocabulary';
 
-const isOwed = ({ isNegative, stated, section }: Entry) =>
+export const isOwed = ({ isNegative, stated, section }: Entry): boolean =>
   isNegative || (stated.isLiability ?? (section ?? groupNamedBy(stated.name)) === 'liability');
 
 /** Above this many rows, some row is the sum of its neighbors by chance. */

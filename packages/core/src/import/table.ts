@@ -1,19 +1,26 @@
+import type { CalendarDate } from '../dates/calendar-date';
 import { isAmount } from './amounts';
 import { withYears } from './bare-months';
 import { type Cell, type NumberedRow, type Sheet, textOf } from './cells';
 import { isUsable, type Role } from './columns';
-import { findHeader } from './header';
+import { findHeader, SAMPLE_ROWS } from './header';
 import { headingIn, headsDebts } from './headings';
 import type { Choices, Question } from './outcome';
 import { stacked } from './side-by-side';
-import { type Unit, unitInTitle } from './units';
+import { withWholeDates } from './split-dates';
+import { dateAbove, type Titled, unitAbove } from './titles';
+import type { Unit } from './units';
+import { rolesByContents } from './unknown-headings';
 
 export interface Table {
   header: NumberedRow;
   roles: Role[];
+  /** The places of the columns that have their role from their cells, and not from a heading or the owner. */
+  inferred: number[];
   body: NumberedRow[];
-  /** A title that says what all amounts are in. */
-  unit?: Unit & { row: number; title: string };
+  unit?: Titled<Unit>;
+  /** Only where the table has no dates of its own. */
+  asOf?: Titled<{ date: CalendarDate }>;
   /** The sheet's name, a title or the heading of the names, where it says that debts follow. */
   debtTitles: { row: number; label: string }[];
   /** By place, where each asset has a column. */
@@ -43,7 +50,9 @@ function headerIn(sheet: Sheet, choices: Choices) {
       choices.today,
     ),
   });
-  const found = searched(stacked(sheet.rows.map((cells, index) => ({ cells, row: index + 1 }))));
+  const found = searched(
+    withWholeDates(stacked(sheet.rows.map((cells, index) => ({ cells, row: index + 1 })))),
+  );
   // Jan and Marc may have a column each.
   if (found.roles.includes('value') || found.roles.includes('asset')) return found;
   const dated = withYears(found.rows, sheet.name, choices);
@@ -58,7 +67,12 @@ export function tableIn(sheet: Sheet, choices: Choices): Table | Question {
   const first = rows[found.index] ?? { cells: [], row: 1 };
   const hasHeadings = isUsable(found.roles) || !first.cells.some(isAmount);
   const header = hasHeadings ? first : { row: first.row, cells: first.cells.map(() => '') };
-  const roles = corrected(found.roles, choices.roles);
+  const body = rows.slice(found.index + Number(hasHeadings));
+  const sample = body.slice(0, SAMPLE_ROWS).map(({ cells }) => cells);
+  const roles = corrected(rolesByContents(header.cells, found.roles, sample, choices.today), choices.roles);
+  const inferred = [...roles.keys()].filter(
+    (place) => found.roles[place] === 'ignored' && roles[place] !== 'ignored' && !choices.roles?.[place],
+  );
 
   const titles = rows.slice(0, found.index);
   const debtTitles = [{ row: 1, cells: [sheet.name] }, ...titles]
@@ -66,17 +80,14 @@ export function tableIn(sheet: Sheet, choices: Choices): Table | Question {
     .filter(({ label }) => headingIn(label)?.group === 'liability');
   if (headsDebts(textOf(header.cells[roles.indexOf('name')])))
     debtTitles.push({ row: header.row, label: 'Debts' });
-  const unit = titles
-    .map(({ row, cells }) => ({ row, title: cells.filter(Boolean).map(textOf).join(' ') }))
-    .map(({ row, title }) => ({ row, title, ...unitInTitle(title, choices.currency) }))
-    .find(({ currency, scale }) => scale || (currency && currency !== choices.currency));
-  const debtColumns = debtColumnsUnder(titles.at(-1)?.cells ?? [sheet.name], roles);
   return {
     header,
     roles,
-    body: rows.slice(found.index + Number(hasHeadings)),
-    unit,
+    inferred,
+    body,
+    unit: unitAbove(titles, choices),
+    asOf: roles.includes('date') || roles.includes('period') ? undefined : dateAbove(titles, choices),
     debtTitles,
-    debtColumns,
+    debtColumns: debtColumnsUnder(titles.at(-1)?.cells ?? [sheet.name], roles),
   };
 }

@@ -1,5 +1,6 @@
 import { isCurrency } from '../money/currencies';
 import { currencyNamedBy } from './currencies';
+import { monthCalled } from './dates';
 
 /** What a heading or a title says about the amounts below it. */
 export interface Unit {
@@ -9,28 +10,33 @@ export interface Unit {
 
 const scales = new Map(
   Object.entries({
-    'k tsd thousand thousands 000 000s': 1_000n,
+    'k tsd thousand thousands 000 000s tkr tys тыс 千 천': 1_000n,
+    '万 萬 만': 10_000n,
     'lakh lakhs lac lacs': 100_000n,
-    'm mn mio million millions': 1_000_000n,
-    'crore crores': 10_000_000n,
+    'm mn mio million millions mkr mln млн juta 百万 백만': 1_000_000n,
+    'crore crores 千万 천만': 10_000_000n,
+    '億 亿 억': 100_000_000n,
   }).flatMap(([words, scale]) => words.split(' ').map((word) => [word, scale] as const)),
 );
 
 export const scaleNamedBy = (word: string): bigint | undefined =>
   word ? scales.get(word.toLowerCase().replace('.', '')) : undefined;
 
-/** "k€" and "TEUR" are two words each. */
+/** "k€", "TEUR" and "万円" are two words each. "MARS" is no million pesos. */
 const wordsIn = (text: string): string[] =>
   text
     .replace(/\b([kKTM])(\p{Sc}|[A-Z]{3}\b)/gu, (word, prefix, sign) =>
-      sign.length === 1 || isCurrency(sign) ? `${prefix.replace('T', 'k')} ${sign}` : word,
+      sign.length === 1 || (isCurrency(sign) && !monthCalled(word))
+        ? `${prefix.replace('T', 'k')} ${sign}`
+        : word,
     )
+    .replace(/([百백千천]?[万萬만]|[千천億亿억])([円元원])/g, ' $1 $2')
     .match(/[A-Z]{0,2}\p{Sc}|\p{L}+|\d([\d., ]*\d)?s?/gu) ?? [];
 
 /** "Bob" and "Ron" are people, though their letters spell a code. */
 const currencyAmong = (words: string[], likely: string) =>
   words
-    .filter((word) => /\p{Sc}|../u.test(word) && !/^(Bob|Ron|[Aa]ll|ALL|[Tt]op|TOP)$/.test(word))
+    .filter((word) => !/^([A-Za-z]?|Bob|Ron|[Aa]ll|ALL|[Tt]op|TOP)$/.test(word))
     .map((word) => currencyNamedBy(word, likely))
     .find(Boolean);
 

@@ -9,8 +9,7 @@ export const wordsOf = (text: string): string =>
 
 const anyOf = (words: string) =>
   new RegExp(
-    `(^| )(${words
-      .trim()
+    `(^| )(${folded(words)
       .replace(/\s*[,\n]\s*/g, '|')
       .replaceAll(' ', ' ?')})s?( |$)`,
   );
@@ -29,7 +28,9 @@ const groupWords: [AssetGroup, RegExp][] = [
     anyOf(`loan, mortgage, debt, other liability, liability, liabilities, credit card, line of credit, overdraft, heloc, owed, payable, car finance
     kredit, baufinanzierung, kreditkarte, darlehen, hypothek, schulden, verbindlichkeiten, pret, emprunt, dette, hipoteca, prestamo, deuda
     credit immobilier, credit auto, credit conso, \\w+kredit, \\w+darlehen, passif, pasivo, passivo, tarjeta de credito
-    cartao de credito, financiamento, emprestimo, divida, mutuo, prestito, hypotheek, lening, \\w*schuld`),
+    cartao de credito, financiamento, emprestimo, divida, mutuo, prestito, hypotheek, lening, \\w*schuld
+    (bo|bolig|bil|studie|hus)lån, skulder, gjeld, gæld, \\w*laina, kredyt, pożyczka, hypotéka, \\w*hitel, kredi kartı, kredisi, h?utang
+    ипотека, кредит, долг, \\S*(ローン|負債|负债|贷款|房贷|车贷|대출|부채)`),
   ],
   [
     'insurance',
@@ -69,7 +70,7 @@ export function groupNamedBy(text: string): AssetGroup | undefined {
 }
 
 const TOTAL =
-  /(^| )(sub ?|grand )?(totals?|sum|summe|summa|suma|zwischensumme|gesamt(summe|wert|vermogen)?|totale|totaal|net worth|net assets|合計|合计|小計)( |$)/;
+  /(^| )(sub ?|grand )?(totals?|sum|summe|summa|suma|zwischensumme|gesamt(summe|wert|vermogen)?|totale|totaal|totalt|razem|yhteensa|osszesen|toplam|итого|net worth|net assets|合計|合计|总计|小計)( |$)/;
 const AFTER_TOTAL =
   /^((net|all|assets?|liabilities|debts?|loans?|value|worth|balance|accounts?|bank|cash|investments?|property|insurance|retirement|savings|pensions?|mortgages?|credit|cards|real estate|liquid|current|fixed|short|long|term|other|of|in|general|eur|usd|gbp|chf) ?)*$/;
 
@@ -78,7 +79,8 @@ export const isNetWorth = (text: string): boolean =>
     wordsOf(text),
   );
 
-const CHANGE = /^((monthly|yearly|annual|net) )?(change|growth|gain|difference)$/;
+const CHANGE =
+  /^((monthly|yearly|annual|net) )?(change|growth|gain|difference|differenz|veranderung|variation|variacion)$/;
 
 /** "Total assets" surely is one. "Total Bond Market" may be, if its amount agrees. */
 export function totalIn(text: string): 'surely' | 'perhaps' | undefined {

@@ -11,6 +11,8 @@ import { checkWorkbookSize } from './sheet-size';
 
 type Parts = Record<string, Uint8Array>;
 
+const BOOK = 'xl/workbook.xml';
+
 function parseNumber(text: string): Cell {
   const [digits, shownWith] = text.split(' ');
   return Number.isFinite(Number(digits)) ? { number: String(Number(digits)), shownWith } : text;
@@ -41,12 +43,15 @@ async function prepared(parts: Parts, onProgress?: OnProgress): Promise<Parts> {
   );
   await onProgress?.(0.1);
   checkWorkbookSize(sheets.map(({ xml }) => xml));
-  const withCurrencies = currenciesShownBy(strFromU8(parts['xl/styles.xml'] ?? new Uint8Array()));
+  const textIn = (name: string) => strFromU8(parts[name] ?? new Uint8Array());
+  const withCurrencies = currenciesShownBy(textIn('xl/styles.xml'));
   const changed: Parts = {};
   for (const { name, xml } of sheets) {
     await onProgress?.(0.2);
     changed[name] = strToU8(withCurrencies(xml).replace(/ t="e"(?=[^<>]*>)/g, ' t="str"'));
   }
+  // LibreOffice says "true" where dates count from 1904, and the reader knows only Excel's "1".
+  changed[BOOK] = strToU8(textIn(BOOK).replace('date1904="true"', 'date1904="1"'));
   await onProgress?.(0.3);
   return { ...parts, ...changed };
 }
