@@ -17,7 +17,7 @@ export interface ScreenProps {
   action?: ReactNode;
   footer?: ReactNode;
   width?: number;
-  /** False for a screen that holds a list of its own. */
+  /** False for a screen that holds a list of its own. It then scrolls only where the list would have no room. */
   scrolls?: boolean;
   /** It stands beside another screen, which is the main one. */
   isPane?: boolean;
@@ -56,7 +56,7 @@ export function Screen({
       style={[
         page,
         { paddingTop: back ? space.sm : gutter },
-        scrolls ? { paddingBottom: space.xl + insets.bottom } : { flex: 1 },
+        scrolls ? { paddingBottom: space.xl + insets.bottom } : { flexGrow: 1 },
       ]}
     >
       {back && (
@@ -82,7 +82,13 @@ export function Screen({
   return (
     <KeyboardAvoidingView behavior="padding" style={{ flex: 1, backgroundColor: colors.bg }}>
       <View style={{ flex: 1, paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right }}>
-        {scrolls ? <ScrollView keyboardShouldPersistTaps="handled">{content}</ScrollView> : content}
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          alwaysBounceVertical={scrolls}
+          contentContainerStyle={{ flexGrow: 1 }}
+        >
+          {content}
+        </ScrollView>
       </View>
       {footer && (
         <View
