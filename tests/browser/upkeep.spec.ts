@@ -229,20 +229,6 @@ test('hidden amounts stay hidden in a form, and a chosen look outlasts a reload'
   await expect(field(page, 'Current value')).toHaveValue('2000');
 });
 
-test('the keyboard reaches only the open tab, and a row’s focus ring lies inside its card', async ({
-  page,
-  owner,
-}) => {
-  await owner.push(dollars('Savings', '2000'));
-  await signIn(page, owner);
-  await openTab(page, 'Assets');
-  await button(page, 'Add').press('Shift+Tab');
-  await expect(page.locator('[aria-hidden=true] :focus')).toHaveCount(0);
-  await page.getByRole('radio', { name: 'Loans' }).press('Tab');
-  await expect(button(page, /^Savings/)).toBeFocused();
-  await expect(button(page, /^Savings/)).toHaveCSS('outline-offset', /^-/);
-});
-
 test('a long list draws only the rows in view, also behind another screen, and keeps its place', async ({
   page,
   owner,

@@ -12,6 +12,7 @@ import {
   launchSignedIn,
   looseFiles,
   moveApp,
+  openLink,
   phone,
   pickDate,
   press,
@@ -147,14 +148,22 @@ test('a link opens its screen, and notifications follow the plan', async () => {
   await waitFor(() => expect(phone.scheduled).toEqual([]));
 });
 
-test('a copy that comes to a new phone without its key is fetched again, after a sign-in that no link skips', async () => {
+test('a copy that comes to a new phone without its key is fetched again, and a link waits for the sign-in', async () => {
   const owner = await launchSignedIn();
-  await owner.push(newAsset({ amount: '5000', currency: 'USD' }));
+  const asset = newAsset({ amount: '5000', currency: 'USD' });
+  await owner.push(asset);
 
   phone.keychain.clear();
-  restart('assetorganizer://assets');
+  restart(`assetorganizer://asset/${asset.id}`);
   await signIn(owner);
-  await see('$5,000');
+  await see('Your net worth: $5,000');
+
+  phone.keychain.clear();
+  restart();
+  await see('Forgot your password?');
+  openLink('assetorganizer://settings');
+  await signIn(owner);
+  await see('Base currency');
 });
 
 test('a start while the keychain is locked can be tried again', async () => {

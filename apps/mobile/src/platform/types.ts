@@ -1,5 +1,6 @@
 import type { use } from 'echarts/core';
 import type { ComponentType, ReactNode, Ref } from 'react';
+import type { ViewProps } from 'react-native';
 
 // Each of these has a phone form in x.ts and a browser form in x.web.ts.
 
@@ -129,3 +130,13 @@ export interface Passkeys {
 export type Scheme = 'light' | 'dark';
 /** Sets the look of what the system draws, such as pickers. Without a scheme, the device decides. */
 export type ApplyScheme = (scheme?: Scheme) => void;
+
+/** Each as a path within the app, such as `/handover`. */
+export interface Links {
+  /** The one that started the app. */
+  first(): string;
+  onNext(listener: (path: string) => void): () => void;
+}
+
+/** Gives what a screen's outermost view needs, so that the keyboard finds its place again when the screen is uncovered. */
+export type UseFocusReturn = (isInFront: boolean) => Pick<ViewProps, 'onFocus'>;

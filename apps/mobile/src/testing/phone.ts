@@ -14,7 +14,12 @@ export const { phone } = globalThis;
 export const { moveApp } = phone;
 export let client: Client;
 let server: LiveServer;
-const backListeners = new Set();
+const [backListeners, linkListeners] = [new Set(), new Set()];
+
+const addingTo = (listeners) => (_event, listener) => {
+  listeners.add(listener);
+  return { remove: () => listeners.delete(listener) };
+};
 
 beforeAll(async () => {
   server = await startLiveServer();
@@ -31,15 +36,10 @@ beforeEach(() => {
     picked: undefined,
     shared: undefined,
   });
-  BackHandler.addEventListener = (_event, listener) => {
-    backListeners.add(listener);
-    return { remove: () => backListeners.delete(listener) };
-  };
+  BackHandler.addEventListener = addingTo(backListeners);
+  Linking.addEventListener = addingTo(linkListeners);
   AppState.currentState = 'active';
-  AppState.addEventListener = (_event, listener) => {
-    phone.appStateListeners.add(listener);
-    return { remove: () => phone.appStateListeners.delete(listener) };
-  };
+  AppState.addEventListener = addingTo(phone.appStateListeners);
 });
 
 /** Whatever the app has written beside its store, by the folder that it lies in. */
@@ -73,6 +73,11 @@ export function launch(link = 'assetorganizer://') {
 export function restart(link?: string) {
   screen.unmount();
   launch(link);
+}
+
+/** While the app runs. */
+export function openLink(url: string) {
+  for (const listener of linkListeners) listener({ url });
 }
 
 /** What a browser and this renderer let pass, and a phone does not. */
@@ -123,7 +128,6 @@ export async function signIn({ email }) {
   await type('E-mail', email);
   await type('Password', PASSWORD);
   await press('Sign in');
-  await see('Net worth');
 }
 
 /** Gives back the new owner, as another of their devices would reach the server. */
@@ -135,5 +139,6 @@ export async function launchSignedIn({ hasHandover = false } = {}) {
   }
   launch();
   await signIn(owner);
+  await see('Net worth');
   return owner;
 }

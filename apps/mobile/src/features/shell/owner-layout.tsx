@@ -1,9 +1,9 @@
 import { Stack } from 'expo-router';
 import { Platform } from 'react-native';
 import { ownerScreen } from './owner-screen';
-import { screenLayout } from './screen-layout';
 
 const OpenVault = ownerScreen('OpenVault');
+const [StackLayer, StackPage] = [ownerScreen('StackLayer'), ownerScreen('StackPage')];
 
 // Behind any other kind a browser gives a screen no size, and a list whose rows measure nothing draws them all.
 const presentation = Platform.OS === 'web' ? 'transparentModal' : 'card';
@@ -12,7 +12,9 @@ const presentation = Platform.OS === 'web' ? 'transparentModal' : 'card';
 export const OwnerLayout = () => (
   <Stack
     layout={({ children }) => <OpenVault>{children}</OpenVault>}
-    screenLayout={screenLayout}
+    screenLayout={({ route, children }) =>
+      route.name === '(tabs)' ? <StackLayer>{children}</StackLayer> : <StackPage>{children}</StackPage>
+    }
     screenOptions={{ headerShown: false, presentation }}
   />
 );

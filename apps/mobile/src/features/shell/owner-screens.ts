@@ -28,4 +28,5 @@ export { OwnRatesScreen } from '../settings/own-rates-screen';
 export { SettingsScreen } from '../settings/settings-screen';
 export { ImportScreen } from '../transfer/import-screen';
 export { OpenVault } from './open-vault';
+export { StackLayer, StackPage } from './screen-layout';
 export { TabsLayout } from './tabs-layout';

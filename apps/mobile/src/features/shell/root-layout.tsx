@@ -8,6 +8,7 @@ import { restoreSession, session } from '../../data/session';
 import { connection } from '../../platform/connection';
 import { onUncaughtError } from '../../platform/uncaught-errors';
 import { Theme, useColors } from '../../ui/theme';
+import { useAwaitedLink } from './awaited-link';
 import { ownerScreens } from './owner-screen';
 
 function RootScreens() {
@@ -25,6 +26,7 @@ function RootScreens() {
     const timer = setTimeout(ownerScreens.fetchAhead, SECOND);
     return () => clearTimeout(timer);
   }, []);
+  useAwaitedLink(status);
   const backgroundColor = useColors().bg;
   // The keychain refuses while the phone is locked. The error screen offers another try.
   if (failure) throw failure;

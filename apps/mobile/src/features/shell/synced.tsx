@@ -12,7 +12,7 @@ export const pendingNote = ({ pendingKeys }: Snapshot, type: string, id: string)
   pendingKeys.has(keyOf({ type, id })) && { icon: 'pending', text: 'Pending, waiting to connect' };
 
 /** Says how syncing stands, and holds back its content until the whole register has arrived once. */
-export function Synced({ children }: { children: ReactNode }) {
+export function Synced({ children }: { children?: ReactNode }) {
   const { isOffline, edits } = useVault();
   const snapshot = useSnapshot();
   return (

@@ -7,7 +7,8 @@ import { Text } from '../../ui/text';
 import { useColors, useLayout } from '../../ui/theme';
 import { radius, size, space } from '../../ui/tokens';
 import { Touchable } from '../../ui/touchable';
-import { screenLayout } from './screen-layout';
+import { followAwaitedLink } from './awaited-link';
+import { TabPage } from './screen-layout';
 
 const tabs = [
   { route: 'index', label: 'Overview', icon: 'overview' },
@@ -88,10 +89,11 @@ export function TabsLayout() {
   const [{ hasRail }, navigation] = [useLayout(), useNavigation()];
   // The router wrote the address before there were tabs to ask. Any change has it write that again.
   useEffect(() => navigation.setParams(undefined), [navigation]);
+  useEffect(followAwaitedLink, []);
   return (
     <Tabs
       tabBar={(props) => <TabBar {...props} />}
-      screenLayout={screenLayout}
+      screenLayout={({ children }) => <TabPage>{children}</TabPage>}
       screenOptions={{ headerShown: false, tabBarPosition: hasRail ? 'left' : 'bottom' }}
     />
   );

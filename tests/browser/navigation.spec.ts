@@ -1,0 +1,61 @@
+import { newAsset } from '@organizer/core/testing/changes';
+import { expect } from '@playwright/test';
+import { button, field, fill, heading, openTab, screen, signIn, test } from '../support/browser';
+import { PASSWORD } from '../support/client';
+
+test('a link waits for the sign-in and for the register, and is followed once', async ({ page, owner }) => {
+  async function enter() {
+    await fill(page, { 'E-mail': owner.email, Password: PASSWORD });
+    await button(page, 'Sign in').click();
+  }
+  const savings = newAsset();
+  await owner.push(savings);
+  await page.route('**/assets?*', (route) => route.abort(), { times: 1 });
+  await page.goto(`/app/asset/${savings.id}/edit`);
+  await enter();
+  await expect(screen(page)).toContainText(/Opening…You’re offline/);
+  await expect(field(page, 'Name')).toHaveValue('Savings');
+  await expect(page).toHaveURL(`/app/asset/${savings.id}/edit`);
+
+  await button(page, 'Back').click();
+  await openTab(page, 'Settings');
+  await button(page, 'Sign out').click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
+  await enter();
+  await expect(button(page, /^Bank 100/)).toBeVisible();
+});
+
+test('the keyboard reaches only the open tab, shows its ring inside a card, and finds its row after Back', async ({
+  page,
+  owner,
+}) => {
+  await owner.push(newAsset());
+  await signIn(page, owner);
+  await openTab(page, 'Assets');
+  await button(page, 'Add').press('Shift+Tab');
+  await expect(page.locator('[aria-hidden=true] :focus')).toHaveCount(0);
+  await page.getByRole('radio', { name: 'Loans' }).press('Tab');
+  await expect(button(page, /^Savings/)).toBeFocused();
+  await expect(button(page, /^Savings/)).toHaveCSS('outline-offset', /^-/);
+
+  await page.keyboard.press('Enter');
+  await button(page, 'Edit').press('Enter');
+  await expect(heading(page, 'Edit Savings')).toBeVisible();
+  await button(page, 'Back').press('Enter');
+  await expect(button(page, 'Edit')).toBeFocused();
+  await button(page, 'Back').press('Enter');
+  await expect(button(page, /^Savings/)).toBeFocused();
+});
+
+test('zoomed to 400%, where the search fills the window, the list can be scrolled to', async ({
+  page,
+  owner,
+}) => {
+  await owner.push(newAsset());
+  await page.setViewportSize({ width: 320, height: 256 });
+  await signIn(page, owner);
+  await openTab(page, 'Assets');
+  await heading(page, 'Assets').hover();
+  await page.mouse.wheel(0, 200);
+  await expect(button(page, /^Savings/)).toBeInViewport({ ratio: 1 });
+});
