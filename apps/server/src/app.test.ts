@@ -124,6 +124,13 @@ test.each([
   ['TRUST_PROXY', 'loopback, 10.0.0.0/8, fd00::1', '10.0.0.0/88'],
   ['S3_URL', 's3://bucket', 'https://store.example.com/'],
   ['S3_URL', 'https://store.example.com/bucket/prefix', 'https://id:secret@store.example.com/bucket'],
+  [
+    'SMTP_URL',
+    'smtps://me@example.com:12%23ab@mail.example.com',
+    'smtps://me@example.com:12#ab@mail.example.com',
+  ],
+  ['SMTP_URL', 'smtp://me:ab%2Fcd@mail.example.com', 'smtp://me:ab/cd@mail.example.com'],
+  ['DATABASE_URL', 'postgres://me:12%2Fab@db/organizer', 'postgres://me:12/ab@db/organizer'],
 ])('%s takes %s, and says what is wrong with %s', (name, good, bad) => {
   expect(readConfig({ [name]: good })[name]).toBe(good);
   expect(() => readConfig({ [name]: bad })).toThrow(`${name}: must be`);

@@ -14,6 +14,15 @@ const isProxy = (entry: string) =>
 
 const S3_FORM = 'must be s3://bucket or https://host/bucket, with no credentials in it';
 
+/** A bare `/` or `#` in the password ends the host early, which may still leave a valid address of the wrong machine. */
+function urlWithPassword(protocol: RegExp, form: string) {
+  const error = `must be ${form}. In the password, write % / ? # as %25 %2F %3F %23`;
+  return z.url({ protocol, error, abort: true }).refine((url) => {
+    const { pathname, hash } = new URL(url);
+    return !`${pathname}${hash}`.includes('@');
+  }, error);
+}
+
 const settingsSchema = z.object({
   HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce.number('must be a port number').int().min(1).max(65535).default(3000),
@@ -33,7 +42,7 @@ const settingsSchema = z.object({
   WEB_DIR: path.optional(),
   BACKUP_DIR: path.optional(),
   BACKUP_DAYS: z.coerce.number('must be a number of days').int().min(0).default(30),
-  DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/, error: 'must start with postgres://' }).optional(),
+  DATABASE_URL: urlWithPassword(/^postgres(ql)?$/, 'postgres://user:password@host/database').optional(),
   S3_URL: z
     .url({ error: S3_FORM, abort: true })
     .regex(/^(s3:\/|https?:\/\/[^/@]+)\/[^/@]+(\/|$)/, S3_FORM)
@@ -42,7 +51,10 @@ const settingsSchema = z.object({
   HEARTBEAT_URL: z
     .url({ protocol: /^https?$/, error: 'must be the address that your monitor gave you' })
     .optional(),
-  SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must start with smtp:// or smtps://' }).optional(),
+  SMTP_URL: urlWithPassword(
+    /^smtps?$/,
+    'smtps://user:password@host:465 or smtp://user:password@host:587',
+  ).optional(),
   MAIL_FROM: z.string().optional(),
   ALLOWED_SIGN_UPS: z.string().optional(),
   TRUST_PROXY: z
