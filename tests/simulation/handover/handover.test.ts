@@ -4,8 +4,6 @@ import { simulate } from './lives';
 const LIVES = Number(process.env.LIVES ?? 40);
 const PER_SERVER = Math.min(LIVES, 100);
 const seeds = Array.from({ length: Math.ceil(LIVES / PER_SERVER) }, (_, index) => index + 1);
-/** On PostgreSQL the order of concurrent work varies, and with it what the people in a run happen to do. */
-const replays = !process.env.TEST_DATABASE_URL;
 
 test.each(seeds)(
   `${PER_SERVER} lives with seed %i see no early release, no lost release and no duplicate grant`,
@@ -13,11 +11,12 @@ test.each(seeds)(
     const { faults, seen } = await simulate(seed, PER_SERVER);
     expect(faults).toEqual([]);
     if (process.env.LIVES) console.log(JSON.stringify(seen));
-    else if (replays) expect(Object.keys(seen).filter((trouble) => seen[trouble] === 0)).toEqual([]);
+    else expect(Object.keys(seen).filter((trouble) => seen[trouble] === 0)).toEqual([]);
   },
   300_000,
 );
 
-test.runIf(replays)('a seed replays exactly, mail for mail', async () => {
+// On PostgreSQL the order of concurrent work varies.
+test.skipIf(process.env.TEST_DATABASE_URL)('a seed replays exactly, mail for mail', async () => {
   expect(await simulate(1, 4)).toEqual(await simulate(1, 4));
 });

@@ -16,7 +16,7 @@ const OLD_RATES = 90 * DAY;
 
 export async function keyTrouble({ db, config }: Context): Promise<string | undefined> {
   if (await isRotationCut(db, config.MASTER_KEY_FILE))
-    return 'A rotation was cut short. To finish it, run: asset-organizer key rotate';
+    return 'A rotation was cut short, or undone by a restore. To finish it, run: asset-organizer key rotate';
   if ((await readState(db, 'exported_key_version')) !== String(currentKeyVersion(config.MASTER_KEY_FILE)))
     return 'No copy of the current master key was made. Run: asset-organizer key export FILE';
 }
