@@ -228,6 +228,8 @@ export async function simulate(seed: number, count: number) {
     await world.server.runJob();
   }
 
+  // As at any start. It is how the server knows later that its mailer has changed.
+  await world.server.runJob();
   for (let index = 0; index < count; index++) {
     const { id, email } = await world.server.addOwner({ email: `owner${index}@example.com` });
     const life: Life = {
