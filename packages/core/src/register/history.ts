@@ -33,7 +33,23 @@ export function historyDates(
   return dates.reverse();
 }
 
-/** Each asset counts at its latest value by that date, from its first value until it was closed. `dates` ascend. */
+/** An asset counts at its latest value by that date, from its first value until it was closed. */
+function addToEach(days: { date: CalendarDate; byCurrency: Map<string, Decimal> }[], asset: Asset): void {
+  const { history, closedOn } = asset;
+  let next = 0;
+  let amount = 0n;
+  for (const { date, byCurrency } of days) {
+    if (closedOn && closedOn <= date) return;
+    const before = next;
+    while ((history[next]?.date ?? '9999') <= date) next++;
+    const point = next > 0 && history[next - 1];
+    if (!point) continue;
+    if (next !== before) amount = countedAmount(asset, point.amount);
+    byCurrency.set(point.currency, (byCurrency.get(point.currency) ?? 0n) + amount);
+  }
+}
+
+/** `dates` ascend. */
 export function netWorthOverTime(
   assets: readonly Asset[],
   dates: readonly CalendarDate[],
@@ -41,19 +57,7 @@ export function netWorthOverTime(
 ): NetWorthPoint[] {
   // Summed by currency first, so that a date costs one conversion for each currency, not one for each asset.
   const days = dates.map((date) => ({ date, byCurrency: new Map<string, Decimal>() }));
-  for (const asset of assets) {
-    let next = 0;
-    let held: { currency: string; amount: Decimal } | undefined;
-    for (const { date, byCurrency } of days) {
-      if (asset.closedOn && asset.closedOn <= date) break;
-      const before = next;
-      while ((asset.history[next]?.date ?? '9999') <= date) next++;
-      const point = asset.history[next - 1];
-      if (point && next !== before)
-        held = { currency: point.currency, amount: countedAmount(asset, point.amount) };
-      if (held) byCurrency.set(held.currency, (byCurrency.get(held.currency) ?? 0n) + held.amount);
-    }
-  }
+  for (const asset of assets) addToEach(days, asset);
 
   return days.map(({ date, byCurrency }) => {
     const converted = [...byCurrency].map(([currency, amount]) => ratesOn(date)(amount, currency));
