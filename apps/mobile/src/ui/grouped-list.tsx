@@ -39,11 +39,12 @@ export function GroupedList<Item extends { id: string }>({ groups, renderRow, he
         'header' in entry ? (
           <SectionHeader {...entry.header} />
         ) : (
-          <View style={entry.isLast && { paddingBottom: space.md }}>
+          <>
             <CardSlice isFirst={entry.isFirst} isLast={entry.isLast}>
               {renderRow(entry.item)}
             </CardSlice>
-          </View>
+            {entry.isLast && <View style={{ height: space.md }} />}
+          </>
         )
       }
     />

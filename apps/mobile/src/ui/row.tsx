@@ -24,7 +24,14 @@ export interface RowProps extends Pick<PressableProps, 'role' | 'aria-checked'> 
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: 48, paddingHorizontal: space.lg, paddingVertical: 10 },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    minHeight: 48,
+    paddingHorizontal: space.lg,
+    paddingVertical: 10,
+  },
   // So that with large text an amount moves below its name, and is never cut.
   wrapping: { flex: 1, flexWrap: 'wrap', justifyContent: 'flex-end', rowGap: 2 },
 });
@@ -46,8 +53,9 @@ export function Row({
 }: RowProps) {
   const colors = useColors();
   const { fontScale } = useLayout();
+  const selection = isSelected && { backgroundColor: colors.accentSoft, borderRadius: 0 };
   const content = (
-    <Line gap="md" style={[styles.row, isSelected && { backgroundColor: colors.accentSoft }]}>
+    <>
       {leading}
       <Line style={styles.wrapping}>
         <View style={{ flexGrow: 1, flexBasis: 110 * fontScale }}>
@@ -60,11 +68,11 @@ export function Row({
         </View>
         {trailing}
       </Line>
-    </Line>
+    </>
   );
-  if (!onPress) return content;
+  if (!onPress) return <View style={[styles.row, selection]}>{content}</View>;
   return (
-    <Touchable {...access} onPress={onPress} style={ringInside}>
+    <Touchable {...access} onPress={onPress} style={[styles.row, ringInside, selection]}>
       {content}
     </Touchable>
   );

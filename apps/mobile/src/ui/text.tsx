@@ -1,3 +1,4 @@
+import { onceFor } from '@organizer/core/once-for';
 import { Text as NativeText, Platform, StyleSheet, type TextProps } from 'react-native';
 import { useColors, useLayout } from './theme';
 import { type Color, size, space, typeScale } from './tokens';
@@ -6,7 +7,13 @@ export const fontFamily = Platform.select({
   web: '-apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, Inter, sans-serif',
 });
 
-const styles = StyleSheet.create({ ...typeScale, text: { fontFamily, flexShrink: 1 } });
+const styles = StyleSheet.create({
+  ...typeScale,
+  text: { fontFamily, flexShrink: 1 },
+  amount: { textAlign: 'right', fontVariant: ['tabular-nums'] },
+});
+// A browser works a named style out once, and any other in every render.
+const inkOf = onceFor((color: string) => StyleSheet.create({ ink: { color } }).ink);
 
 interface Props extends TextProps {
   variant?: keyof typeof typeScale;
@@ -19,9 +26,7 @@ export function Text({
   style,
   ...props
 }: Props) {
-  return (
-    <NativeText {...props} style={[styles.text, styles[variant], { color: useColors()[color] }, style]} />
-  );
+  return <NativeText {...props} style={[styles.text, styles[variant], inkOf(useColors()[color]), style]} />;
 }
 
 const DIGIT_WIDTH = 0.58;
@@ -41,7 +46,7 @@ export function Figure({ children, ...props }: Props & { children: string }) {
 /** An amount in a row, with its converted value below it. */
 export function Amount({ value, converted }: { value: string; converted?: string | null }) {
   return (
-    <Text variant="row" style={{ textAlign: 'right', fontVariant: ['tabular-nums'] }}>
+    <Text variant="row" style={styles.amount}>
       {value}
       {converted ? <Text variant="secondary">{`\n${converted}`}</Text> : null}
     </Text>
