@@ -1,4 +1,4 @@
-import type { SQLiteDatabase } from 'expo-sqlite';
+import type { SQLiteDatabase, SQLiteStatement } from 'expo-sqlite';
 
 /** Run in order. A released step never changes. */
 const migrations = [
@@ -47,6 +47,15 @@ export async function databaseOn(db: SQLiteDatabase): Promise<Database> {
       await db.withTransactionAsync(() => db.execAsync(`${migration} pragma user_version = ${index + 1}`));
   }
 
+  // Preparing and finishing a statement are round trips too. One that has failed is not used again.
+  const prepared = new Map<string, SQLiteStatement>();
+  async function run(sql: string, json: string): Promise<void> {
+    const statement = prepared.get(sql) ?? (await db.prepareAsync(sql));
+    prepared.delete(sql);
+    await statement.executeAsync(json);
+    prepared.set(sql, statement);
+  }
+
   return {
     async readAll(table) {
       const rows = await db.getAllAsync<{ key: string; json: string }>(
@@ -57,7 +66,7 @@ export async function databaseOn(db: SQLiteDatabase): Promise<Database> {
     write(writes) {
       const statements = tables.flatMap((table) => statementsFor(table, writes[table] ?? []));
       const runAll = async () => {
-        for (const { sql, rows } of statements) await db.runAsync(sql, JSON.stringify(rows));
+        for (const { sql, rows } of statements) await run(sql, JSON.stringify(rows));
       };
       // A lone statement is a transaction already.
       return statements.length > 1 ? db.withTransactionAsync(runAll) : runAll();

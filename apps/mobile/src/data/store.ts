@@ -68,12 +68,13 @@ export function queueing({ changes }: Stored, added: SyncRecord[]): [string, Que
 }
 
 export async function openStore(database: Database): Promise<Store> {
-  const stored: Stored = {
-    records: await database.readAll('records'),
-    changes: await database.readAll('changes'),
-    uploads: await database.readAll('uploads'),
-    settings: await database.readAll('settings'),
-  };
+  const [records, changes, uploads, settings] = await Promise.all([
+    database.readAll<SyncRecord>('records'),
+    database.readAll<QueuedChange>('changes'),
+    database.readAll<Upload>('uploads'),
+    database.readAll('settings'),
+  ]);
+  const stored: Stored = { records, changes, uploads, settings };
   const snapshot = observable<Snapshot>({ ...stored, ...viewOf(stored) });
   let isWiped = false;
   let lastTurn: Promise<unknown> = Promise.resolve();

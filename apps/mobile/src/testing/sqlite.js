@@ -2,7 +2,10 @@
 export function asExpoDatabase(db) {
   return {
     execAsync: async (sql) => void db.exec(sql),
-    runAsync: async (sql, ...values) => db.prepare(sql).run(...values),
+    async prepareAsync(sql) {
+      const statement = db.prepare(sql);
+      return { executeAsync: async (...values) => statement.run(...values) };
+    },
     getFirstAsync: async (sql) => db.prepare(sql).get() ?? null,
     getAllAsync: async (sql) => db.prepare(sql).all(),
     async withTransactionAsync(work) {
