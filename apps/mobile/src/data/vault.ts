@@ -1,3 +1,4 @@
+import { SECOND } from '@organizer/core/dates/instant';
 import { addNetworkStateListener } from 'expo-network';
 import { openDatabaseAsync } from 'expo-sqlite';
 import { AppState } from 'react-native';
@@ -13,20 +14,31 @@ import { papersOn } from './papers';
 import { pull } from './pull';
 import { pushBatch } from './push';
 import { endSession } from './session';
-import { openStore } from './store';
+import { openStore, type Store } from './store';
 import { sendUploads } from './uploads';
 
-async function openDatabase(ownerId: string) {
+async function openStoreOf(ownerId: string): Promise<Store> {
   await databaseAccess.exclusively();
   const key = await databaseAccess.key();
   const db = await openDatabaseAsync(`owner-${ownerId}.db`);
   if (key) await db.execAsync(`pragma key = "x'${key}'"`);
-  return databaseOn(db);
+  return openStore(await databaseOn(db));
+}
+
+const openedAhead = new Map<string, Promise<Store>>();
+
+/** For the next `openVault`, which also hears of a failure. */
+export function openAhead(ownerId: string): void {
+  const opening = openStoreOf(ownerId);
+  opening.catch(() => {});
+  openedAhead.set(ownerId, opening);
 }
 
 /** One owner's copy on this device, and the work that keeps it in step with the server. */
 export async function openVault(ownerId: string) {
-  const store = await openStore(await openDatabase(ownerId));
+  const opening = openedAhead.get(ownerId) ?? openStoreOf(ownerId);
+  openedAhead.delete(ownerId);
+  const store = await opening;
   const isOffline = observable(false);
 
   // Pulling comes first, because it corrects the queue's stamps and notices a restored server.
@@ -49,7 +61,8 @@ export async function openVault(ownerId: string) {
     isOffline,
     papers,
     syncNow: sync.run,
-    edits: editsOn(store, catchUp),
+    // The screen shows an edit first.
+    edits: editsOn(store, () => setTimeout(catchUp, SECOND / 10)),
     remember: (name: string, value: unknown) => store.update(() => ({ settings: [[name, value]] })),
 
     /** Gives back the way to stop, which is for good. */

@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { Toaster, toast } from 'sonner';
 import type { Toasts } from './types';
 
@@ -6,12 +7,14 @@ export const toasts: Toasts = {
   Toaster: ({ children, box, text }) => (
     <>
       {children}
-      <Toaster
-        position="bottom-center"
-        offset={140}
-        mobileOffset={{ bottom: 140 }}
-        toastOptions={{ style: { ...box, ...text, pointerEvents: 'none' } }}
-      />
+      {useDeferredValue(true, false) && (
+        <Toaster
+          position="bottom-center"
+          offset={140}
+          mobileOffset={{ bottom: 140 }}
+          toastOptions={{ style: { ...box, ...text, pointerEvents: 'none' } }}
+        />
+      )}
     </>
   ),
   show: (message) => void toast(message),

@@ -23,7 +23,7 @@ export function onDemand<Module>(fetchModule: () => Promise<Module>) {
   }
 
   /** A failure is left for whoever needs it. */
-  const fetchAhead = () => void load().catch(() => {});
+  const fetchAhead = () => load().catch(() => undefined);
 
   return { useLoaded, fetchAhead };
 }

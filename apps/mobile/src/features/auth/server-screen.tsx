@@ -1,11 +1,12 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
-import { serverAddressSchema, serverUrl, setServerAddress } from '../../data/server-address';
+import { serverUrl, setServerAddress } from '../../data/server-address';
 import { FormField } from '../../ui/form-field';
 import { goBack } from '../../ui/screen';
 import { submitting } from '../shell/submit';
 import { AuthScreen } from './auth-screen';
+import { serverAddressSchema } from './typed-address';
 
 export function ServerScreen() {
   const form = useForm({

@@ -3,6 +3,7 @@ import { requestCode, requestReset, signIn } from '@organizer/core/api/auth';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
+import type { z } from 'zod';
 import { refusedFor } from '../../data/http';
 import { useObservable } from '../../data/observable';
 import { serverUrl } from '../../data/server-address';
@@ -19,11 +20,14 @@ import { awaitedCode } from './awaited-code';
 import { PasskeyButton } from './passkey-button';
 import { SecondFactorField } from './second-factor-field';
 
+type Body = typeof signIn.schema.body;
+
 export function SignInScreen() {
   const { status } = useObservable(session);
   const server = useObservable(serverUrl);
-  const form = useForm({
-    resolver: zodResolver(signIn.schema.body),
+  const form = useForm<z.input<Body>, unknown, z.output<Body>>({
+    // Put off until the first check, as building the schemas would hold up the first screen.
+    resolver: (...check) => zodResolver(signIn.schema.body)(...check),
     defaultValues: { email: '', password: '', secondFactor: '' },
   });
   const [isUnverified, setUnverified] = useState(false);

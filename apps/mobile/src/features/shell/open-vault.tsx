@@ -21,7 +21,7 @@ function OwnerScreens({ ownerId, children }: PropsWithChildren<{ ownerId: string
   useEffect(() => (typeof vault === 'object' ? vault.start() : undefined), [vault]);
 
   // While the store opens.
-  useEffect(charts.fetchAhead, []);
+  useEffect(() => void charts.fetchAhead(), []);
   if (typeof vault !== 'object') return <Opening hasFailed={vault === 'failed'} />;
   return (
     <VaultContext value={vault}>

@@ -1,4 +1,5 @@
 // One download for all that lies behind the sign-in. With one for each screen, Metro would put what they share into the first.
+export { openAhead } from '../../data/vault';
 export { AssetFormScreen } from '../assets/asset-form-screen';
 export { AssetListScreen } from '../assets/asset-list-screen';
 export { AssetScreen } from '../assets/asset-screen';

@@ -4,22 +4,18 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState } from 'react';
 import { sendCrash } from '../../data/crashes';
 import { useObservable } from '../../data/observable';
-import { restoreSession, session } from '../../data/session';
+import { session } from '../../data/session';
 import { connection } from '../../platform/connection';
 import { onUncaughtError } from '../../platform/uncaught-errors';
 import { Theme, useColors } from '../../ui/theme';
 import { useAwaitedLink } from './awaited-link';
 import { ownerScreens } from './owner-screen';
+import { startUp } from './start-up';
 
 function RootScreens() {
   const { status } = useObservable(session);
   const [failure, setFailure] = useState<unknown>();
-  useEffect(() => {
-    restoreSession().then(
-      () => session.get().status === 'signed-in' && ownerScreens.fetchAhead(),
-      setFailure,
-    );
-  }, []);
+  useEffect(() => void startUp().catch(setFailure), []);
   useEffect(() => onUncaughtError(sendCrash), []);
   // While the owner types their password.
   useEffect(() => {

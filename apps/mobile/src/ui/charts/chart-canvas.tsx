@@ -5,9 +5,6 @@ import { install as grid } from 'echarts/lib/component/grid/installSimple.js';
 import { useEffect, useRef } from 'react';
 import { chartRenderer } from '../../platform/chart-renderer';
 
-const { Surface, renderer, name } = chartRenderer;
-register([renderer, pieChart, lineChart, grid]);
-
 export interface ChartProps {
   option: EChartsCoreOption;
   width: number;
@@ -17,10 +14,13 @@ export interface ChartProps {
 
 /** For one size. A new option is merged into the last, which is far quicker than starting again. */
 export function ChartCanvas({ option, width, height, onPress }: ChartProps) {
+  const { Surface, renderer, name } = chartRenderer;
   const surface = useRef<HTMLElement>(null);
   const chart = useRef<EChartsType>(null);
 
   useEffect(() => {
+    // Not as this file loads, which is while the owner waits for their total. Repeats do nothing.
+    register([renderer, pieChart, lineChart, grid]);
     chart.current = init(surface.current, 'light', { renderer: name as 'svg', width, height });
     return () => chart.current?.dispose();
   }, [width, height]);

@@ -1,4 +1,4 @@
-import { serverAddressSchema } from './server-address';
+import { serverAddressSchema } from './typed-address';
 
 test.each([
   ['Organizer.Example.com', 'https://organizer.example.com'],
