@@ -1,4 +1,3 @@
-import cookie from '@fastify/cookie';
 import Fastify, { type RouteOptions } from 'fastify';
 import { serializerCompiler, validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
 import { guardRoutes } from './auth/guard';
@@ -36,7 +35,6 @@ export async function buildApp(ctx: Context, onRoute?: (route: RouteOptions) => 
     if (!Number(headers['content-length']) && !headers['transfer-encoding']) delete headers['content-type'];
     done();
   });
-  await app.register(cookie);
   await serveOpenApi(app);
 
   app.get(

@@ -1,3 +1,4 @@
+import cookie from '@fastify/cookie';
 import type { Feature } from '../platform/feature';
 import { credentialRoutes } from './credential-routes';
 import { forgetOldCodes } from './email-codes';
@@ -8,6 +9,7 @@ import { signInRoutes } from './sign-in-routes';
 
 export const auth: Feature = {
   routes(app, ctx) {
+    app.register(cookie);
     signInRoutes(app, ctx);
     sessionRoutes(app, ctx);
     credentialRoutes(app, ctx);

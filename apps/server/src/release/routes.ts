@@ -1,3 +1,4 @@
+import cookie from '@fastify/cookie';
 import { HOUR } from '@organizer/core/dates/instant';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import { z } from 'zod';
@@ -26,6 +27,7 @@ type Visit = FastifyRequest & { params: { token: string } };
 
 export async function releaseRoutes(app: App, ctx: Context): Promise<void> {
   await servePages(app, ctx);
+  await app.register(cookie);
   const pathOf = ({ params }: Visit) => `/release/${params.token}`;
 
   async function accessOf({ params }: Visit): Promise<Access | undefined> {

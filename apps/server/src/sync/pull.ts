@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import type { Context } from '../platform/context';
 import type { Db } from '../platform/db/database';
 import { prepared } from '../platform/db/prepared';
@@ -12,8 +13,9 @@ type Since = { ownerId: string; after: number };
 const changed = (db: Db, { ownerId, after }: Since) =>
   db.selectFrom('records').where('owner_id', '=', ownerId).where('seq', '>', after).orderBy('seq');
 
+// With the limit as a parameter, SQLite would plan the query anew each time.
 const sizesOfChanged = prepared((db, since: Since) =>
-  changed(db, since).select(['seq', 'bytes']).limit(PAGE_RECORDS),
+  changed(db, since).select(['seq', 'bytes']).limit(sql.lit(PAGE_RECORDS)),
 );
 
 /** One page of the answer to a pull, as JSON. Records are sealed as JSON, so they are joined and never parsed. */

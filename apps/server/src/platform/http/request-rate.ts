@@ -12,6 +12,12 @@ export async function limitRequestRate(app: App, config: Config): Promise<void> 
     max: 3_000,
     keyGenerator: clientOf,
     timeWindow: MINUTE,
+    // Only a refusal says how the count stands.
+    addHeadersOnExceeding: {
+      'x-ratelimit-limit': false,
+      'x-ratelimit-remaining': false,
+      'x-ratelimit-reset': false,
+    },
     errorResponseBuilder: () =>
       new ApiError(429, 'too_many_requests', 'Too many requests. Please wait a minute.'),
   });
