@@ -20,7 +20,7 @@ export const textCell = (text: string): string =>
   text
     .trim()
     .slice(0, 2 * limits.textLength)
-    .replaceAll('\xa0', ' ');
+    .replace(/\xa0/g, ' ');
 
 export const textOf = (cell: Cell | undefined): string =>
   typeof cell === 'object' ? ('number' in cell ? cell.number : cell.date) : (cell ?? '');

@@ -142,6 +142,8 @@ test.each([
   ['a month that spells a currency', 'Nom,FÉVRIER 2026,MARS 2026/Livret,1,900', 0],
   ['an error at the top of the debts', 'Name,Value,Owed/A,500,#DIV!/B,500,100', 1],
   ['years as a program writes them', 'Year,Month,A/2025.0,12.0,10/2026.0,1.0,900', 0],
+  ['a country that spells a currency', 'Name,Value,Country/A,900,FR', 0],
+  ['an owner who spells a currency', 'Name,Value,Owner/College for Elaina,900,Bob', 0],
   ['estimates', 'Name,Value/A,about 400/B,ca. 500', 0],
   ['dates that look like headings', 'Libellé;Montant;Date/Livret;400,00;31.12.2026/Maison;500;31.12.2026', 0],
 ])('%s', async (_layout, rows, remarks) => {

@@ -68,16 +68,20 @@ function downRows(lines: Line[], hasMergedKinds: boolean): Outline {
 
   const headingRows = headingRowsIn(lines);
 
+  function remarkOn(label: string, { kindText }: Entry, section?: AssetGroup): string | undefined {
+    const { named, isDoubtful, heading, isStatistic } = meaningOf(label);
+    const isDebtByPlace = section === 'liability' && !headings.isUnderDebts() && !kindText;
+    if (isDebtByPlace && (named ? named !== 'liability' : kindAbove))
+      return `“${label}” is taken as a debt, from what stands above it.`;
+    if (isDoubtful && !heading?.group) return doubtfulTotal(label);
+    return isStatistic && !kindText ? `“${label}” may be no asset, but it is counted.` : undefined;
+  }
+
   function count({ row, label, entries: found }: Line, first: Entry): void {
     const meaning = meaningOf(label);
     if (first.kindText && hasMergedKinds) kindAbove = meaningOf(first.kindText).named;
     const section = kindAbove ?? headings.group();
-    const isDebtByPlace = section === 'liability' && !headings.isUnderDebts() && !first.kindText;
-    const remark =
-      isDebtByPlace && (meaning.named ?? (kindAbove ? 'other' : section)) !== 'liability'
-        ? `“${label}” is taken as a debt, from what stands above it.`
-        : (meaning.isDoubtful && !meaning.heading?.group && doubtfulTotal(label)) ||
-          (meaning.isStatistic && !first.kindText && `“${label}” may be no asset, but it is counted.`);
+    const remark = remarkOn(label, first, section);
     if (remark && !meaning.isRemarked) problems.push({ row, message: remark });
     meaning.isRemarked ||= Boolean(remark);
     for (const entry of found) {

@@ -1,3 +1,4 @@
+import { isCurrency } from '../money/currencies';
 import { isAmount } from './amounts';
 import { type Cell, textOf } from './cells';
 import { areMostly, areRowNumbers, likeliestNames } from './column-contents';
@@ -24,6 +25,14 @@ function amountsAmong(columns: Column[], today: string): Column[] {
   return found.length > 1 ? found.filter(({ heading }) => bareWordsOf(heading) === 'total') : found;
 }
 
+/** An owner called Bob and the country FR spell currencies too, so one cell must leave no doubt. */
+function currenciesAmong(columns: Column[]): Column[] {
+  const isPlain = (text: string) => /\p{Sc}/u.test(text) || (isCurrency(text) && !/BOB|RON|ALL/.test(text));
+  return holding(columns, (cell) => namesCurrency(textOf(cell))).filter(({ cells }) =>
+    cells().map(textOf).some(isPlain),
+  );
+}
+
 function pastDatesAmong(columns: Column[], today: string): Column[] {
   const isAhead = (cell: Cell) => (readDate(cell, { today, dateOrder: 'dmy' }) ?? today) > today;
   return holding(columns, (cell) => isPlainlyDate(cell, today)).filter(({ cells }) => !cells().some(isAhead));
@@ -46,7 +55,7 @@ export function rolesByContents(header: Cell[], known: Role[], body: Cell[][], t
     if (only && !rival) only.role = role;
   }
 
-  give('currency', (unused) => holding(unused, (cell) => namesCurrency(textOf(cell))));
+  give('currency', currenciesAmong);
   if (!known.some(hasAmounts)) {
     give('value', (unused) => amountsAmong(unused, today));
     give('date', (unused) => pastDatesAmong(unused, today));

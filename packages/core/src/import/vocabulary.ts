@@ -29,7 +29,7 @@ const groupWords: [AssetGroup, RegExp][] = [
     kredit, baufinanzierung, kreditkarte, darlehen, hypothek, schulden, verbindlichkeiten, pret, emprunt, dette, hipoteca, prestamo, deuda
     credit immobilier, credit auto, credit conso, \\w+kredit, \\w+darlehen, passif, pasivo, passivo, tarjeta de credito
     cartao de credito, financiamento, emprestimo, divida, mutuo, prestito, hypotheek, lening, \\w*schuld
-    (bo|bolig|bil|studie|hus)lån, skulder, gjeld, gæld, \\w*laina, kredyt, pożyczka, hypotéka, \\w*hitel, kredi kartı, kredisi, h?utang
+    (bo|bolig|bil|studie|hus)lån, skulder, gjeld, gæld, (asunto|auto|opinto)laina, kredyt, pożyczka, hypotéka, \\w*hitel, kredi kartı, kredisi, h?utang
     ипотека, кредит, долг, \\S*(ローン|負債|负债|贷款|房贷|车贷|대출|부채)`),
   ],
   [
