@@ -24,6 +24,9 @@ test('a spreadsheet is previewed, corrected, imported twice and undone, and an e
   await owner.upload({ title: 'Deed' }, await makePdf('Deed'));
   await signIn(page, owner);
   await page.goto('/app/import');
+  await chooseFile(page, 'list.csv', Buffer.from('Name,Color\nPiano,black'));
+  await expect(screen(page)).toContainText('No asset could be read. No column of values');
+  await button(page, 'Choose another file').click();
   await chooseFile(
     page,
     'mine.csv',

@@ -107,3 +107,26 @@ test('on a wide screen a match shows its passage, however many there are, and op
   await expect(page.getByLabel('A mooring lease, page 1')).toBeVisible();
   await expect(page.getByText('61 documents')).toBeVisible();
 });
+
+test('saving while files are still being checked loses none of them', async ({ page, owner }) => {
+  await signIn(page, owner);
+  await openTab(page, 'Documents');
+  await button(page, 'Upload').click();
+  const finishChecking = await page.evaluateHandle(() => {
+    const digest = crypto.subtle.digest.bind(crypto.subtle);
+    const { promise, resolve } = Promise.withResolvers();
+    crypto.subtle.digest = async (algorithm, bytes) => {
+      if (bytes.byteLength > 50_000) await promise;
+      return digest(algorithm, bytes);
+    };
+    return resolve;
+  });
+  await chooseFiles(page, { 'small.pdf': await makePdf('A'), 'large.pdf': await makePdf('B', 100_000) });
+  await expect(field(page, 'Title')).toHaveCount(1);
+  await button(page, 'Save').click();
+  await expect(screen(page).getByRole('alert')).toContainText('still being checked');
+  await finishChecking.evaluate((finish) => finish());
+  await expect(field(page, 'Title')).toHaveCount(2);
+  await button(page, 'Save').click();
+  await expect(screen(page)).toContainText('Contracts2 documents');
+});

@@ -2,6 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { limits } from '@organizer/core/limits';
 import { documentFieldsSchema } from '@organizer/core/register/document';
 import { fileExtensions, titleFor } from '@organizer/core/register/file-types';
+import { countOf } from '@organizer/core/text/count';
 import { formatFileSize } from '@organizer/core/text/file-size';
 import { useFocusEffect, useLocalSearchParams } from 'expo-router';
 import { useCallback, useRef, useState } from 'react';
@@ -47,10 +48,12 @@ export function UploadScreen() {
   /** By their hashes, so that a file chosen twice is there once. */
   const files = useRef(new Map<string, PickedFile>()).current;
   const [problems, setProblems] = useState<string[]>([]);
+  const [unchecked, setUnchecked] = useState(0);
 
   const take = useCallback(
     async (picked: PickedFile[]) => {
       const refusals: string[] = [];
+      setUnchecked((count) => count + picked.length);
       for (const file of picked) {
         const found =
           files.size < limits.filesAtOnce
@@ -61,6 +64,7 @@ export function UploadScreen() {
           files.set(found.sha256, file);
           append({ ...found, title: titleFor(file.name), expiresOn: '' }, { shouldFocus: false });
         }
+        setUnchecked((count) => count - 1);
       }
       setProblems(refusals);
     },
@@ -75,6 +79,10 @@ export function UploadScreen() {
   );
 
   const submit = submitting(form, async ({ papers, ...filing }) => {
+    if (unchecked > 0)
+      return form.setError('root', {
+        message: 'Some files are still being checked. Save again in a moment.',
+      });
     if (papers.length === 0) return setProblems(['Choose a file first.']);
     for (const { sha256, ...details } of papers) {
       // Gone from the map once saved, so that a second try after a failure adds nothing twice.
@@ -110,6 +118,7 @@ export function UploadScreen() {
       )}
       <Text variant="secondary">{`PDFs or images of up to ${formatFileSize(limits.fileBytes)} each.${onDrop ? ' You can also drop them here.' : ''}`}</Text>
       {denial}
+      {unchecked > 0 && <Text role="status">{`Checking ${countOf(unchecked, 'file')}…`}</Text>}
       <ErrorNote message={problems.join('\n')} />
       <FilingFields {...form.watch()} onChange={(filing) => form.setValues(filing, { shouldDirty: true })} />
       {fields.map(({ id, sha256 }, index) => {

@@ -8,7 +8,7 @@ import { Card } from '../../ui/card';
 import { Progress } from '../../ui/progress';
 import { Screen } from '../../ui/screen';
 import { Column, Line } from '../../ui/stack';
-import { ErrorNote } from '../../ui/status';
+import { Banner, ErrorNote } from '../../ui/status';
 import { Figure, Text } from '../../ui/text';
 import { size } from '../../ui/tokens';
 import { NoRateNotice } from '../assets/notices';
@@ -59,6 +59,14 @@ export function ImportPreview({ file, onClose }: { file: PickedFile; onClose(): 
             <Button key={label} variant="outline" label={label} onPress={() => choose(choice)} />
           ))}
         </Card>
+      )}
+      {outcome && !outcome.question && plan.length === 0 && (
+        <Banner
+          icon="alert"
+          tone="warn"
+          lead="No asset could be read."
+          text={outcome.problems[0]?.message ?? 'It needs a name and a value for each.'}
+        />
       )}
       {plan.length > 0 && (
         <Card>

@@ -39,7 +39,7 @@ export function ImportSettings({
           options={sheets}
           nameOf={String}
           value={sheet}
-          onChange={(sheet) => choose({ sheet, roles: {}, groups: {} })}
+          onChange={(sheet) => choose({ sheet, roles: {}, groups: {}, firstYear: undefined })}
         />
       )}
       <Field
