@@ -124,7 +124,7 @@ test('saving while files are still being checked loses none of them', async ({ p
   await chooseFiles(page, { 'small.pdf': await makePdf('A'), 'large.pdf': await makePdf('B', 100_000) });
   await expect(field(page, 'Title')).toHaveCount(1);
   await button(page, 'Save').click();
-  await expect(screen(page).getByRole('alert')).toContainText('still being checked');
+  await expect(page.getByRole('alert')).toContainText('still being checked');
   await finishChecking.evaluate((finish) => finish());
   await expect(field(page, 'Title')).toHaveCount(2);
   await button(page, 'Save').click();
