@@ -33,6 +33,9 @@ export function areMostly(cells: Cell[], fits: (cell: Cell) => boolean): boolean
   return filled.filter(fits).length > filled.length / 2;
 }
 
+export const showCurrencies = (cells: Cell[]): boolean =>
+  cells.some((cell) => isAmount(cell) && numberIn(cell, '.')?.sign);
+
 export const areRowNumbers = (cells: Cell[]): boolean =>
   cells.filter(isAmount).every((cell, place) => Number(textOf(cell)) === place + 1);
 

@@ -329,6 +329,12 @@ test.each(['Purchase price', 'Account no', 'Quantity'])(
   async (heading) => expect((await read(`Name,${heading}\nPiano,4000`)).assets).toEqual([]),
 );
 
+test('local amounts are read only if their currencies are known', async () => {
+  const sheet = (amount) => `Account,Local amount,Rate,In USD\nDubai,${amount},0.25,100`;
+  expect(brief(await read(sheet('AED 400')))).toEqual(['Dubai other AED 400.00']);
+  expect(brief(await read(sheet('400')))).toEqual([]);
+});
+
 test('a row of amounts is never taken for the headings', async () => {
   expect((await read('Account,Alex,Sam\nChecking,2000,2050\nPension,7,8')).assets).toEqual([]);
   expect((await read('Piano,40\nBoat,50', { roles: { 0: 'name', 1: 'value' } })).assets).toHaveLength(2);

@@ -9,6 +9,7 @@ import {
   holdNumbers,
   isName,
   likeliestNames,
+  showCurrencies,
 } from './column-contents';
 import { hasAmounts, type Role } from './columns';
 import { isPlainlyDate, monthCalled, readDate } from './dates';
@@ -30,7 +31,10 @@ const firstWith = (role: Role, columns: Column[]) => columns.find((column) => co
 const besidePrice: Record<string, string> = { amount: '', share: '', total: 'value' };
 
 /** "Assets" may stand above names or amounts, and "My share" above amounts or percentages. */
-function fits(role: Role, { words, cells }: Column): boolean {
+function fits(role: Role, { words, cells }: Column, columns: Column[]): boolean {
+  // A local amount is of no use unless something names its currency.
+  if (words.startsWith('local '))
+    return showCurrencies(cells()) || columns.some(({ heading }) => isUsualHeading(heading, 'currency'));
   if (role === 'owed' || words === 'assets') return areAmounts(cells());
   if (words === 'asset') return areMostly(cells(), isAmount) === (role === 'value');
   if (/^((my|our) share|owned)$/.test(words)) return arePercentages(cells()) === (role === 'share');
@@ -52,7 +56,8 @@ function giveUsualRoles(columns: Column[]): void {
   for (const [role, headings] of usualHeadings) {
     const [first, ...others] = headings.flatMap((heading) =>
       columns.filter(
-        (column, place) => column.role === 'ignored' && forms[place]?.includes(heading) && fits(role, column),
+        (column, place) =>
+          column.role === 'ignored' && forms[place]?.includes(heading) && fits(role, column, columns),
       ),
     );
     if (first) (others.find((other) => isConvertedInto(first, other)) ?? first).role = role;
