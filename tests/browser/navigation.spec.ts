@@ -59,3 +59,22 @@ test('zoomed to 400%, where the search fills the window, the list can be scrolle
   await page.mouse.wheel(0, 200);
   await expect(button(page, /^Savings/)).toBeInViewport({ ratio: 1 });
 });
+
+test('the browser’s own Back and reload ask before typed text is lost', async ({ page, owner }) => {
+  const goBack = () => page.evaluate(() => history.back());
+  await signIn(page, owner);
+  await button(page, 'Add an asset').click();
+  await field(page, 'Name').pressSequentially('Piano');
+  await goBack();
+  await button(page, 'Keep editing').click();
+  await expect(page).toHaveURL('/app/asset/new');
+
+  const asking = page.waitForEvent('dialog');
+  await page.evaluate(() => void setTimeout(() => location.reload()));
+  await (await asking).dismiss();
+  await expect(field(page, 'Name')).toHaveValue('Piano');
+
+  await goBack();
+  await button(page, 'Leave').click();
+  await expect(heading(page, 'Overview')).toBeVisible();
+});

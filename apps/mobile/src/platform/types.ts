@@ -140,3 +140,6 @@ export interface Links {
 
 /** Gives what a screen's outermost view needs, so that the keyboard finds its place again when the screen is uncovered. */
 export type UseFocusReturn = (isInFront: boolean) => Pick<ViewProps, 'onFocus'>;
+
+/** Holds the ways out of a screen that the router does not see, and asks first. Gives back the way to stop. */
+export type GuardExits = (ask: ((leave: () => void) => void) | null) => () => void;

@@ -1,10 +1,11 @@
 import type { Asset } from '@organizer/core/register/asset';
 import { useMutation } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useFormState } from 'react-hook-form';
 import { messageOf } from '../../data/http';
 import { useVault } from '../../data/use-vault';
+import { guardExits } from '../../platform/exits';
 import { Button } from '../../ui/button';
 import { ConfirmDialog } from '../../ui/confirm-dialog';
 import { Dialog } from '../../ui/dialog';
@@ -59,7 +60,9 @@ export function ValueSheet({ asset, pointId, onClose }: Props) {
   const submit = submitting(form, (valuation) =>
     edits.saveAsset({}, { ...valuation, id: pointId }, asset.id).then(onClose),
   );
-  const leave = form.formState.isDirty ? () => ask('leave') : onClose;
+  const { isDirty } = form.formState;
+  useEffect(() => (isDirty ? guardExits(() => ask('leave')) : undefined), [isDirty]);
+  const leave = isDirty ? () => ask('leave') : onClose;
   const stay = () => ask(undefined);
 
   if (question === 'leave') return <LeaveDialog onStay={stay} onLeave={onClose} />;

@@ -1,11 +1,9 @@
-import { useNavigation } from 'expo-router';
-import { type NavigationAction, usePreventRemove } from 'expo-router/react-navigation';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import type { FieldValues, FormState } from 'react-hook-form';
 import { Button } from '../../ui/button';
 import { Screen, type ScreenProps } from '../../ui/screen';
 import { ErrorNote } from '../../ui/status';
-import { LeaveDialog } from './leave-dialog';
+import { useLeaveQuestion } from './use-leave-question';
 
 interface Props<Values extends FieldValues> extends ScreenProps {
   state: FormState<Values>;
@@ -24,10 +22,8 @@ export function FormScreen<Values extends FieldValues>({
   ...screen
 }: Props<Values>) {
   const { isDirty, isSubmitting, isSubmitSuccessful, errors } = state;
-  const navigation = useNavigation();
-  const [leaving, setLeaving] = useState<NavigationAction>();
   // The router moves only after the next render, by which time a quick save has already finished.
-  usePreventRemove(isDirty && !isSubmitting && !isSubmitSuccessful, ({ data }) => setLeaving(data.action));
+  const question = useLeaveQuestion(isDirty && !isSubmitting && !isSubmitSuccessful);
 
   const footer = (
     <>
@@ -39,9 +35,7 @@ export function FormScreen<Values extends FieldValues>({
   return (
     <Screen {...screen} footer={footer}>
       {children}
-      {leaving && (
-        <LeaveDialog onStay={() => setLeaving(undefined)} onLeave={() => navigation.dispatch(leaving)} />
-      )}
+      {question}
     </Screen>
   );
 }
