@@ -60,6 +60,22 @@ test('zoomed to 400%, where the search fills the window, the list can be scrolle
   await expect(button(page, /^Savings/)).toBeInViewport({ ratio: 1 });
 });
 
+test('on a phone zoomed to 200%, no text of a contact’s choices leaves its row', async ({ page, owner }) => {
+  await owner.push(newAsset());
+  const id = await owner.addContact({ name: 'Nora', email: `nora.${owner.email}` });
+  await signIn(page, owner);
+  await page.setViewportSize({ width: 195, height: 2000 });
+  await page.goto(`/app/contact/${id}`);
+  for (const name of ['Bank', 'Savings']) {
+    const row = page.getByRole('checkbox', { name });
+    const [box, text] = [
+      await row.locator('div').first().boundingBox(),
+      await row.getByText(name).boundingBox(),
+    ];
+    expect(text.x).toBeGreaterThan(box.x + box.width);
+  }
+});
+
 test('the browser’s own Back and reload ask before typed text is lost', async ({ page, owner }) => {
   const goBack = () => page.evaluate(() => history.back());
   await signIn(page, owner);

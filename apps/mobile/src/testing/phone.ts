@@ -3,12 +3,21 @@ import { join } from 'node:path';
 import { act, configure, fireEvent, render, screen } from '@testing-library/react-native';
 import { getMockContext } from 'expo-router/testing-library';
 import { createElement } from 'react';
-import { AppState, BackHandler, Linking, Platform } from 'react-native';
+import { AppState, BackHandler, Dimensions, Linking, Platform } from 'react-native';
 import { type Client, clientOf, PASSWORD } from '../../../../tests/support/client';
 import { type LiveServer, startLiveServer } from '../../../../tests/support/live-server';
 
 // A screen is compiled when it is first opened, which is slow with a cold cache.
 configure({ asyncUtilTimeout: 120_000 });
+
+// A phone with its text at 200% on the one, and a tablet at the usual size on the other.
+Dimensions.set({
+  window: {
+    height: 844,
+    scale: 2,
+    ...Platform.select({ ios: { width: 390, fontScale: 2 }, android: { width: 820, fontScale: 1 } }),
+  },
+});
 
 export const { phone } = globalThis;
 export const { moveApp } = phone;

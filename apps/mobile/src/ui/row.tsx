@@ -58,7 +58,7 @@ export function Row({
     <>
       {leading}
       <Line style={styles.wrapping}>
-        <View style={{ flexGrow: 1, flexBasis: 110 * fontScale }}>
+        <View style={{ flexGrow: 1, flexShrink: 1, flexBasis: 110 * fontScale }}>
           <Text variant={titleAs ? 'section' : 'row'} color={titleAs === 'link' ? 'accent' : 'text'}>
             {title}
           </Text>

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { Icon, type IconName } from './icon';
 import { Line } from './stack';
 import { Text } from './text';
-import { useColors } from './theme';
+import { useColors, useLayout } from './theme';
 import { radius, space, type Tone, tones } from './tokens';
 
 /** Always an icon and words, never color alone. */
@@ -13,16 +13,19 @@ export interface Status {
   tone?: Tone;
 }
 
-export const Note = ({ icon, text, tone = 'neutral' }: Status) => (
-  <Line gap="xs" style={{ alignItems: 'flex-start' }}>
-    <View style={{ paddingTop: 2 }}>
-      <Icon name={icon} color={tones[tone].ink} size={16} />
-    </View>
-    <Text variant="secondary" color={tones[tone].ink}>
-      {text}
-    </Text>
-  </Line>
-);
+export function Note({ icon, text, tone = 'neutral' }: Status) {
+  const { fontScale } = useLayout();
+  return (
+    <Line gap="xs" style={{ alignItems: 'flex-start' }}>
+      <View style={{ paddingTop: 2 * fontScale }}>
+        <Icon name={icon} color={tones[tone].ink} size={16 * fontScale} />
+      </View>
+      <Text variant="secondary" color={tones[tone].ink}>
+        {text}
+      </Text>
+    </Line>
+  );
+}
 
 export const ErrorNote = ({ message, id }: { message?: string; id?: string }) =>
   message ? (

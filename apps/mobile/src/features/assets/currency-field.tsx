@@ -20,7 +20,11 @@ export function CurrencyField<Values extends FieldValues>(props: FormFieldProps<
         autoCapitalize="none"
         autoCorrect={false}
         selectTextOnFocus
-        trailing={<Text variant="secondary">{name}</Text>}
+        trailing={
+          <Text variant="secondary" style={{ maxWidth: '60%', textAlign: 'right' }}>
+            {name}
+          </Text>
+        }
         {...props}
       />
       <Rows>

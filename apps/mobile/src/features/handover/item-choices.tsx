@@ -9,6 +9,7 @@ import { Icon } from '../../ui/icon';
 import { Row } from '../../ui/row';
 import { Line } from '../../ui/stack';
 import { Text } from '../../ui/text';
+import { useLayout } from '../../ui/theme';
 import { CheckRow } from '../../ui/toggles';
 import { space } from '../../ui/tokens';
 import { Touchable } from '../../ui/touchable';
@@ -32,6 +33,7 @@ export function AssetChoices({ disclosure, onChange }: Props) {
   const assets = [...useSnapshot().register.assets.values()].filter(({ closedOn }) => !closedOn).sort(byName);
   const [unfolded, setUnfolded] = useState<AssetGroup[]>(assets.length <= SHORT_LIST ? [...assetGroups] : []);
   const { groups, assetIds, excludedAssetIds } = disclosure;
+  const { fontScale } = useLayout();
   const isShared = assetFilter(disclosure);
 
   function chooseAsset(asset: Asset, isOn: boolean) {
@@ -55,8 +57,8 @@ export function AssetChoices({ disclosure, onChange }: Props) {
       });
     const count = `${members.filter(isShared).length} of ${members.length}`;
     return [
-      <Line key={group}>
-        <View style={{ flex: 1 }}>
+      <Line key={group} style={{ flexWrap: 'wrap', justifyContent: 'flex-end', rowGap: 0 }}>
+        <View style={{ flexGrow: 1, flexShrink: 1, flexBasis: 160 * fontScale }}>
           <CheckRow
             title={groupNames[group]}
             detail={isWhole ? 'Also any that you add later' : undefined}

@@ -7,7 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { locale } from '../../platform/locale';
 import { Line } from '../stack';
 import { Text } from '../text';
-import { useColors } from '../theme';
+import { useColors, useLayout } from '../theme';
 import { space, typeScale } from '../tokens';
 import { Chart } from './chart';
 import { scaleAround } from './scale';
@@ -31,13 +31,17 @@ const SCALED_HEIGHT = 96;
 /** Above and below the line, so that the scale's figures stand level with their rules. */
 const MARGIN = typeScale.caption.lineHeight / 2;
 
+/** The width that they need, at the usual text size. */
+const THREE_DATES = 200;
+
 const plotted = ({ amount }: LinePoint) => Number(amount) / Number(ONE);
 
-function dateLabels(first: CalendarDate, last: CalendarDate): string[] {
+function dateLabels(first: CalendarDate, last: CalendarDate, room: number): string[] {
   const [from, to] = [startOf(first), startOf(last)];
+  const middle = room < THREE_DATES ? [] : [utcDateOf((from + to) / 2)];
   return to - from < 90 * DAY
     ? [first, last].map((day) => formatDate(day, locale))
-    : [first, utcDateOf((from + to) / 2), last].map((day) => formatDate(day, locale, 'month'));
+    : [first, ...middle, last].map((day) => formatDate(day, locale, 'month'));
 }
 
 /** Known before the first frame. A hidden screen measures nothing, and keeps the width that it had. */
@@ -54,6 +58,7 @@ function useWidth() {
 
 export function LineChart({ label, points, format, height = SCALED_HEIGHT, isOnHero }: Props) {
   const color = useColors()[isOnHero ? 'onHero' : 'accent'];
+  const { fontScale } = useLayout();
   const [width, measured] = useWidth();
   const low = points.reduce((a, b) => (b.amount < a.amount ? b : a));
   const high = points.reduce((a, b) => (b.amount > a.amount ? b : a));
@@ -98,7 +103,7 @@ export function LineChart({ label, points, format, height = SCALED_HEIGHT, isOnH
           ))}
         </View>
         {width > 0 && <Chart option={option} width={width} height={height} />}
-        <Line style={styles.dates}>{dateLabels(first.date, last.date).map(caption)}</Line>
+        <Line style={styles.dates}>{dateLabels(first.date, last.date, width / fontScale).map(caption)}</Line>
       </View>
       {scale.length > 0 && (
         <View style={[styles.scale, { minHeight: height }]}>
