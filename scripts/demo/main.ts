@@ -25,6 +25,7 @@ const config = readConfig({
   DATA_DIR: join(folder, 'data'),
   MASTER_KEY_FILE: join(folder, 'master-key.json'),
   WEB_DIR: join(root, 'dist/web'),
+  LOG_LEVEL: 'warn',
   ADMIN_TOKEN,
 });
 

@@ -184,7 +184,7 @@ test('a currency with no rate counts once the owner enters one', async ({ page, 
   await expect(netWorth(page)).toHaveText('$250');
 });
 
-test('the asset form names every problem at once, and leaves untouched amounts as they were', async ({
+test('the asset form names every problem at once, corrects a date, and leaves untouched amounts as they were', async ({
   page,
   owner,
 }) => {
@@ -194,12 +194,13 @@ test('the asset form names every problem at once, and leaves untouched amounts a
   await openTab(page, 'Assets');
   await button(page, /^Policy/).click();
   await button(page, 'Edit').click();
-  await fill(page, { 'Notes (optional)': 'In the blue folder' });
+  await fill(page, { 'Notes (optional)': 'In the blue folder', 'Valuation date': '4 March 2020' });
   await button(page, 'Save').click();
   await expect(screen(page)).toContainText('Insured amount€250,000.00NotesIn the blue folder');
+  await expect(screen(page)).toContainText('Valued Mar 4, 2020');
 
   await button(page, 'Mark as sold or closed').click();
-  await fill(page, { 'Closed on': monthsAgo(9) });
+  await fill(page, { 'Closed on': '2019-12-31' });
   await button(page, 'Close it').click();
   await expect(screen(page).getByRole('alert')).toContainText('before its first value');
 

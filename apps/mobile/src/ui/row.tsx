@@ -61,6 +61,7 @@ export function Row({
         <View style={{ flexGrow: 1, flexShrink: 1, flexBasis: 110 * fontScale }}>
           <Text variant={titleAs ? 'section' : 'row'} color={titleAs === 'link' ? 'accent' : 'text'}>
             {title}
+            {titleAs === 'link' && '\u00a0›'}
           </Text>
           {detail ? <Text variant="secondary">{detail}</Text> : null}
           {note && <Note {...note} />}

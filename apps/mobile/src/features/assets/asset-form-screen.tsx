@@ -54,8 +54,8 @@ export function AssetFormScreen() {
     if (!asset) return router.replace(`/asset/${await edits.saveAsset(fields, valuation)}`);
     const { current } = asset;
     const isRevalued = !current || Object.keys(changedFields(current, valuation)).length > 0;
-    // On the same date it is a correction; on another it is a new point in the history.
-    const point = { ...valuation, id: current?.date === valuation.date ? current.id : undefined };
+    // Only a later date makes a new point. An earlier one would leave the old value standing as the current one.
+    const point = { ...valuation, id: current && valuation.date <= current.date ? current.id : undefined };
     await edits.saveAsset(changedFields(asset, fields), isRevalued ? point : undefined, asset.id);
     goBack(`/asset/${asset.id}`);
   });

@@ -6,7 +6,7 @@ import { Fragment } from 'react';
 import { useRates } from '../../data/rates';
 import { useSnapshot, useVault } from '../../data/use-vault';
 import { Button } from '../../ui/button';
-import { Card, Rows } from '../../ui/card';
+import { Card, Rows, Section } from '../../ui/card';
 import { Icon } from '../../ui/icon';
 import { Later } from '../../ui/later';
 import { Row } from '../../ui/row';
@@ -43,10 +43,13 @@ function Facts({ asset }: { asset: Asset }) {
     'Who to call': asset.whoToCall,
     'Instructions for your contact': asset.instructions,
   };
+  if (!Object.values(facts).some(Boolean)) return null;
   return (
-    <Rows>
-      {Object.entries(facts).map(([name, text]) => text && <Row key={name} title={name} detail={text} />)}
-    </Rows>
+    <Section title="Details">
+      <Rows>
+        {Object.entries(facts).map(([name, text]) => text && <Row key={name} title={name} detail={text} />)}
+      </Rows>
+    </Section>
   );
 }
 
@@ -139,22 +142,24 @@ export function AssetDetail({ asset, isPane }: { asset: Asset; isPane?: boolean 
               <Recipients asset={asset} />
             </Column>
           </Column>
-          {!asset.closedOn && (
-            <Button
-              variant="outline"
-              icon="closed"
-              label={asset.isLiability ? 'Mark as paid off' : 'Mark as sold or closed'}
-              onPress={open('close')}
+          <Column style={hasColumns && { flexDirection: 'row' }}>
+            {!asset.closedOn && (
+              <Button
+                variant="outline"
+                icon="closed"
+                label={asset.isLiability ? 'Mark as paid off' : 'Mark as sold or closed'}
+                onPress={open('close')}
+              />
+            )}
+            <DangerButton
+              icon="remove"
+              label={asset.isLiability ? 'Delete this loan' : 'Delete this asset'}
+              title={`Delete ${asset.name}?`}
+              text="Its value history goes with it, and its documents stay in your vault."
+              confirmLabel="Delete"
+              action={remove}
             />
-          )}
-          <DangerButton
-            icon="remove"
-            label="Delete this asset"
-            title={`Delete ${asset.name}?`}
-            text="Its value history goes with it, and its documents stay in your vault."
-            confirmLabel="Delete"
-            action={remove}
-          />
+          </Column>
         </Later>
       </Content>
     </Screen>

@@ -3,7 +3,7 @@ import { equityOf } from '@organizer/core/register/position';
 import { router } from 'expo-router';
 import { useRates } from '../../data/rates';
 import { useSnapshot } from '../../data/use-vault';
-import { Rows } from '../../ui/card';
+import { Rows, Section } from '../../ui/card';
 import { Row } from '../../ui/row';
 import { Amount } from '../../ui/text';
 import { useMoney } from '../shell/use-money';
@@ -20,34 +20,41 @@ export function Ownership({ asset }: { asset: Asset }) {
   const { amount, currency } = asset.current;
   const { loans, equity } = equityOf(asset, assets.values(), rates);
   const security = assets.get(asset.securedOn ?? '');
+  if (isOwnedWhole(asset) && loans.length === 0 && !security) return null;
 
   return (
-    <Rows>
-      {!isOwnedWhole(asset) && (
-        <Row title="The whole" trailing={<Amount value={money(signedAmount(asset, amount), currency)} />} />
-      )}
-      {!isOwnedWhole(asset) && (
-        <Row title={shareOf(asset)} trailing={<Amount value={worthOf(asset).value} />} />
-      )}
-      {loans.map((loan) => (
-        <Row
-          key={loan.id}
-          title={loan.name}
-          titleAs="link"
-          trailing={<Amount value={worthOf(loan).value} />}
-          onPress={() => router.push(`/asset/${loan.id}`)}
-        />
-      ))}
-      {loans.length > 0 && (
-        <Row
-          title="Your equity"
-          titleAs="total"
-          trailing={<Amount value={equity === null ? 'No rate' : money(equity, currency)} />}
-        />
-      )}
-      {security && (
-        <Row title="Secured on" detail={security.name} onPress={() => router.push(`/asset/${security.id}`)} />
-      )}
-    </Rows>
+    <Section title="Ownership">
+      <Rows>
+        {!isOwnedWhole(asset) && (
+          <Row title="The whole" trailing={<Amount value={money(signedAmount(asset, amount), currency)} />} />
+        )}
+        {!isOwnedWhole(asset) && (
+          <Row title={shareOf(asset)} trailing={<Amount value={worthOf(asset).value} />} />
+        )}
+        {loans.map((loan) => (
+          <Row
+            key={loan.id}
+            title={loan.name}
+            titleAs="link"
+            trailing={<Amount value={worthOf(loan).value} />}
+            onPress={() => router.push(`/asset/${loan.id}`)}
+          />
+        ))}
+        {loans.length > 0 && (
+          <Row
+            title="Your equity"
+            titleAs="total"
+            trailing={<Amount value={equity === null ? 'No rate' : money(equity, currency)} />}
+          />
+        )}
+        {security && (
+          <Row
+            title="Secured on"
+            detail={security.name}
+            onPress={() => router.push(`/asset/${security.id}`)}
+          />
+        )}
+      </Rows>
+    </Section>
   );
 }

@@ -5,6 +5,7 @@ import { LineChart } from '../../ui/charts/line-chart';
 import { LatestRows } from '../../ui/latest-rows';
 import { Row } from '../../ui/row';
 import { Amount, Text } from '../../ui/text';
+import { useLayout } from '../../ui/theme';
 import { date } from '../shell/formats';
 import { useMoney } from '../shell/use-money';
 import { ValueSheet } from './value-sheet';
@@ -12,7 +13,7 @@ import { ValueSheet } from './value-sheet';
 /** Only the values in the asset's present currency, as one line cannot mix two. */
 export function ValueChart({ asset }: { asset: Asset }) {
   const { history, current } = asset;
-  const money = useMoney();
+  const [money, { hasRail }] = [useMoney(), useLayout()];
   const points = useMemo(
     () =>
       history
@@ -29,7 +30,12 @@ export function ValueChart({ asset }: { asset: Asset }) {
       <Text variant="caption" color="muted">
         {label}
       </Text>
-      <LineChart label={label} points={points} format={(amount) => money(amount, current.currency, 0)} />
+      <LineChart
+        label={label}
+        points={points}
+        height={hasRail ? 160 : undefined}
+        format={(amount) => money(amount, current.currency, 0)}
+      />
     </>
   );
 }
