@@ -3,12 +3,13 @@ import type { GuardExits } from './types';
 export const guardExits: GuardExits = (ask) => {
   const guard = new AbortController();
   const { signal } = guard;
+  const here = window.navigation?.currentEntry?.index ?? 0;
 
   function onNavigate(event: NavigateEvent) {
+    const { key, index } = event.destination;
     // A browser lets Back be held once for each touch, so that no page can trap its reader.
-    if (!ask || event.navigationType !== 'traverse' || !event.cancelable) return;
+    if (event.navigationType !== 'traverse' || index >= here || !event.cancelable) return;
     event.preventDefault();
-    const { key } = event.destination;
     ask(() => {
       guard.abort();
       window.navigation.traverseTo(key);

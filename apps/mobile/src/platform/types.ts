@@ -142,4 +142,4 @@ export interface Links {
 export type UseFocusReturn = (isInFront: boolean) => Pick<ViewProps, 'onFocus'>;
 
 /** Holds the ways out of a screen that the router does not see, and asks first. Gives back the way to stop. */
-export type GuardExits = (ask: ((leave: () => void) => void) | null) => () => void;
+export type GuardExits = (ask: (leave: () => void) => void) => () => void;

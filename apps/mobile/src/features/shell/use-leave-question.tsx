@@ -1,4 +1,4 @@
-import { useIsFocused, useNavigation } from 'expo-router';
+import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { type ReactNode, useEffect, useState } from 'react';
 import { guardExits } from '../../platform/exits';
@@ -6,13 +6,12 @@ import { LeaveDialog } from './leave-dialog';
 
 /** The dialog to show, while the owner is about to leave changes unsaved. */
 export function useLeaveQuestion(hasChanges: boolean): ReactNode {
-  const [navigation, isInFront] = [useNavigation(), useIsFocused()];
+  const navigation = useNavigation();
   const [exit, setExit] = useState<{ leave(): void }>();
   usePreventRemove(hasChanges, ({ data }) => setExit({ leave: () => navigation.dispatch(data.action) }));
   useEffect(() => {
-    // From a screen that covers the form, Back loses nothing.
-    if (hasChanges) return guardExits(isInFront ? (leave) => setExit({ leave }) : null);
-  }, [hasChanges, isInFront]);
+    if (hasChanges) return guardExits((leave) => setExit({ leave }));
+  }, [hasChanges]);
 
   const close = () => setExit(undefined);
   function leave() {
