@@ -1,7 +1,7 @@
 // The server restarts and the web app is rebuilt whenever their source changes. Open pages then reload themselves.
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { watch } from 'node:fs';
+import { readdirSync, watch } from 'node:fs';
 import { join } from 'node:path';
 import { root } from './steps/step.mjs';
 
@@ -10,14 +10,23 @@ const node = (args: string[], env = {}) =>
 
 const buildWeb = () => once(node(['scripts/prepare.mjs', 'web'], { RELOAD_ON_BUILD: '1' }), 'exit');
 
-let builds = buildWeb();
-await builds;
-// A build whose inputs have not changed ends at once, so a burst of saves costs one build.
-for (const folder of ['apps/mobile/src', 'apps/mobile/public', 'packages/core/src']) {
-  watch(join(root, folder), { recursive: true }, () => {
-    builds = builds.then(buildWeb);
-  });
+const foldersFrom = (folder: string): string[] => [
+  folder,
+  ...readdirSync(folder, { withFileTypes: true }).flatMap((entry) =>
+    entry.isDirectory() ? foldersFrom(join(folder, entry.name)) : [],
+  ),
+];
+
+/** Folder by folder, since on Linux a recursive watch loses a file once git or an editor has replaced it. */
+async function nextChange() {
+  const watchers = ['apps/mobile/src', 'apps/mobile/public', 'packages/core/src']
+    .flatMap((source) => foldersFrom(join(root, source)))
+    .map((folder) => watch(folder));
+  await Promise.race(watchers.map((watcher) => once(watcher, 'change')));
+  for (const watcher of watchers) watcher.close();
 }
+
+await buildWeb();
 
 node(['node_modules/tsx/dist/cli.mjs', 'watch', '--clear-screen=false', 'apps/server/src/main.ts', 'serve'], {
   WEB_DIR: join(root, 'dist/web'),
@@ -25,3 +34,6 @@ node(['node_modules/tsx/dist/cli.mjs', 'watch', '--clear-screen=false', 'apps/se
   DATA_DIR: process.env.DATA_DIR ?? join(root, '.dev/data'),
   MASTER_KEY_FILE: process.env.MASTER_KEY_FILE ?? join(root, '.dev/master-key.json'),
 });
+
+// A build whose inputs have not changed ends at once. A save during a build brings on the next.
+for (;;) await Promise.all([nextChange(), buildWeb()]);
