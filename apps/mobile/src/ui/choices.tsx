@@ -1,6 +1,6 @@
 import { Column, Line } from './stack';
 import { Text } from './text';
-import { useColors } from './theme';
+import { useColors, useLayout } from './theme';
 import { radius, space } from './tokens';
 import { Touchable } from './touchable';
 
@@ -48,6 +48,7 @@ export const ChipField = <Value,>(props: ChoiceProps<Value>) => (
 
 export function Segmented<Value>({ label, options, nameOf, value, onChange }: ChoiceProps<Value>) {
   const colors = useColors();
+  const { fontScale } = useLayout();
   const chosen = { backgroundColor: colors.surface, borderColor: colors.control };
   return (
     <Line
@@ -55,6 +56,7 @@ export function Segmented<Value>({ label, options, nameOf, value, onChange }: Ch
       aria-label={label}
       gap="xs"
       style={{
+        flexWrap: 'wrap',
         padding: 2,
         borderRadius: radius.control,
         backgroundColor: colors.sunken,
@@ -68,7 +70,8 @@ export function Segmented<Value>({ label, options, nameOf, value, onChange }: Ch
           onPress={() => onChange(option)}
           style={[
             {
-              flex: 1,
+              flexGrow: 1,
+              flexBasis: 76 * fontScale,
               alignItems: 'center',
               borderRadius: radius.control - 2,
               borderWidth: 1,
