@@ -10,7 +10,6 @@ export const readings: Migration = {
       .addColumn('document_id', 'text', required)
       .addColumn('due_at', 'bigint')
       .addColumn('attempts', 'integer', required)
-      .addColumn('sealed_index', 'bytea')
       .addColumn('sealed_thumbnail', 'bytea')
       .addColumn('sealed_text', 'bytea')
       .addPrimaryKeyConstraint('readings_key', [...file])

@@ -11,8 +11,7 @@ import { readings } from './090-readings';
 import { ratesByCurrency } from './100-rates-by-currency';
 import { security } from './110-security';
 import { arrivingFiles } from './120-arriving-files';
-import { indexedTitles } from './140-indexed-titles';
-import { catalog } from './160-catalog';
+import { catalog } from './130-catalog';
 
 /** Run in order of name. A released migration never changes. */
 export const migrations: Record<string, Migration> = {
@@ -28,6 +27,5 @@ export const migrations: Record<string, Migration> = {
   '100-rates-by-currency': ratesByCurrency,
   '110-security': security,
   '120-arriving-files': arrivingFiles,
-  '140-indexed-titles': indexedTitles,
-  '160-catalog': catalog,
+  '130-catalog': catalog,
 };
