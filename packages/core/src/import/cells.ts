@@ -1,8 +1,20 @@
 import type { CalendarDate } from '../dates/calendar-date';
+import { SPREADSHEET_DAY_ZERO } from '../dates/instant';
 import { limits } from '../limits';
 
-/** Text, or what a workbook knows to be a number or a date. `shownWith` is the currency in a number's format. */
-export type Cell = string | { number: string; shownWith?: string } | { date: CalendarDate };
+interface NumberCell {
+  number: string;
+  /** The currency in its format. */
+  shownWith?: string;
+  /** Where its workbook counts days from, in case it is a date that has lost its format. */
+  dayZero?: number;
+}
+
+/** Text, or what a workbook knows to be a number or a date. */
+export type Cell = string | NumberCell | { date: CalendarDate };
+
+export const dayZeroOf = (cell: Cell): number =>
+  (typeof cell === 'object' && 'number' in cell && cell.dayZero) || SPREADSHEET_DAY_ZERO;
 
 export interface Sheet {
   name: string;

@@ -1,9 +1,9 @@
 import { type CalendarDate, calendarDateSchema, utcDateOf } from '../dates/calendar-date';
-import { DAY, SPREADSHEET_DAY_ZERO } from '../dates/instant';
+import { DAY } from '../dates/instant';
 import { monthNamed } from '../dates/typed-date';
 import { withWesternDigits } from '../text/digits';
 import { folded } from '../text/folded';
-import { type Cell, textOf } from './cells';
+import { type Cell, dayZeroOf, textOf } from './cells';
 
 interface Reading {
   today: CalendarDate;
@@ -107,7 +107,7 @@ export function readDate(cell: Cell, { today, dateOrder, isHeading }: Reading): 
   if (anyYear && anyYear === text) return periodEnd(today, anyYear, 1, 12);
   // What a date becomes when its cell loses its format.
   if (/^[2-6]\d{4}([.,]\d+)?$/.test(text))
-    return isHeading ? null : utcDateOf(SPREADSHEET_DAY_ZERO + Number.parseInt(text, 10) * DAY);
+    return isHeading ? null : utcDateOf(dayZeroOf(cell) + Number.parseInt(text, 10) * DAY);
   return readNamed(text, today);
 }
 

@@ -31,6 +31,11 @@ test.each([
     'Name,Value/Checking,200/House,800/Mortgage,-100/Total real estate,700/Total with all of it,900',
     0,
   ],
+  [
+    'a blank category after a debt, on the right',
+    'Name,Value,Category/Wells,60,Loan/Bob,40,/House,920,Property/Shed,0,',
+    1,
+  ],
   ['a total that does not add up', 'Name,Value/Checking,200/Total Larch,700', 1],
   ['a total in the kinds', 'Category,Name,Value/Bank,Checking,900/Total,All accounts,900', 0],
   [

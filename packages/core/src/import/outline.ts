@@ -68,19 +68,25 @@ function downRows(lines: Line[], hasMergedKinds: boolean): Outline {
 
   const headingRows = headingRowsIn(lines);
 
-  function remarkOn(label: string, { kindText }: Entry, section?: AssetGroup): string | undefined {
+  function remarkOn(
+    label: string,
+    { kindText, isNegative }: Entry,
+    section?: AssetGroup,
+  ): string | undefined {
     const { named, isDoubtful, heading, isStatistic } = meaningOf(label);
     const isDebtByPlace = section === 'liability' && !headings.isUnderDebts() && !kindText;
-    if (isDebtByPlace && (named ? named !== 'liability' : kindAbove))
+    if (isDebtByPlace && (named ? named !== 'liability' : hasMergedKinds && kindAbove))
       return `“${label}” is taken as a debt, from what stands above it.`;
+    if (kindAbove === 'liability' && section !== 'liability' && !kindText && !named && !isNegative)
+      return `“${label}” has no kind and stands below a debt. It is taken as an asset, so change that if it is owed.`;
     if (isDoubtful && !heading?.group) return doubtfulTotal(label);
     return isStatistic && !kindText ? `“${label}” may be no asset, but it is counted.` : undefined;
   }
 
   function count({ row, label, entries: found }: Line, first: Entry): void {
     const meaning = meaningOf(label);
-    if (first.kindText && hasMergedKinds) kindAbove = meaningOf(first.kindText).named;
-    const section = kindAbove ?? headings.group();
+    if (first.kindText) kindAbove = meaningOf(first.kindText).named;
+    const section = (hasMergedKinds && kindAbove) || headings.group();
     const remark = remarkOn(label, first, section);
     if (remark && !meaning.isRemarked) problems.push({ row, message: remark });
     meaning.isRemarked ||= Boolean(remark);

@@ -12,10 +12,13 @@ import { checkWorkbookSize } from './sheet-size';
 type Parts = Record<string, Uint8Array>;
 
 const BOOK = 'xl/workbook.xml';
+const FROM_1904 = 'date1904="1"';
 
-function parseNumber(text: string): Cell {
+const textIn = (parts: Parts, name: string) => strFromU8(parts[name] ?? new Uint8Array());
+
+function parseNumber(text: string, dayZero?: number): Cell {
   const [digits, shownWith] = text.split(' ');
-  return Number.isFinite(Number(digits)) ? { number: String(Number(digits)), shownWith } : text;
+  return Number.isFinite(Number(digits)) ? { number: String(Number(digits)), shownWith, dayZero } : text;
 }
 
 /** Unpacked here to bound its size. The reader would also inflate in a Web Worker, which phones lack. */
@@ -43,15 +46,14 @@ async function prepared(parts: Parts, onProgress?: OnProgress): Promise<Parts> {
   );
   await onProgress?.(0.1);
   checkWorkbookSize(sheets.map(({ xml }) => xml));
-  const textIn = (name: string) => strFromU8(parts[name] ?? new Uint8Array());
-  const withCurrencies = currenciesShownBy(textIn('xl/styles.xml'));
+  const withCurrencies = currenciesShownBy(textIn(parts, 'xl/styles.xml'));
   const changed: Parts = {};
   for (const { name, xml } of sheets) {
     await onProgress?.(0.2);
     changed[name] = strToU8(withCurrencies(xml).replace(/ t="e"(?=[^<>]*>)/g, ' t="str"'));
   }
   // LibreOffice says "true" where dates count from 1904, and the reader knows only Excel's "1".
-  changed[BOOK] = strToU8(textIn(BOOK).replace('date1904="true"', 'date1904="1"'));
+  changed[BOOK] = strToU8(textIn(parts, BOOK).replace('date1904="true"', FROM_1904));
   await onProgress?.(0.3);
   return { ...parts, ...changed };
 }
@@ -63,9 +65,13 @@ export async function readWorkbook(bytes: Uint8Array, onProgress?: OnProgress): 
     return value && typeof value === 'object' ? (value as Cell) : textCell(String(value ?? ''));
   }
   try {
-    const { buffer } = zipSync(await prepared(unpacked(bytes), onProgress), { level: 0 });
+    const parts = await prepared(unpacked(bytes), onProgress);
+    const { buffer } = zipSync(parts, { level: 0 });
+    const dayZero = textIn(parts, BOOK).includes(FROM_1904) ? Date.UTC(1904, 0, 1) : undefined;
     await onProgress?.(0.4);
-    const sheets = await readExcelFile(buffer as ArrayBuffer, { parseNumber });
+    const sheets = await readExcelFile(buffer as ArrayBuffer, {
+      parseNumber: (text) => parseNumber(text, dayZero),
+    });
     await onProgress?.(1);
     return sheets.map(({ sheet, data }) => ({ name: sheet, rows: data.map((row) => row.map(cellOf)) }));
   } catch (error) {
