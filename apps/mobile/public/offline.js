@@ -7,8 +7,5 @@ window.addEventListener('load', () =>
 const [visit] = performance.getEntriesByType('navigation');
 if (visit?.type === 'reload')
   navigator.serviceWorker?.ready.then(({ waiting }) => {
-    if (!waiting) return;
-    // Not reload(): until the store is open, the router shows the Overview's address for any tab.
-    navigator.serviceWorker.addEventListener('controllerchange', () => location.replace(visit.name));
-    waiting.postMessage({ type: 'SKIP_WAITING' });
+    if (waiting) location.replace(`/app/upgrade.html#${visit.name.slice(`${location.origin}/app/`.length)}`);
   });
