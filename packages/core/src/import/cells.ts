@@ -13,8 +13,9 @@ interface NumberCell {
 /** Text, or what a workbook knows to be a number or a date. */
 export type Cell = string | NumberCell | { date: CalendarDate };
 
-export const dayZeroOf = (cell: Cell): number =>
-  (typeof cell === 'object' && 'number' in cell && cell.dayZero) || SPREADSHEET_DAY_ZERO;
+export const isNumberCell = (cell: Cell): cell is NumberCell => typeof cell === 'object' && 'number' in cell;
+
+export const dayZeroOf = (cell: Cell): number => (isNumberCell(cell) && cell.dayZero) || SPREADSHEET_DAY_ZERO;
 
 export interface Sheet {
   name: string;

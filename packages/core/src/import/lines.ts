@@ -2,7 +2,7 @@ import type { CalendarDate } from '../dates/calendar-date';
 import { onceFor } from '../once-for';
 import type { AssetGroup } from '../register/kinds';
 import { readAmount, type SignedAmount } from './amounts';
-import { type Cell, type NumberedRow, textOf } from './cells';
+import { type Cell, isNumberCell, type NumberedRow, textOf } from './cells';
 import { hasAmounts, type Role } from './columns';
 import type { Conventions } from './conventions';
 import { currencyNamedBy } from './currencies';
@@ -71,10 +71,11 @@ export function lineReader(
     .map((column) => ({ column, total: { label: column.heading, amounts: [] } as OwnTotal }));
   totals.push(...totalColumns.map(({ total }) => total));
   const places = new Map(roles.map((role) => [role, roles.indexOf(role)]));
-  const textIn = (cells: Cell[], role: Role) => {
+  const cellIn = (cells: Cell[], role: Role) => {
     const place = places.get(role);
-    return place === undefined ? '' : textOf(cells[place]);
+    return place === undefined ? '' : cells[place];
   };
+  const textIn = (cells: Cell[], role: Role) => textOf(cellIn(cells, role));
 
   // A file with a history says the same things about an asset in each of its rows.
   const isSurelyTotal = onceFor((text: string) => totalIn(text) === 'surely');
@@ -87,9 +88,10 @@ export function lineReader(
   });
   const details = detailsReader(roles, reading.today, dateIn);
 
-  function dateIn(text: string): CalendarDate | undefined {
+  function dateIn(cell: Cell = ''): CalendarDate | undefined {
+    const text = textOf(cell);
     if (!text) return undefined;
-    const date = dateNamedBy(text);
+    const date = isNumberCell(cell) ? readDate(cell, reading) : dateNamedBy(text);
     if (!date) throw new RowProblem(`“${text}” is not a date.`);
     if (date > reading.today) throw new RowProblem(`“${text}” is in the future.`);
     return date;
@@ -120,7 +122,7 @@ export function lineReader(
     role === 'owed' || (role === 'value' && /[1-9]/.test(textIn(cells, 'owed')));
 
   function entriesIn({ cells, row }: NumberedRow, filled: AmountColumn[]): Entry[] {
-    const rowDate = dateIn(textIn(cells, 'date')) ?? asOf?.date;
+    const rowDate = dateIn(cellIn(cells, 'date')) ?? asOf?.date;
     const rowCurrency = currencyIn(textIn(cells, 'currency'));
     const { owned, owed } = details.ofRow(cells);
     const kindText = textIn(cells, 'kind');

@@ -373,17 +373,16 @@ describe('a workbook', () => {
     const day = { value: new Date('2020-01-01'), format: 'dd/mm/yyyy' };
     const parts = unzipSync(
       await writeExcelFile([
-        ['Name', 'Value', 'Date'],
+        ['Name', 'Value', 'Date', 'Closed on'],
         ['Piano', 40, day],
-        ['Harp', 30, 43831],
+        ['Harp', 30, 43831, 43841],
       ]).toBuffer(),
     );
     const book = strFromU8(parts['xl/workbook.xml']).replace('<workbookPr', `$& date1904="${yes}"`);
     const file = zipSync({ ...parts, 'xl/workbook.xml': strToU8(book) });
-    expect(brief(await read(file))).toEqual([
-      'Piano other USD 40.00 @2024-01-02',
-      'Harp other USD 30.00 @2024-01-02',
-    ]);
+    const found = await read(file);
+    expect(brief(found)).toEqual(['Piano other USD 40.00 @2024-01-02', 'Harp other USD 30.00 @2024-01-02']);
+    expect(found.assets[1].stated.closedOn).toBe('2024-01-12');
   });
 
   test('is not read from another sheet than the one that was named', async () =>

@@ -69,7 +69,7 @@ type Stated = ImportedAsset['stated'];
 export function detailsReader(
   roles: Role[],
   today: CalendarDate,
-  dateIn: (text: string) => CalendarDate | undefined,
+  dateIn: (cell?: Cell) => CalendarDate | undefined,
 ) {
   const places = describingRoles.map((role) => roles.indexOf(role)).filter((place) => place >= 0);
   const known = new Map<string, { owned: Stated; owed: Stated }>();
@@ -78,7 +78,7 @@ export function detailsReader(
     const text = (role: Role) => textOf(cells[roles.indexOf(role)]);
     const closing = text('closedOn');
     const closedOn = /\d\d/.test(closing)
-      ? dateIn(closing)
+      ? dateIn(cells[roles.indexOf('closedOn')])
       : closing && (saysClosed(closing) || yesOrNo(closing)) && today;
     const owned = { name: '', ...fieldsIn(text), ...(closedOn && { closedOn }) };
     return { owned, owed: { ...owned, isLiability: true } };
