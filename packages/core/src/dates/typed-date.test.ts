@@ -13,6 +13,8 @@ test.each([
   ['4. März 2026', 'de-DE', '2026-03-04'],
   ['4 de marzo de 2026', 'es-ES', '2026-03-04'],
   ['2026年3月4日', 'ja-JP', '2026-03-04'],
+  ['Today ', 'en-US', '2027-01-06'],
+  ['yesterday', 'de-DE', '2027-01-05'],
   ['30 Feb 2026', 'en-US', null],
   ['March 2026', 'en-US', null],
   ['1/2/202', 'en-US', null],

@@ -1,7 +1,8 @@
 import { onceFor } from '../once-for';
 import { withWesternDigits } from '../text/digits';
 import { folded } from '../text/folded';
-import { type CalendarDate, calendarDateSchema } from './calendar-date';
+import { type CalendarDate, calendarDateSchema, startOf, utcDateOf } from './calendar-date';
+import { DAY } from './instant';
 
 const format = (locale: string, options: Intl.DateTimeFormatOptions, instant: number) =>
   new Intl.DateTimeFormat(locale, { timeZone: 'UTC', calendar: 'gregory', ...options }).format(instant);
@@ -35,11 +36,14 @@ export function monthNamed(word: string, locale: string): number | undefined {
 }
 
 /**
- * Reads 2026-03-31, 3/31/2026, 31.3.26 or 31 March 2026. Where day and month could swap, the local order decides,
- * so show the reading beside the field.
+ * Reads 2026-03-31, 3/31/2026, 31.3.26, 31 March 2026 or "today". Where day and month could swap, the local order
+ * decides, so show the reading beside the field.
  */
 export function readTypedDate(text: string, locale: string, today: CalendarDate): CalendarDate | null {
   const plain = folded(withWesternDigits(text)).replace(/(\d)(st|nd|rd|th)\b/g, '$1');
+  const daysAgo = ['today', 'yesterday'].indexOf(plain.trim());
+  if (daysAgo >= 0) return utcDateOf(startOf(today) - daysAgo * DAY);
+
   const numbers: string[] = plain.match(/\d+/g) ?? [];
   const words = plain.match(/\p{L}{3,}/gu) ?? [];
   const named = words.map((word) => monthNamed(word, locale)).find(Boolean);

@@ -1,6 +1,6 @@
 import { minorUnits } from '../money/currencies';
 import { type Decimal, magnitude, toDecimal, toFixed } from '../money/decimal';
-import { readWith } from '../money/typed-amount';
+import { DASH_FOR_NO_CENTS, readWith } from '../money/typed-amount';
 import { withWesternDigits } from '../text/digits';
 import { type Cell, textOf } from './cells';
 import { currencyNamedBy, namesCurrency, PENCE } from './currencies';
@@ -33,8 +33,8 @@ function partsOf(text: string): Parts | null {
     .replace(/^(about|around|approx|circa|ca)\b\.? |\p{Cf}/giu, '')
     // A space is kept only between two words, as in "2 Mio EUR".
     .replace(/['’]|\s(?![a-z])|(?<![a-z])\s/gi, '')
-    // In "80,-", "80:-" and "80/-" the dash stands for no cents. Accountants write one by itself for zero.
-    .replace(/(?<=\d)[.,:/][-–—]+/, '')
+    .replace(DASH_FOR_NO_CENTS, '')
+    // Accountants write a dash by itself for zero.
     .replace(/^(\D*?)[-–—](?=\D*$)/, (_, before) => `${before}0`);
   const match = DRESSED.exec(tight);
   if (!match?.[2]) return null;

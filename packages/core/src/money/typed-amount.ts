@@ -10,6 +10,8 @@ export type TypedAmount = { amount: string; negative: boolean } | { problem: str
 const NOT_AN_AMOUNT = { problem: 'Enter an amount, such as 1250.50.' };
 // A sign or brackets, and a currency's symbol or code, may stand on either side of the digits.
 const AMOUNT = /^([-−–(]?)([\p{L}\p{Sc}]*)([-−–]?)([\d.,]+)([\p{L}\p{Sc}]*)\)?$/u;
+/** As in "80,-", "80:-" and "80/-". */
+export const DASH_FOR_NO_CENTS = /(?<=\d)[.,:/][-–—]+(?=\D*$)/;
 const SHARED_SIGNS = new Map([
   ['$', /Dollar|Peso|Real/],
   ['£', /Pound/],
@@ -39,7 +41,11 @@ const placesOf = (amount: string) => amount.split('.')[1]?.length ?? 0;
 
 /** Takes a point or a comma as the decimal mark in any language, since keypads offer only one of them. */
 export function readTypedAmount(text: string, currency: string, localDecimalMark: string): TypedAmount {
-  const match = AMOUNT.exec(withWesternDigits(text).replace(/[\s'’]/g, ''));
+  const match = AMOUNT.exec(
+    withWesternDigits(text)
+      .replace(/[\s'’]/g, '')
+      .replace(DASH_FOR_NO_CENTS, ''),
+  );
   if (!match) return NOT_AN_AMOUNT;
   const [, sign, unitBefore = '', innerSign, digits = '', unitAfter = ''] = match;
   const mismatch = problemWith(unitBefore, currency) ?? problemWith(unitAfter, currency);
