@@ -3,7 +3,7 @@ import { afterNoticeAccepted, GRACE_DAYS } from '@organizer/core/handover/notice
 import { releaseDateOf } from '@organizer/core/handover/plan';
 import { type Contact, contactsOf, findContact, updateContact } from '../contacts/contacts';
 import type { MailKind } from '../platform/mail/outbox';
-import { dayOf, deadlineDayOf, LOCALE } from '../platform/mail/wording';
+import { dayOf, deadlineDayOf, inTimeFor, LOCALE } from '../platform/mail/wording';
 import { checkInButton, countsAsNotice, signInButton, type ToOwner, toOwner } from './owner-mail';
 import { lockPlan, savePlan } from './plans';
 
@@ -15,18 +15,19 @@ const warningUnder = (subjectStart: string) =>
     const confirmed = contacts.filter(({ verifiedAt }) => verifiedAt);
     const unconfirmed = contacts.filter(({ verifiedAt }) => !verifiedAt);
     const served = contacts.filter(({ servedAt }) => servedAt);
-    const releaseAt = releaseDateOf(plan, ctx.clock.now());
+    const now = ctx.clock.now();
+    const releaseAt = releaseDateOf(plan, now);
     return {
       subject:
-        releaseAt > ctx.clock.now() || confirmed.length > 0
-          ? `${subjectStart} before ${deadlineDayOf(releaseAt)}`
+        releaseAt > now || confirmed.length > 0
+          ? `${subjectStart} ${inTimeFor(releaseAt, now)}`
           : `${subjectStart}: your handover has no confirmed contact`,
       heading: `${owner.name}, are you still there?`,
       blocks: [
         `We have not heard from you since ${dayOf(plan.lastActiveAt)}.`,
         served.length > 0 && `${namesOf(served)} asked early, and already received what you chose.`,
         confirmed.length > 0
-          ? `Unless you sign in before ${deadlineDayOf(releaseAt)}, ${namesOf(confirmed)} will receive what you chose.`
+          ? `Unless you sign in ${inTimeFor(releaseAt, now)}, ${namesOf(confirmed)} will receive what you chose.`
           : 'No contact has confirmed their address, so nothing can be handed over until one does.',
         checkInButton(ctx, owner, plan),
         `Or sign in to the app. Either one restarts your ${plan.periodMonths} months.`,

@@ -25,7 +25,12 @@ test('reminders come 14, 7 and 1 days ahead, to both addresses, each with a work
   }
   expect(daysLeftAtReminders).toEqual([14, 7, 1]);
   const copies = await home.mails(SECOND_ADDRESS, /please sign in/i);
-  expect(copies).toHaveLength(4);
+  expect(copies.map(({ subject }) => /before|now/.exec(subject)[0])).toEqual([
+    'before',
+    'before',
+    'before',
+    'now',
+  ]);
   await home.server.submit(pathIn(copies.at(-1)));
   expect((await home.plan()).status).toBe('active');
 });

@@ -5,7 +5,7 @@ import { aboutContact } from '../contacts/mails';
 import { checkInButton, countsAsNotice, type ToOwner, toOwner } from '../handover/owner-mail';
 import { lockPlan } from '../handover/plans';
 import type { MailKind } from '../platform/mail/outbox';
-import { deadlineDayOf } from '../platform/mail/wording';
+import { inTimeFor } from '../platform/mail/wording';
 import { findRequest, saveRequest } from './requests';
 
 export const ASK_CODE_LIFETIME = 30 * MINUTE;
@@ -33,11 +33,12 @@ const requestUnder = (subjectStart: string) =>
       await findContact(ctx, ctx.db, params.contactId),
     ];
     if (!request || !contact) return null;
+    const now = ctx.clock.now();
     return {
       subject: `${subjectStart}${contact.name} has asked for your handover`,
       heading: `${contact.name} has asked for what you chose`,
       blocks: [
-        `You allowed ${contact.name} to ask early. Unless you refuse or sign in before ${deadlineDayOf(noticeEndOf(request, ctx.clock.now()))}, they will receive it.`,
+        `You allowed ${contact.name} to ask early. Unless you refuse or sign in ${inTimeFor(noticeEndOf(request, now), now)}, they will receive it.`,
         checkInButton(ctx, owner, plan, 'I’m still here, refuse'),
         { footnote: 'No genuine e-mail from us asks for your password.' },
       ],
