@@ -219,6 +219,6 @@ test('the tab that asks takes over, also from one that waited longer, and signin
   await second.route('**/assets?*', (route) => route.abort());
   await fill(second, { 'E-mail': owner.email, Password: PASSWORD });
   await button(second, 'Sign in').click();
-  await expect(screen(second)).toContainText('You’re offline.');
+  await expect(screen(second)).toContainText('The server does not answer.');
   await expect(second.getByTestId('net-worth')).toBeHidden();
 });

@@ -13,7 +13,7 @@ test('a link waits for the sign-in and for the register, and is followed once', 
   await page.route('**/assets?*', (route) => route.abort(), { times: 1 });
   await page.goto(`/app/asset/${savings.id}/edit`);
   await enter();
-  await expect(screen(page)).toContainText(/Opening…You’re offline/);
+  await expect(screen(page)).toContainText(/Opening…The server does not answer/);
   await expect(field(page, 'Name')).toHaveValue('Savings');
   await expect(page).toHaveURL(`/app/asset/${savings.id}/edit`);
 

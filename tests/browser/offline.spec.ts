@@ -107,7 +107,7 @@ test('a refresh whose reply is lost keeps the sign-in and the queue', async ({ p
   });
   await page.reload();
   await submitAsset(page, 'Cash', { Name: 'Safe', 'Current value': '300' });
-  await expect(screen(page)).toContainText('You’re offline.');
+  await expect(screen(page)).toContainText('The server does not answer.');
 
   await page.unrouteAll({ behavior: 'wait' });
   await page.reload();

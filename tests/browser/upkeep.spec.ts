@@ -27,7 +27,12 @@ test('stale values are updated in one round, then corrected, removed and hidden'
     kind: 'insurance',
     policyEndDate: utcDateOf(Date.now() + 20 * DAY),
   });
-  await owner.push(dollars('Checking', '1000'), dollars('Savings', '2000'), policy);
+  await owner.push(
+    dollars('Checking', '1000'),
+    dollars('Savings', '2000'),
+    policy,
+    dollars('Wallet', '0', { date: monthsAgo(1) }),
+  );
   await signIn(page, owner);
   await expect(button(page, /^Home cover ends soon/)).toBeVisible();
   await button(page, /^2 values are out of date/).click();
@@ -37,8 +42,13 @@ test('stale values are updated in one round, then corrected, removed and hidden'
   await field(page, 'What is it worth now?').fill('2 500');
   await expect(screen(page)).toContainText('$500.00 more');
   await button(page, 'Save and continue').click();
+  await button(page, 'Go through 2 recent values').click();
+  await expect(heading(page, 'Home cover')).toBeVisible();
+  await button(page, 'Skip').click();
+  await expect(screen(page)).toContainText('2 of 2Wallet');
+  await button(page, 'No change').click();
   await button(page, 'Done').click();
-  await expect(screen(page)).toContainText(/\$3,500Up \$500 since/);
+  await expect(screen(page)).toContainText(/\$3,500Up \$500 since .{11,12}, with 1 item added/);
   await expect(page.getByRole('img', { name: /^Net worth: from \$3,000 .* to \$3,500/ })).toBeVisible();
 
   await openTab(page, 'Assets');

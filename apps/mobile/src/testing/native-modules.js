@@ -121,12 +121,19 @@ jest.mock('@react-native-community/datetimepicker', () => ({
   DateTimePickerAndroid: { open: jest.fn() },
 }));
 
-jest.mock('expo-network', () => ({
-  addNetworkStateListener(listener) {
+jest.mock('expo-network', () => {
+  function addNetworkStateListener(listener) {
     global.phone.networkListeners.add(listener);
     return { remove: () => global.phone.networkListeners.delete(listener) };
-  },
-}));
+  }
+  const subscribe = (listener) => addNetworkStateListener(listener).remove;
+  return {
+    addNetworkStateListener,
+    useNetworkState: () => ({
+      isInternetReachable: require('react').useSyncExternalStore(subscribe, () => global.phone.isOnline),
+    }),
+  };
+});
 
 jest.mock('expo-secure-store', () => ({
   async getItemAsync(name) {

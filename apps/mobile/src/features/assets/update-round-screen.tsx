@@ -1,5 +1,6 @@
 import type { Asset } from '@organizer/core/register/asset';
 import { isStale } from '@organizer/core/register/upkeep';
+import { countOf } from '@organizer/core/text/count';
 import { useState } from 'react';
 import { useSnapshot, useToday, useVault } from '../../data/use-vault';
 import { Button } from '../../ui/button';
@@ -48,15 +49,19 @@ function Turn({ asset, done, total, onSkip }: { asset: Asset; done: number; tota
   );
 }
 
-/** A saved value is no longer stale, which is what moves the round on. */
+/** The stale values first, and then the rest if wanted. A saved value is today's, which is what moves the round on. */
 export function UpdateRoundScreen() {
   const today = useToday();
   const [skipped, setSkipped] = useState<string[]>([]);
-  const waiting = [...useSnapshot().register.assets.values()]
-    .filter((asset) => isStale(asset, today) && !skipped.includes(asset.id))
+  const older = [...useSnapshot().register.assets.values()]
+    .filter(
+      ({ id, closedOn, current }) => !closedOn && (current?.date ?? '') < today && !skipped.includes(id),
+    )
     .sort(byName);
-  const [atFirst] = useState(waiting.length);
-  const total = Math.max(atFirst, waiting.length);
+  const stale = older.filter((asset) => isStale(asset, today));
+  const [round, setRound] = useState({ isOfAll: false, size: stale.length });
+  const waiting = round.isOfAll ? older : stale;
+  const total = Math.max(round.size, waiting.length);
   const [next] = waiting;
 
   if (next)
@@ -75,7 +80,18 @@ export function UpdateRoundScreen() {
         icon="confirmed"
         title={skipped.length > 0 ? 'That was the last one' : 'Everything is up to date'}
         text="The Overview will tell you when a value grows old."
-        action={<Button label="Done" onPress={() => goBack('/')} />}
+        action={
+          <>
+            <Button label="Done" onPress={() => goBack('/')} />
+            {older.length > 0 && (
+              <Button
+                variant="outline"
+                label={`Go through ${countOf(older.length, 'recent value')}`}
+                onPress={() => setRound({ isOfAll: true, size: older.length })}
+              />
+            )}
+          </>
+        }
       />
     </Screen>
   );

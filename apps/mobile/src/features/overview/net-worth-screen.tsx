@@ -58,7 +58,7 @@ function OverTime() {
         <Figure>{whole(net)}</Figure>
         {history.length > 1 ? (
           <>
-            <Text variant="secondary">{movementOver(history, whole)}</Text>
+            <Text variant="secondary">{movementOver(history, assets, whole)}</Text>
             <LineChart label="Net worth" points={history} format={whole} height={200} />
           </>
         ) : (

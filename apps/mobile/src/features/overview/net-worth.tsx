@@ -19,7 +19,7 @@ function LastYear({ assets, net }: { assets: Asset[]; net: bigint }) {
   const [whole, { hasRail }] = [useWholeAmount(), useLayout()];
   const history = useNetWorthHistory(assets, net, '1 year');
   if (history.length < 2) return null;
-  const movement = movementOver(history, whole);
+  const movement = movementOver(history, assets, whole);
   return (
     <Touchable aria-label={`${movement}. See net worth over time`} onPress={() => router.push('/net-worth')}>
       <Line gap="xs">

@@ -20,6 +20,16 @@ import { usePosition } from './use-position';
 
 const isOwned = ({ isLiability }: Asset) => !isLiability;
 
+const UpdateValues = ({ compact }: { compact?: boolean }) => (
+  <Button
+    compact={compact}
+    variant="outline"
+    icon="refresh"
+    label="Update values"
+    onPress={() => router.push('/update-values')}
+  />
+);
+
 export function OverviewScreen() {
   const byId = useSnapshot().register.assets;
   const { ratesDateFor } = useRates();
@@ -48,15 +58,7 @@ export function OverviewScreen() {
       action={
         assets.length > 0 && (
           <Line>
-            {hasRail && (
-              <Button
-                compact
-                variant="outline"
-                icon="refresh"
-                label="Update values"
-                onPress={() => router.push('/update-values')}
-              />
-            )}
+            {hasRail && <UpdateValues compact />}
             <Button compact icon="add" label="Add" onPress={() => router.push('/asset/new')} />
           </Line>
         )
@@ -74,6 +76,7 @@ export function OverviewScreen() {
             {hasRest && (
               <>
                 {hasTwoPanes ? <Headlines /> : byKind}
+                {!hasRail && open.length > 0 && <UpdateValues />}
                 <Attention />
                 <Guide />
                 <ByCurrency shares={position.byCurrency} ratesDate={ratesDateFor(open)} />

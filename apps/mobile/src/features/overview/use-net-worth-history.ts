@@ -1,6 +1,7 @@
 import { magnitude, toFixed } from '@organizer/core/money/decimal';
 import type { Asset } from '@organizer/core/register/asset';
 import { historyDates, type NetWorthPoint, netWorthOverTime } from '@organizer/core/register/history';
+import { countOf } from '@organizer/core/text/count';
 import { useMemo } from 'react';
 import { useRatesOn } from '../../data/rates';
 import { useToday } from '../../data/use-vault';
@@ -24,11 +25,20 @@ export function useNetWorthHistory(assets: Asset[], net: bigint, period: Period)
   }, [assets, today, period, ratesOn, net]);
 }
 
-export function movementOver(history: NetWorthPoint[], format: (amount: bigint) => string): string {
+export function movementOver(
+  history: NetWorthPoint[],
+  assets: Asset[],
+  format: (amount: bigint) => string,
+): string {
   const [first, last] = [history[0], history.at(-1)];
   if (!first || !last) return '';
   const change = last.amount - first.amount;
   const size = `${first.isEstimate ? 'about ' : ''}${format(magnitude(change))}`;
   const movement = toFixed(change, 0) === '0' ? 'Unchanged' : `${change > 0n ? 'Up' : 'Down'} ${size}`;
-  return `${movement} since ${date(first.date)}`;
+  // Writing down a house raises the line, but is no gain.
+  const added = assets.filter(
+    ({ closedOn, history: [start] }) => !closedOn && start && start.date > first.date,
+  );
+  const cause = added.length > 0 ? `, with ${countOf(added.length, 'item')} added` : '';
+  return `${movement} since ${date(first.date)}${cause}`;
 }
