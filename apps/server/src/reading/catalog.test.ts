@@ -33,3 +33,16 @@ test('several volumes find what reading each text would, and keep no word of a d
   );
   expect([serials.length, serials.flat().length]).toEqual([2, texts.size]);
 });
+
+test('a reading hides no other document’s title, and the last deletion leaves no volume', async () => {
+  const server = await startTestServer();
+  const [{ ctx }, owner] = [server, await server.addOwner()];
+  const [deed, lease] = [newDocument({ title: 'Deed' }), newDocument({ title: 'Lease' })];
+  await owner.call('PUT', '/assets', { changes: [deed, lease] });
+  // As when a full register has refused to note the reading in the document's record.
+  await addToCatalog(ctx, ctx.db, owner.id, deed, 'cottage');
+  expect(await documentsWith(ctx, owner.id, ['lease'])).toEqual([lease.id]);
+
+  await owner.call('PUT', '/assets', { changes: [deletionOf(deed)] });
+  expect(await ctx.db.selectFrom('catalog_volumes').selectAll().execute()).toEqual([]);
+});

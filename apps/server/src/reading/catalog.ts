@@ -4,37 +4,8 @@ import { searchable } from '@organizer/core/text/search';
 import type { Context } from '../platform/context';
 import type { Db } from '../platform/db/database';
 import { bindingOf } from '../sync/records';
-import {
-  bytesOf,
-  emptyVolume,
-  isFull,
-  marksFor,
-  type Volume,
-  volumeIn,
-  withDocument,
-  withoutDocuments,
-} from './volume';
-
-/** An owner's volumes, which are stored only sealed. They are changed only while the owner's register is locked. */
-async function shelfOf(ctx: Context, db: Db, ownerId: string) {
-  const sealer = await ctx.keys.forOwner(db, ownerId);
-  const volumes = db.selectFrom('catalog_volumes').where('owner_id', '=', ownerId);
-  return {
-    numbers: (await volumes.select('number').orderBy('number').execute()).map(({ number }) => number),
-    async open(number: number): Promise<Volume> {
-      const row = await volumes.select('sealed').where('number', '=', number).executeTakeFirst();
-      return row ? volumeIn(sealer.openBytes(`catalog/${number}`, row.sealed)) : emptyVolume;
-    },
-    async store(number: number, volume: Volume): Promise<void> {
-      const sealed = sealer.sealBytes(`catalog/${number}`, bytesOf(volume));
-      await db
-        .insertInto('catalog_volumes')
-        .values({ owner_id: ownerId, number, sealed })
-        .onConflict((conflict) => conflict.columns(['owner_id', 'number']).doUpdateSet({ sealed }))
-        .execute();
-    },
-  };
-}
+import { shelfOf } from './shelf';
+import { emptyVolume, isFull, marksFor, withDocument, withoutDocuments } from './volume';
 
 export async function removeFromCatalog(
   ctx: Context,
@@ -54,7 +25,6 @@ export async function removeFromCatalog(
     await shelf.store(number, withoutDocuments(await shelf.open(number), ids));
 }
 
-/** The document's record must be the last one that `trx` wrote. */
 export async function addToCatalog(
   ctx: Context,
   trx: Db,
@@ -69,7 +39,12 @@ export async function addToCatalog(
   const last = await shelf.open(lastNumber);
   const [number, volume] = isFull(last) ? [lastNumber + 1, emptyVolume] : [lastNumber, last];
   await shelf.store(number, withDocument(volume, id, title, text));
-  const seq = trx.selectFrom('registers').select('seq').where('owner_id', '=', ownerId);
+  const seq = trx
+    .selectFrom('records')
+    .select('seq')
+    .where('owner_id', '=', ownerId)
+    .where('type', '=', 'document')
+    .where('id', '=', id);
   await trx
     .insertInto('catalog_entries')
     .values({ owner_id: ownerId, document_id: id, volume: number, title_seq: seq })
@@ -104,6 +79,8 @@ export async function documentsWith(ctx: Context, ownerId: string, words: string
   const shelf = await shelfOf(ctx, ctx.db, ownerId);
   for (const number of shelf.numbers) {
     const volume = await shelf.open(number);
+    // It has just been discarded, so its documents' titles were not among those above.
+    if (volume === emptyVolume) return documentsWith(ctx, ownerId, words);
     let left = volume.documents;
     for (const word of new Set(words)) {
       const marks = left.length > 0 ? marksFor(volume, word) : '';

@@ -80,6 +80,30 @@ test('words are found in titles, text layers, scans and photos, sealed, and go w
   expect(await server.ctx.db.selectFrom('readings').selectAll().execute()).toEqual([]);
 });
 
+test.each(['a search', 'a deletion', 'a new document'])(
+  'a damaged index does not stop %s, and is made again',
+  async (first) => {
+    const reports = [];
+    const { server, owner, add, read, search } = await startVault();
+    server.ctx.report = (_, during) => reports.push(during);
+    const paper = await printoutOf([['paragraph', 'Harbor cottage. '.repeat(30)]]);
+    const [kept, deleted] = [await add('Deed', paper), await add('Draft', paper)];
+    await read();
+    await server.ctx.db
+      .updateTable('catalog_volumes')
+      .set({ sealed: Buffer.alloc(40, 1) })
+      .execute();
+
+    if (first === 'a search') expect(idsOf(await search('deed'))).toEqual([kept]);
+    if (first === 'a new document') await add('Lease', PDF).then(read);
+    const changes = [deletionOf({ type: 'document', id: deleted })];
+    expect((await owner.call('PUT', '/assets', { changes })).statusCode).toBe(200);
+    await read();
+    expect(idsOf(await search('cottage'))).toEqual([kept]);
+    expect(reports).toEqual(['opening the search index']);
+  },
+);
+
 test('a word is found however it was typeset, also far down a till receipt', async () => {
   const { add, read, search } = await startVault();
   const text = `The benefi-\nciary of AB\u2011123 has 80 m² under ΑΣΦΑΛΕΙΑ. ${'More terms. '.repeat(30)}`;
