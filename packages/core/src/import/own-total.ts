@@ -3,7 +3,7 @@ import { type Decimal, magnitude, ONE, toDecimal, toFixed } from '../money/decim
 import { signedAmount } from '../register/asset';
 import type { SignedAmount } from './amounts';
 import type { ImportedAsset, Problem } from './outcome';
-import { isNetWorth, wordsOf } from './vocabulary';
+import { isNetWorth, isPlainTotal } from './vocabulary';
 
 /** A row or a cell that the file itself calls a total. */
 export interface OwnTotal {
@@ -33,7 +33,7 @@ export function checkAgainstOwnTotal(assets: ImportedAsset[], totals: OwnTotal[]
   // A plain "Total" counts if it is the only one, and nothing follows it but a summary of the same assets.
   const isOfAll = (total: OwnTotal) =>
     totals.length === 1 &&
-    wordsOf(total.label) === 'total' &&
+    isPlainTotal(total.label) &&
     !comesTo(gross, total) &&
     ((total.row ?? Infinity) > (assets.at(-1)?.row ?? 0) || comesTo(net / 2n, total));
   const netWorths = totals.filter(

@@ -11,7 +11,7 @@ import { lineReader } from './lines';
 import { type Choices, type OnProgress, type Outcome, type Problem, Unreadable } from './outcome';
 import { outlineOf } from './outline';
 import { checkAgainstOwnTotal } from './own-total';
-import { endedEarly, withoutChanges, withoutUnfilledDates } from './series';
+import { endedEarly, withDatesCarriedDown, withoutChanges, withoutUnfilledDates } from './series';
 import { checkSheetSize } from './sheet-size';
 import { type Table, tableIn } from './table';
 import { doubtsAbout } from './table-doubts';
@@ -82,6 +82,11 @@ function chosenSheet(sheets: Sheet[], choices: Choices): Sheet {
   return chosen;
 }
 
+/** A row that holds a year's months is read once for each of them. */
+const withoutRepeats = (problems: Problem[]): Problem[] => [
+  ...new Map(problems.map((problem) => [`${problem.row} ${problem.message}`, problem])).values(),
+];
+
 async function readTable(table: Table, choices: Choices & Conventions, onProgress?: OnProgress) {
   const { roles, body, debtTitles } = table;
   const reader = lineReader(table, choices);
@@ -98,15 +103,15 @@ async function readTable(table: Table, choices: Choices & Conventions, onProgres
 
   const problems = [...doubtsAbout(table, choices.today), ...reader.problems, ...outline.problems];
   const isGrid = roles.includes('period') || roles.includes('asset');
-  const entries = isGrid
-    ? withoutChanges(withoutUnfilledDates(outline.entries, problems), problems)
-    : outline.entries;
+  const dated =
+    roles.includes('date') && !isGrid ? withDatesCarriedDown(outline.entries, problems) : outline.entries;
+  const entries = withoutChanges(withoutUnfilledDates(dated, problems), problems);
   const assets = assetsOf(entries, choices, problems);
   if ('message' in assets) return { problems: [assets] };
   await onProgress?.(1);
 
   problems.push(...(isGrid ? endedEarly(assets) : []), ...checkAgainstOwnTotal(assets, reader.totals));
-  return { assets, problems, skipped: outline.skipped };
+  return { assets, problems: withoutRepeats(problems), skipped: withoutRepeats(outline.skipped) };
 }
 
 /** Stores nothing. */

@@ -32,9 +32,11 @@ const besidePrice: Record<string, string> = { amount: '', share: '', total: 'val
 
 /** "Assets" may stand above names or amounts, and "My share" above amounts or percentages. */
 function fits(role: Role, { words, cells }: Column, columns: Column[]): boolean {
+  const headed = (wanted: Role) => columns.filter(({ heading }) => isUsualHeading(heading, wanted));
   // A local amount is of no use unless something names its currency.
-  if (words.startsWith('local '))
-    return showCurrencies(cells()) || columns.some(({ heading }) => isUsualHeading(heading, 'currency'));
+  if (words.startsWith('local ')) return showCurrencies(cells()) || headed('currency').length > 0;
+  // With no share to apply to the full value, a value beside it is the owner's part.
+  if (/^(full|whole) value$/.test(words)) return headed('share').length > 0 || headed('value').length === 1;
   if (role === 'owed' || words === 'assets') return areAmounts(cells());
   if (words === 'asset') return areMostly(cells(), isAmount) === (role === 'value');
   if (/^((my|our) share|owned)$/.test(words)) return arePercentages(cells()) === (role === 'share');

@@ -42,7 +42,7 @@ function joined(header: NumberedRow, body: NumberedRow[]): NumberedRow[] | undef
     const number = monthIn(textOf(cells[part]));
     if (!Number.isInteger(number) || number < 1 || number > 12) return row;
     // After December, the year above no longer holds.
-    const isSameYear = !cells[year] && Math.abs(number - above.month) < 6;
+    const isSameYear = !cells[year] && Math.abs(number - above.month) <= 6;
     above = { year: isSameYear ? above.year : yearIn(cells[year]), month: number };
     const days = cells[day] ? [numberOf(cells[day]) || textOf(cells[day])] : [];
     return above.year ? withDate(row, [above.year, number, ...days].join('-')) : row;

@@ -41,7 +41,7 @@ function unusedDates(table: Table, today: string): string | undefined {
 
 /** What was decided about the table as a whole, and could have been meant otherwise. */
 export function doubtsAbout(table: Table, today: string): Problem[] {
-  const { header, roles, unit, asOf } = table;
+  const { header, roles, unit, scaleTitle, asOf } = table;
   const headings = header.cells.map(textOf);
   const month = headings.find(
     (text, place) => roles[place] === 'period' && /^\p{L}+ ([01]\d|3[01])$/u.test(text),
@@ -59,6 +59,9 @@ export function doubtsAbout(table: Table, today: string): Problem[] {
   const aboutHeadings = [
     inferredRoles(table),
     unusedDates(table, today),
+    scaleTitle &&
+      !unit?.scale &&
+      `“${scaleTitle.title}” is not applied to the amounts. To scale them, use a heading such as “Value (thousands)”.`,
     month && `“${month}” is taken as a month and a year. If it is a day, add the year.`,
     rival && `The values are taken from “${value}”, and not from “${rival}”.`,
     ...statistics.map((text) => `“${text}” is not taken as an asset. If it is one, say so under Columns.`),

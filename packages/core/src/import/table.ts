@@ -8,7 +8,7 @@ import { headingIn, headsDebts } from './headings';
 import type { Choices, Question } from './outcome';
 import { stacked } from './side-by-side';
 import { withWholeDates } from './split-dates';
-import { dateAbove, type Titled, unitAbove } from './titles';
+import { dateAbove, scaleMentionedAbove, type Titled, unitAbove } from './titles';
 import type { Unit } from './units';
 import { rolesByContents } from './unknown-headings';
 
@@ -19,6 +19,8 @@ export interface Table {
   inferred: number[];
   body: NumberedRow[];
   unit?: Titled<Unit>;
+  /** A title that speaks of thousands or millions, whether or not that could be read. */
+  scaleTitle?: Titled<unknown>;
   /** Only where the table has no dates of its own. */
   asOf?: Titled<{ date: CalendarDate }>;
   /** The sheet's name, a title or the heading of the names, where it says that debts follow. */
@@ -86,6 +88,7 @@ export function tableIn(sheet: Sheet, choices: Choices): Table | Question {
     inferred,
     body,
     unit: unitAbove(titles, choices),
+    scaleTitle: scaleMentionedAbove(titles),
     asOf: roles.includes('date') || roles.includes('period') ? undefined : dateAbove(titles, choices),
     debtTitles,
     debtColumns: debtColumnsUnder(titles.at(-1)?.cells ?? [sheet.name], roles),

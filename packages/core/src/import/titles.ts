@@ -2,7 +2,7 @@ import type { CalendarDate } from '../dates/calendar-date';
 import { type NumberedRow, textOf } from './cells';
 import { orderShownBy, readDate } from './dates';
 import type { Choices } from './outcome';
-import { type Unit, unitInTitle } from './units';
+import { mentionsScale, type Unit, unitInTitle } from './units';
 
 /** Something that a row above the table says about all of it. */
 export type Titled<Fact> = Fact & { row: number; title: string };
@@ -14,6 +14,9 @@ export const unitAbove = (rows: NumberedRow[], { currency: usual }: Choices): Ti
   titlesIn(rows)
     .map((found) => ({ ...found, ...unitInTitle(found.title, usual) }))
     .find(({ currency, scale }) => scale || (currency && currency !== usual));
+
+export const scaleMentionedAbove = (rows: NumberedRow[]): Titled<unknown> | undefined =>
+  titlesIn(rows).find(({ title }) => mentionsScale(title));
 
 /** From "Net worth as of 31 March 2026". The day on which a file was made or exported says less. */
 export function dateAbove(

@@ -1,5 +1,6 @@
+import { limits } from '../limits';
 import { isCurrency } from '../money/currencies';
-import { currencyNamedBy } from './currencies';
+import { currencyNamedBy, namesCurrency } from './currencies';
 import { monthCalled } from './dates';
 
 /** What a heading or a title says about the amounts below it. */
@@ -58,14 +59,32 @@ export function unitInName(name: string, likely: string): Unit {
   return { currency: currencyAmong([inBrackets ?? atEnd ?? ''], likely) };
 }
 
-/** From "All amounts in EUR", "Net worth (£000)" or "Currency: CHF". */
+const UNIT_FOLLOWS = /(\(|\b(?:in|en|i|currency)\b)|^|:| [-–] /gi;
+
+/** From "All amounts in EUR", "Net worth (£000)", "Currency: CHF" or "£'000". */
 export function unitInTitle(title: string, likely: string): Unit {
-  const [, note = ''] = /(?:\(|\b(?:in|en|currency)\b)(.*)/i.exec(title) ?? [];
-  const isAllUnit = wordsIn(note).every(
-    (word) =>
-      /^(all|amounts|figures|values|in|of)$/i.test(word) ||
-      scaleNamedBy(word) ||
-      currencyNamedBy(word, likely),
-  );
-  return isAllUnit ? unitInHeading(note, likely) : {};
+  const plain = title
+    .slice(-limits.lineLength)
+    .normalize('NFKC')
+    .replace(/401 ?\(k\)/gi, '401k');
+  for (const { index, 0: mark, 1: announcement } of plain.matchAll(UNIT_FOLLOWS)) {
+    const note = plain.slice(index + mark.length);
+    const rest = wordsIn(note).filter(
+      (word) => !/^(all|amounts|figures|values|in|of)$/i.test(word) && !scaleNamedBy(word),
+    );
+    const isAllUnit = rest.every(namesCurrency) && new Set(rest.filter(isCurrency)).size < 2;
+    // "Owner: M" is no million, and "Country: FR" no franc.
+    const isPlain = /\p{Sc}|\p{Lo}|000|thousands|millions/iu.test(note) || rest.some(isCurrency);
+    if (isAllUnit && (announcement || isPlain)) return unitInHeading(note, likely);
+  }
+  return {};
 }
+
+/** As "Figures in $000s unless noted" does, and "The road to 1 million" does not. */
+export const mentionsScale = (title: string): boolean =>
+  wordsIn(title).some(
+    (word, place, words) =>
+      !/^[a-z]$/i.test(word) &&
+      scaleNamedBy(word) &&
+      !/^(\d[\d.,]{0,2}|a|one|first)$/i.test(words[place - 1] ?? ''),
+  );

@@ -30,7 +30,7 @@ const groupWords: [AssetGroup, RegExp][] = [
     credit immobilier, credit auto, credit conso, \\w+kredit, \\w+darlehen, passif, pasivo, passivo, tarjeta de credito
     cartao de credito, financiamento, emprestimo, divida, mutuo, prestito, hypotheek, lening, \\w*schuld
     (bo|bolig|bil|studie|hus)lån, skulder, gjeld, gæld, (asunto|auto|opinto)laina, kredyt, pożyczka, hypotéka, \\w*hitel, kredi kartı, kredisi, h?utang
-    ипотека, кредит, долг, \\S*(ローン|負債|负债|贷款|房贷|车贷|대출|부채)`),
+    ипотека, кредит, долг, .*(ローン|負債|负债|贷款|房贷|车贷|대출|부채)`),
   ],
   [
     'insurance',
@@ -78,6 +78,10 @@ export const isNetWorth = (text: string): boolean =>
   /^((total )?net( ?(worth|assets|position|value|total|balance|wealth|equity))?|grand total|(netto|rein|gesamt)vermogen|patrimoine net|patrimonio (net+o|liquido))$/.test(
     wordsOf(text),
   );
+
+/** The word by itself, in any language. */
+export const isPlainTotal = (text: string): boolean =>
+  wordsOf(text).replace(TOTAL, '+') === '+' && !/^(sub|zwischen|小)/.test(wordsOf(text));
 
 const CHANGE =
   /^((monthly|yearly|annual|net) )?(change|growth|gain|difference|differenz|veranderung|variation|variacion)$/;
