@@ -181,6 +181,7 @@ test.each([
   ['a scale by itself', '$’000/Name,Value/House,0.9', 1],
   ['a scale after a colon', '単位：万/Name,Value/House,0.09', 1],
   ['a scale after a place', 'Our assets in Ohio (in thousands)/Name,Value/House,0.9', 1],
+  ['a scale of a currency in words', 'Amounts in thousands of US dollars/Name,Value/House,0.9', 1],
   ['a scale with a proviso', 'Figures in $000s unless noted/Name,Value/House,900', 1],
   [
     'titles that give no scale',

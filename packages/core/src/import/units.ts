@@ -23,9 +23,13 @@ const scales = new Map(
 export const scaleNamedBy = (word: string): bigint | undefined =>
   word ? scales.get(word.toLowerCase().replace('.', '')) : undefined;
 
-/** "k€", "TEUR" and "万円" are two words each. "MARS" is no million pesos. */
+/** "k€", "TEUR" and "万円" are two words each, and "US dollars" is one. "MARS" is no million pesos. */
 const wordsIn = (text: string): string[] =>
   text
+    .replace(
+      /\b([a-z]+ (?:dollar|franc|pound|rupee|peso))s\b/gi,
+      (words, name) => currencyNamedBy(name, '') ?? words,
+    )
     .replace(/\b([kKTM])(\p{Sc}|[A-Z]{3}\b)/gu, (word, prefix, sign) =>
       sign.length === 1 || (isCurrency(sign) && !monthCalled(word))
         ? `${prefix.replace('T', 'k')} ${sign}`
