@@ -1,5 +1,5 @@
 import { MINUTE } from '@organizer/core/dates/instant';
-import { newAsset } from '@organizer/core/testing/changes';
+import { deletionOf, newAsset } from '@organizer/core/testing/changes';
 import { expect, test } from 'vitest';
 import { NoSuchMailbox } from '../platform/mail/mailer';
 import { pathIn, startHousehold } from '../testing/household';
@@ -103,6 +103,7 @@ test('giving a contact more needs a recent sign-in, and giving them less never d
     ['/disclosure', {}, { assetIds: [crypto.randomUUID()] }],
     ['/disclosure', { assetIds: [savings.id] }, bank],
     ['/disclosure', { ...bank, excludedAssetIds: [savings.id] }, bank],
+    ['/disclosure', { ...bank, excludedAssetIds: [crypto.randomUUID()] }, bank],
     ['/disclosure', {}, { ...bank, excludedAssetIds: [savings.id] }],
     ['/disclosure', {}, { documentIds: [documentId] }],
     ['/disclosure', {}, { includeValues: true }],
@@ -119,4 +120,27 @@ test('giving a contact more needs a recent sign-in, and giving them less never d
     await needsSignIn('/access', { passphrase: 'Harbor lights' }, { passphrase: 'Winter garden' }),
     await needsSignIn('', { name: 'Anna', email: anna.email }, { name: 'Anna', email: 'else@example.com' }),
   ]).toEqual([true, true]);
+});
+
+test('choices about assets that have yet to arrive outlast the next save, and those about deleted ones do not', async () => {
+  const { owner, anna, contacts } = await startHousehold();
+  const [secret, piano, gone] = [{ name: 'Secret' }, { name: 'Piano', kind: 'other' }, {}].map((fields) =>
+    newAsset(fields),
+  );
+  const push = (...changes) => owner.call('PUT', '/assets', { changes });
+  await push(gone);
+  await push(deletionOf(gone));
+
+  await anna.choose({
+    groups: ['bank'],
+    assetIds: [piano.id],
+    excludedAssetIds: [secret.id, gone.id],
+  });
+  const [{ disclosure: shown }] = await contacts();
+  expect(shown.excludedAssetIds).toEqual([secret.id]);
+  await anna.choose({ ...shown, message: 'Call Ben.' });
+  await push(secret, piano);
+  const { body } = await owner.call('GET', `/contacts/${anna.id}/preview`);
+  expect(body).toContain('Piano');
+  expect(body).not.toContain('Secret');
 });

@@ -19,7 +19,7 @@ import { spend, type Throttle } from '../platform/throttle';
 import { grantPackage, revoke } from '../release/grants';
 import { packageFor } from '../release/package';
 import { salvageRegister } from '../sync/records';
-import { revisionOf } from './contact-view';
+import { revisionOf, withoutDeleted } from './contact-view';
 import { storeDisclosure, updateContact } from './contacts';
 import { invitationMail, stillNamedMail } from './mails';
 import { changeContact, ownContact } from './own-contact';
@@ -44,7 +44,8 @@ export function disclosureRoutes(app: App, ctx: Context): void {
           );
         if (JSON.stringify(disclosure) === JSON.stringify(contact.disclosure)) return;
         const { register } = await salvageRegister(ctx, trx, contact.ownerId);
-        if (sharesMore(contact.disclosure, disclosure, register)) requireRecentSignIn(ctx, request);
+        const before = await withoutDeleted(ctx, trx, contact.ownerId, contact.disclosure);
+        if (sharesMore(before, disclosure, register)) requireRecentSignIn(ctx, request);
         await storeDisclosure(ctx, trx, contact, disclosure);
         await tellOwner(ctx, trx, contact.ownerId, `What ${contact.name} would receive was changed`);
       }),

@@ -1,6 +1,6 @@
 import { utcDateOf } from '@organizer/core/dates/calendar-date';
 import { toIso } from '@organizer/core/dates/instant';
-import { withoutDeleted } from '@organizer/core/handover/disclosure';
+import { namingOnly } from '@organizer/core/handover/disclosure';
 import { folderNames } from '@organizer/core/register/document';
 import { getOwner } from '../account/owners';
 import { contactsOf } from '../contacts/contacts';
@@ -51,7 +51,7 @@ export async function exportZip(ctx: Context, ownerId: string): Promise<Attachme
     contacts: (await contactsOf(ctx, db, ownerId)).map(
       ({ name, email, relationship, disclosure, requestWaitDays, passphraseHash }) => ({
         ...{ name, email, relationship, requestWaitDays, passphraseHash },
-        disclosure: withoutDeleted(disclosure, register),
+        disclosure: namingOnly(disclosure, (id) => register.assets.has(id) || register.documents.has(id)),
       }),
     ),
   };

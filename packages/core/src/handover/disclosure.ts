@@ -40,11 +40,11 @@ export const everythingIn = ({ documents }: Register): Disclosure => ({
   includeNotes: true,
 });
 
-export const withoutDeleted = (disclosure: Disclosure, { assets, documents }: Register): Disclosure => ({
+export const namingOnly = (disclosure: Disclosure, isKept: (id: string) => boolean): Disclosure => ({
   ...disclosure,
-  assetIds: disclosure.assetIds.filter((id) => assets.has(id)),
-  excludedAssetIds: disclosure.excludedAssetIds.filter((id) => assets.has(id)),
-  documentIds: disclosure.documentIds.filter((id) => documents.has(id)),
+  assetIds: disclosure.assetIds.filter(isKept),
+  excludedAssetIds: disclosure.excludedAssetIds.filter(isKept),
+  documentIds: disclosure.documentIds.filter(isKept),
 });
 
 /** The items that a disclosure covers now, as a list that later additions cannot join. */

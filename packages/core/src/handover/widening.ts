@@ -20,7 +20,9 @@ export function sharesMore(before: Disclosure, after: Disclosure, { assets }: Re
     gains(before.documentIds, after.documentIds).length > 0 ||
     // One that is unknown may still be on its way from a device.
     gains(before.assetIds, after.assetIds).some((id) => isNewlyShared(id) ?? true) ||
-    before.excludedAssetIds.some(isNewlyShared) ||
+    gains(after.excludedAssetIds, before.excludedAssetIds).some(
+      (id) => isNewlyShared(id) ?? after.groups.length > 0,
+    ) ||
     (after.includeValues && !before.includeValues) ||
     (after.includeNotes && !before.includeNotes) ||
     (after.message !== '' && after.message !== before.message)
