@@ -56,6 +56,7 @@ test('an owner sets terms and rehearses; the contact asks, is refused, and later
   await expect(screen(page)).toContainText('Gets nothing until you confirm it');
   await expectAccessible(page);
   await button(page, 'Back').click();
+  await expect(button(page, /^Where we warn you/)).toContainText(`${second} is not confirmed yet`);
   await button(page, 'Rehearse it once').click();
   await button(page, 'Send to me').click();
   await expect(screen(page)).toContainText('They are on their way');
@@ -107,4 +108,21 @@ test('an owner sets terms and rehearses; the contact asks, is refused, and later
   await button(page, 'Pause').click();
   await expect(heading(page, 'Handover')).toBeVisible();
   await expect(screen(page)).toContainText('it starts again on Mar 1, 2099');
+});
+
+test('removing a contact leads back to the plan, also from forms with unsaved changes', async ({
+  page,
+  owner,
+}) => {
+  const email = newAddress();
+  await owner.addContact({ name: 'Anna', email });
+  await signIn(page, owner);
+  await openTab(page, 'Handover');
+  await button(page, /^Anna /).click();
+  await fill(page, { 'Your message': 'Dear Anna' });
+  await button(page, new RegExp(`^${email}`)).click();
+  await fill(page, { Name: 'Annie' });
+  await button(page, 'Remove this contact').click();
+  await button(page, 'Remove').click();
+  await expect(screen(page)).toContainText(/^Handover.*Nobody yet/s);
 });

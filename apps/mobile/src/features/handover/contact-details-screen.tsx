@@ -1,5 +1,6 @@
 import { type ContactView, editContact, inviteAgain, removeContact } from '@organizer/core/api/contacts';
 import { router } from 'expo-router';
+import { useEffect } from 'react';
 import { messageOf } from '../../data/http';
 import { useHandoverChange } from '../../data/server-data';
 import { toasts } from '../../platform/toasts';
@@ -70,12 +71,18 @@ function DetailsForm({ contact }: { contact: ContactView }) {
         title={`Remove ${name}?`}
         text="They will receive nothing, and any access that they have is closed."
         confirmLabel="Remove"
-        action={() => remove.mutateAsync({ params: { id } }).then(() => router.dismissTo('/handover'))}
+        action={() => remove.mutateAsync({ params: { id } }).then(() => toasts.show(`${name} is removed.`))}
       />
     </FormScreen>
   );
 }
 
+/** Leaves only once the contact's forms are gone, as one with unsaved changes would block the way. */
+function BackToPlan() {
+  useEffect(() => router.dismissTo('/handover'), []);
+  return null;
+}
+
 export const ContactDetailsScreen = () => (
-  <RoutedContact>{(contact) => <DetailsForm contact={contact} />}</RoutedContact>
+  <RoutedContact whenGone={<BackToPlan />}>{(contact) => <DetailsForm contact={contact} />}</RoutedContact>
 );

@@ -23,13 +23,18 @@ import { PlanSummary, statusBadges } from './plan-summary';
 import { Readiness } from './readiness';
 import { ReturnNotice } from './return-notice';
 
+function describeSecondAddress({ secondAddress }: PlanView): string {
+  if (!secondAddress) return 'Add a second address';
+  const { email, isVerified } = secondAddress;
+  return isVerified ? `Also at ${email}` : `${email} is not confirmed yet`;
+}
+
 function Plan({ plan }: { plan: PlanView }) {
   const { mutate, mutateAsync, isPending, error, variables, reset } = useHandoverChange(putPlan);
   useFocusEffect(reset);
   const { status, periodMonths } = variables?.body ?? {};
   const failure = error && <ErrorNote message={messageOf(error)} />;
   const isAtTop = status !== 'off' && !periodMonths;
-  const { secondAddress } = plan;
   const { hasTwoPanes } = useLayout();
   const pane = hasTwoPanes && { flex: 1 };
 
@@ -69,7 +74,7 @@ function Plan({ plan }: { plan: PlanView }) {
             icon="bell"
             to="/warnings"
             title="Where we warn you"
-            detail={secondAddress?.isVerified ? `Also at ${secondAddress.email}` : 'Add a second address'}
+            detail={describeSecondAddress(plan)}
           />
           <LinkRow icon="play" to="/rehearsal" title="Rehearsal" detail="See it as your contact would" />
           <LinkRow
