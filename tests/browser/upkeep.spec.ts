@@ -187,7 +187,10 @@ test('a currency with no rate counts once the owner enters one', async ({ page, 
   await signIn(page, owner);
   await expect(netWorth(page)).toHaveText('$0');
   await button(page, 'Enter a rate').click();
-  await fill(page, { 'One UYW in USD': '0,25' });
+  await fill(page, { 'One UYW in USD': '1,500' });
+  await button(page, 'Save the rate of UYW').click();
+  await expect(screen(page).getByRole('alert')).toContainText('could stand for thousands or for decimals');
+  await fill(page, { 'One UYW in USD': '0,250' });
   await expectAccessible(page);
   await button(page, 'Save the rate of UYW').click();
   await button(page, 'Back').click();

@@ -4,6 +4,7 @@ import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 import { useRates } from '../../data/rates';
 import { useSnapshot, useToday, useVault } from '../../data/use-vault';
+import { decimalMark } from '../../platform/locale';
 import { toasts } from '../../platform/toasts';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
@@ -16,10 +17,17 @@ import { amountInput, asTypedAmount } from '../assets/asset-form';
 import { date } from '../shell/formats';
 import { submitting } from '../shell/submit';
 
+const LIKE_THOUSANDS = /^[1-9]\d{0,2}[.,]\d{3}$/;
+
 const formSchema = z.object({
   price: z
     .string()
-    .overwrite((text) => text.trim().replace(',', '.').replace(/^\./, '0.'))
+    .trim()
+    .refine(
+      (text) => text.includes(decimalMark) || !LIKE_THOUSANDS.test(text),
+      `That mark could stand for thousands or for decimals. Leave it out, or use “${decimalMark}” for decimals.`,
+    )
+    .overwrite((text) => text.replace(',', '.').replace(/^\./, '0.'))
     .pipe(ownRateSchema.shape.price),
 });
 
