@@ -38,6 +38,8 @@ test('a spreadsheet is previewed, corrected, imported twice and undone, and an e
   await button(page, /^Aunt May/).click();
   await page.getByRole('radio', { name: 'Leave out' }).click();
   await expect(screen(page)).toContainText(/after this import\$2,500\.00.*Left out by you1/s);
+  await button(page, 'Back').click();
+  await button(page, 'Keep editing').click();
   await button(page, /^Aunt May/).click();
   await expectAccessible(page);
   await page.getByRole('radio', { name: 'Loans' }).click();

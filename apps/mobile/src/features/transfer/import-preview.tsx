@@ -12,6 +12,7 @@ import { Banner, ErrorNote } from '../../ui/status';
 import { Figure, Text } from '../../ui/text';
 import { size } from '../../ui/tokens';
 import { NoRateNotice } from '../assets/notices';
+import { useLeaveQuestion } from '../shell/use-leave-question';
 import { useMoney } from '../shell/use-money';
 import { ImportList } from './import-list';
 import { ImportSettings } from './import-settings';
@@ -33,6 +34,8 @@ export function ImportPreview({ file, onClose }: { file: PickedFile; onClose(): 
   const { outcome, choices, choose, progress, failure } = useImport(file);
   const { plan, leftOut, leaveOut, changeCount, position, refusal, save, isSaving, saveFailure } =
     useImportPlan(outcome, file.name, onClose);
+  const isCorrected = Object.keys({ ...choices.roles, ...choices.groups, ...leftOut }).length > 0;
+  const leaveQuestion = useLeaveQuestion(isCorrected && !failure);
 
   function chooseGroup(key: string, group: AssetGroup | null) {
     leaveOut(key, !group);
@@ -96,6 +99,7 @@ export function ImportPreview({ file, onClose }: { file: PickedFile; onClose(): 
   return (
     <Screen title="Before you import" back="/settings" width={size.reading} scrolls={false} footer={footer}>
       <ImportList header={header} outcome={outcome} plan={plan} leftOut={leftOut} onChoose={chooseGroup} />
+      {leaveQuestion}
     </Screen>
   );
 }
