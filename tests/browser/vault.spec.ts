@@ -130,3 +130,26 @@ test('saving while files are still being checked loses none of them', async ({ p
   await button(page, 'Save').click();
   await expect(screen(page)).toContainText('Contracts2 documents');
 });
+
+test('when the device fills up midway, only the paper that is not saved can be left out', async ({
+  page,
+  owner,
+}) => {
+  await signIn(page, owner);
+  await page.goto('/app/document/new');
+  await chooseFiles(page, { 'deed.pdf': await makePdf('Deed'), 'will.pdf': await makePdf('Will') });
+  await page.evaluate(() => {
+    const { put } = Cache.prototype;
+    Cache.prototype.put = function (...entry) {
+      Cache.prototype.put = () => Promise.reject(new DOMException('Full', 'QuotaExceededError'));
+      return put.apply(this, entry);
+    };
+  });
+  await expect(button(page, 'Leave out')).toHaveCount(2);
+  await button(page, 'Save').click();
+  await expect(page.getByRole('alert')).toBeVisible();
+  await expect(screen(page)).toContainText(/Saved.*will\.pdf/s);
+  await button(page, 'Leave out').click();
+  await button(page, 'Save').click();
+  await expect(button(page, /^(Deed|Will)/)).toHaveText([/^Deed/]);
+});

@@ -18,6 +18,7 @@ import { goBack } from '../../ui/screen';
 import { Line } from '../../ui/stack';
 import { ErrorNote, Note } from '../../ui/status';
 import { Text } from '../../ui/text';
+import { size } from '../../ui/tokens';
 import { optionalDateSchema } from '../assets/asset-form';
 import { DateField } from '../assets/date-field';
 import { FormScreen } from '../shell/form-screen';
@@ -128,16 +129,20 @@ export function UploadScreen() {
         ];
         return (
           <Card key={id}>
-            <Line style={{ justifyContent: 'space-between' }}>
-              <Text variant="secondary">{file && `${file.name} · ${formatFileSize(file.sizeBytes)}`}</Text>
-              <Button
-                variant="text"
-                label="Leave out"
-                onPress={() => {
-                  files.delete(sha256);
-                  remove(index);
-                }}
-              />
+            <Line style={{ justifyContent: 'space-between', minHeight: size.touch }}>
+              <Text variant="secondary">
+                {file ? `${file.name} · ${formatFileSize(file.sizeBytes)}` : 'Saved'}
+              </Text>
+              {file && (
+                <Button
+                  variant="text"
+                  label="Leave out"
+                  onPress={() => {
+                    files.delete(sha256);
+                    remove(index);
+                  }}
+                />
+              )}
             </Line>
             {twin && (
               <Note icon="alert" tone="warn" text={`You already have this very file, as “${twin}”.`} />
