@@ -21,7 +21,7 @@ export const exportKey = (config: Config, path?: string): Promise<void> =>
     else process.stdout.write(key);
     await writeState(db, 'exported_key_version', String(currentKeyVersion(config.MASTER_KEY_FILE)));
     console.error(
-      'Keep this off the server, and apart from the backups. Nothing can be read without it, and everything with it.',
+      `${path ? `The key is now in ${path}. ` : ''}Keep it off the server, and apart from the backups. Nothing can be read without it, and everything with it.`,
     );
   });
 

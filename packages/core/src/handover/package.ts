@@ -65,15 +65,15 @@ function valuesOf(
   };
 }
 
-// Never by value: the order would give the amounts away.
-const byGroupAndName = (a: Asset, b: Asset) =>
-  assetGroups.indexOf(groupOf(a)) - assetGroups.indexOf(groupOf(b)) || a.name.localeCompare(b.name);
-
 /** All that a contact may see, for the preview, the release page and each download. Fields are copied by name. */
 export function buildPackage(register: Register, disclosure: Disclosure, convert: Converter): Package {
+  const { compare } = new Intl.Collator('en', { numeric: true });
   const assets = [...register.assets.values()]
     .filter(assetFilter(disclosure))
-    .sort(byGroupAndName)
+    // Never by value: the order would give the amounts away.
+    .sort(
+      (a, b) => assetGroups.indexOf(groupOf(a)) - assetGroups.indexOf(groupOf(b)) || compare(a.name, b.name),
+    )
     .map((asset): SharedAsset => {
       const { id, kind, isLiability, name, institution, referenceLast4 } = asset;
       const { notes, beneficiaryNote, locationText, whoToCall, instructions } = asset;
@@ -92,6 +92,6 @@ export function buildPackage(register: Register, disclosure: Disclosure, convert
       const { title = '', file } = register.documents.get(id) ?? {};
       return file ? [{ id, title, mimeType: file.mimeType, sizeBytes: file.sizeBytes }] : [];
     })
-    .sort((a, b) => a.title.localeCompare(b.title));
+    .sort((a, b) => compare(a.title, b.title));
   return { message: disclosure.message, assets, documents };
 }
