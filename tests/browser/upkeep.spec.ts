@@ -29,7 +29,7 @@ test('stale values are updated in one round, then corrected, removed and hidden'
   });
   await owner.push(
     dollars('Checking', '1000'),
-    dollars('Savings', '2000'),
+    dollars('Savings', '2000', { institution: 'Nordbank' }),
     policy,
     dollars('Wallet', '0', { date: monthsAgo(1) }),
   );
@@ -38,7 +38,7 @@ test('stale values are updated in one round, then corrected, removed and hidden'
   await button(page, /^2 values are out of date/).click();
   await expectAccessible(page);
   await button(page, 'No change').click();
-  await expect(heading(page, 'Savings')).toBeVisible();
+  await expect(screen(page)).toContainText('SavingsNordbank');
   await field(page, 'What is it worth now?').fill('2 500');
   await expect(screen(page)).toContainText('$500.00 more');
   await button(page, 'Save and continue').click();

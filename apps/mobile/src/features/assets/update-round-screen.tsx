@@ -13,12 +13,14 @@ import { useLayout } from '../../ui/theme';
 import { FormScreen } from '../shell/form-screen';
 import { submitting } from '../shell/submit';
 import { asTypedAmount } from './asset-form';
+import { detailOf } from './asset-groups';
 import { byName } from './asset-link';
 import { AmountField, useValueForm } from './value-form';
 
 function Turn({ asset, done, total, onSkip }: { asset: Asset; done: number; total: number; onSkip(): void }) {
   const { edits } = useVault();
   const { hasTwoPanes } = useLayout();
+  const detail = detailOf(asset);
   const form = useValueForm(asset);
   const submit = submitting(form, (valuation) => edits.saveAsset({}, valuation, asset.id));
 
@@ -43,6 +45,7 @@ function Turn({ asset, done, total, onSkip }: { asset: Asset; done: number; tota
         </Line>
       }
     >
+      {detail ? <Text>{detail}</Text> : null}
       {/* On a phone the keyboard would rise for each value, and most take only a tap. */}
       <AmountField autoFocus={hasTwoPanes} asset={asset} form={form} onSubmit={submit} />
     </FormScreen>
