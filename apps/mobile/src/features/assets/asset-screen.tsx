@@ -61,11 +61,37 @@ function InNetWorth() {
   return <Text variant="secondary">{`Your net worth: ${money(net, baseCurrency, 0)}`}</Text>;
 }
 
-export function AssetDetail({ asset, isPane }: { asset: Asset; isPane?: boolean }) {
+/** Reads the asset for itself, so that a new value shows before the rest of the screen follows. */
+function Worth({ assetId }: { assetId: string }) {
+  const [snapshot, worthOf, { ratesDateFor }] = [useSnapshot(), useWorth(), useRates()];
+  const asset = snapshot.register.assets.get(assetId);
+  if (!asset) return null;
+  const pending = pendingNote(snapshot, 'asset', assetId);
+  const { value, converted } = worthOf(asset);
+  return (
+    <Card>
+      {asset.current && (
+        <Text variant="secondary">{`${isOwnedWhole(asset) ? 'Valued' : 'Your share, valued'} ${date(asset.current.date)}`}</Text>
+      )}
+      <Figure>{value}</Figure>
+      {converted && <Text variant="secondary">{converted}</Text>}
+      <InNetWorth />
+      <Later>
+        {pending && <Note {...pending} />}
+        <ValueChart asset={asset} />
+        {converted && <RatesDate day={ratesDateFor([asset])} />}
+      </Later>
+    </Card>
+  );
+}
+
+interface Props {
+  asset: Asset;
+  isPane?: boolean;
+}
+
+function AssetPage({ asset, isPane }: Props) {
   const { edits } = useVault();
-  const pending = pendingNote(useSnapshot(), 'asset', asset.id);
-  const { value, converted } = useWorth()(asset);
-  const { ratesDateFor } = useRates();
   const hasColumns = useLayout().width >= size.page;
   // The list beside a pane already says how syncing stands.
   const Content = isPane ? Fragment : Synced;
@@ -117,54 +143,46 @@ export function AssetDetail({ asset, isPane }: { asset: Asset; isPane?: boolean 
             text="It counts only in your history, and is left out of your handover."
           />
         )}
-        <Card>
-          {asset.current && (
-            <Text variant="secondary">{`${isOwnedWhole(asset) ? 'Valued' : 'Your share, valued'} ${date(asset.current.date)}`}</Text>
-          )}
-          <Figure>{value}</Figure>
-          {converted && <Text variant="secondary">{converted}</Text>}
-          <InNetWorth />
-          {pending && <Note {...pending} />}
-          <Later>
-            <ValueChart asset={asset} />
-            {converted && <RatesDate day={ratesDateFor([asset])} />}
-          </Later>
-        </Card>
-        <Later>
-          <Column style={hasColumns && { flexDirection: 'row' }}>
-            <Column style={hasColumns && { flex: 1 }}>
-              <Ownership asset={asset} />
-              <Facts asset={asset} />
-              <AssetDocuments assetId={asset.id} />
-            </Column>
-            <Column style={hasColumns && { flex: 1 }}>
-              <ValueHistory asset={asset} />
-              <Recipients asset={asset} />
-            </Column>
+        <Worth assetId={asset.id} />
+        <Column style={hasColumns && { flexDirection: 'row' }}>
+          <Column style={hasColumns && { flex: 1 }}>
+            <Ownership asset={asset} />
+            <Facts asset={asset} />
+            <AssetDocuments assetId={asset.id} />
           </Column>
-          <Column style={hasColumns && { flexDirection: 'row' }}>
-            {!asset.closedOn && (
-              <Button
-                variant="outline"
-                icon="closed"
-                label={asset.isLiability ? 'Mark as paid off' : 'Mark as sold or closed'}
-                onPress={open('close')}
-              />
-            )}
-            <DangerButton
-              icon="remove"
-              label={asset.isLiability ? 'Delete this loan' : 'Delete this asset'}
-              title={`Delete ${asset.name}?`}
-              text="Its value history goes with it, and its documents stay in your vault."
-              confirmLabel="Delete"
-              action={remove}
+          <Column style={hasColumns && { flex: 1 }}>
+            <ValueHistory asset={asset} />
+            <Recipients asset={asset} />
+          </Column>
+        </Column>
+        <Column style={hasColumns && { flexDirection: 'row' }}>
+          {!asset.closedOn && (
+            <Button
+              variant="outline"
+              icon="closed"
+              label={asset.isLiability ? 'Mark as paid off' : 'Mark as sold or closed'}
+              onPress={open('close')}
             />
-          </Column>
-        </Later>
+          )}
+          <DangerButton
+            icon="remove"
+            label={asset.isLiability ? 'Delete this loan' : 'Delete this asset'}
+            title={`Delete ${asset.name}?`}
+            text="Its value history goes with it, and its documents stay in your vault."
+            confirmLabel="Delete"
+            action={remove}
+          />
+        </Column>
       </Content>
     </Screen>
   );
 }
+
+export const AssetDetail = (props: Props) => (
+  <Later>
+    <AssetPage {...props} />
+  </Later>
+);
 
 export function AssetScreen() {
   const asset = useRoutedAsset();

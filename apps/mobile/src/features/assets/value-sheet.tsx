@@ -4,11 +4,12 @@ import { randomUUID } from 'expo-crypto';
 import { useEffect, useState } from 'react';
 import { useFormState } from 'react-hook-form';
 import { messageOf } from '../../data/http';
-import { useVault } from '../../data/use-vault';
+import { useSnapshot, useVault } from '../../data/use-vault';
 import { guardExits } from '../../platform/exits';
 import { Button } from '../../ui/button';
 import { ConfirmDialog } from '../../ui/confirm-dialog';
 import { Dialog } from '../../ui/dialog';
+import { Later } from '../../ui/later';
 import { ErrorNote } from '../../ui/status';
 import { LeaveDialog } from '../shell/leave-dialog';
 import { submitting } from '../shell/submit';
@@ -41,14 +42,14 @@ function RemoveDialog({ asset, pointId, onClose, onCancel }: Props & { onCancel(
   );
 }
 
-/** Apart from the form, so that a save does not wait for the fields to be drawn again. */
+/** Apart from the form, so that a save does not wait for anything to be drawn again. */
 function SaveButton({ form, onPress }: { form: ReturnType<typeof useValueForm>; onPress(): void }) {
   const { isSubmitting, errors } = useFormState({ control: form.control });
   return (
-    <>
+    <Later>
       <ErrorNote message={errors.root?.message} />
       <Button label="Save" busy={isSubmitting} onPress={onPress} />
-    </>
+    </Later>
   );
 }
 
@@ -84,7 +85,9 @@ export function ValueSheet({ asset, pointId, onClose }: Props) {
 export function UpdateValueButton({ asset, compact }: { asset: Asset; compact?: boolean }) {
   const [pointId, setPointId] = useState('');
   // So the sheet goes in the very render that shows the new value.
-  const isSaved = asset.history.some(({ id }) => id === pointId);
+  const isSaved = useSnapshot()
+    .register.assets.get(asset.id)
+    ?.history.some(({ id }) => id === pointId);
   return (
     <>
       <Button compact={compact} label="Update value" onPress={() => setPointId(randomUUID())} />
