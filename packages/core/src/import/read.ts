@@ -5,6 +5,7 @@ import { assetsOf } from './assets';
 import { type Sheet, textOf } from './cells';
 import { hasAmounts, isUsable } from './columns';
 import { type Conventions, conventionsOf } from './conventions';
+import { inCurrenciesHeld } from './currency-columns';
 import { readDelimited } from './delimited';
 import { readGhostfolio } from './ghostfolio';
 import { lineReader } from './lines';
@@ -103,8 +104,8 @@ async function readTable(table: Table, choices: Choices & Conventions, onProgres
 
   const problems = [...doubtsAbout(table, choices.today), ...reader.problems, ...outline.problems];
   const isGrid = roles.includes('period') || roles.includes('asset');
-  const dated =
-    roles.includes('date') && !isGrid ? withDatesCarriedDown(outline.entries, problems) : outline.entries;
+  const held = inCurrenciesHeld(outline.entries, roles, problems);
+  const dated = roles.includes('date') && !isGrid ? withDatesCarriedDown(held, problems) : held;
   const entries = withoutChanges(withoutUnfilledDates(dated, problems), problems);
   const assets = assetsOf(entries, choices, problems);
   if ('message' in assets) return { problems: [assets] };

@@ -111,10 +111,8 @@ function unheadedNames(columns: Column[]): Column | undefined {
   return periods[0] && likeliestNames(corners, ['ignored']);
 }
 
-/** "Balance (CAD), Balance (USD)", where each row fills one. If a row fills both, one is the other converted. */
-function valuesBeside(value: Column, columns: Column[], body: Cell[][]): Column[] {
-  const isFilled = (cell: Cell | undefined) => /[1-9]/.test(textOf(cell));
-  const isTotal = (row: number) => body[row]?.some((cell) => totalIn(textOf(cell)) === 'surely');
+/** "Balance (CAD), Balance (USD)": each holds its own money, or one is all of it converted. */
+function valuesAmong(columns: Column[], value: Column, body: Cell[][]): Column[] {
   const alike = columns.filter(
     (column) =>
       column === value ||
@@ -122,12 +120,16 @@ function valuesBeside(value: Column, columns: Column[], body: Cell[][]): Column[
         bareWordsOf(column.heading) === bareWordsOf(value.heading) &&
         unitInHeading(column.heading, '').currency),
   );
-  const places = alike.map((column) => columns.indexOf(column));
-  return body.every(
-    (cells, row) => places.filter((place) => isFilled(cells[place])).length < 2 || isTotal(row),
-  )
-    ? alike
-    : [];
+  if (alike.length === 1) return alike;
+  const filledByRow = body
+    .filter((cells) => !cells.some((cell) => totalIn(textOf(cell)) === 'surely'))
+    .map((cells) => alike.filter((column) => /[1-9]/.test(textOf(cells[columns.indexOf(column)]))))
+    .filter((filled) => filled.length > 0);
+  const rowsIn = (column: Column) => filledByRow.filter((filled) => filled.includes(column)).length;
+  const fullest = alike.reduce((best, column) => (rowsIn(column) > rowsIn(best) ? column : best), value);
+  const twice = filledByRow.filter((filled) => filled.length > 1).length;
+  const isConverted = twice > 0 && (rowsIn(fullest) === filledByRow.length || twice > filledByRow.length / 2);
+  return isConverted ? [fullest] : alike;
 }
 
 /** What each column would be for, if this row held the headings. */
@@ -159,7 +161,10 @@ export function rolesOf(header: Cell[], body: Cell[][], today: string): Role[] {
     columns.find(({ role, heading, cells }) => role === 'ignored' && heading && areSides(cells())),
   );
   fill('name', () => unheadedNames(columns));
-  for (const column of value ? valuesBeside(value, columns, body) : []) column.role = 'value';
+  if (value) {
+    value.role = 'ignored';
+    for (const column of valuesAmong(columns, value, body)) column.role = 'value';
+  }
   if (
     share?.words.startsWith('share') &&
     columns.some(({ role, cells }) => hasAmounts(role) && areAllocation(share.cells(), cells()))

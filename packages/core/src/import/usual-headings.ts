@@ -26,7 +26,7 @@ export const usualHeadings = Object.entries({
 const ANOTHER_VALUE = /\b(previous|prior|last|old|purchased?|original|cost|base|converted|portfolio)\b/i;
 
 const ANOTHER_THING =
-  /\b(id|number|no|code|phone|quantity|qty|units|shares|price|premium|payment|limit|rate|created|opened|acquired|bought|since|start|end|due|matur\w+|expir\w+|renew\w+)\b/;
+  /\b(id|number|no|code|phone|quantity|qty|units|shares|price|premium|payment|limit|rate|exposure|hedged?|created|opened|acquired|bought|since|start|end|due|matur\w+|expir\w+|renew\w+)\b/;
 
 /** A number or a date that is not the value, nor the value's. */
 export const headsSomethingElse = (heading: string): boolean =>
