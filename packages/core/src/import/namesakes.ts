@@ -5,7 +5,16 @@ import type { Problem } from './outcome';
 
 export type Entries = [Entry, ...Entry[]];
 
-/** Those that agree in name, institution, reference, side and currency. */
+/** Makes one for all that agree in name, institution, reference and side. */
+export function oncePerIdentity<T extends object>(make: () => T): (stated: Entry['stated']) => T {
+  const plain = onceFor(folded);
+  const madeFor = onceFor((_identity: string) => make());
+  return onceFor(({ name, institution = '', referenceLast4, isLiability }: Entry['stated']) =>
+    madeFor([plain(name), plain(institution), referenceLast4, isLiability === true].join('\n')),
+  );
+}
+
+/** Those that agree in identity and currency. */
 const newFamily = () => ({
   lastKind: '',
   ofKind: onceFor((_kind: string) => ({ assets: [] as Entries[], onDate: new Map<Entry['date'], number>() })),
@@ -14,10 +23,7 @@ const newFamily = () => ({
 /** One name with two values on one date is two assets: dropping either would make the total wrong. */
 export function byAsset(entries: Entry[], problems: Problem[]): Entries[] {
   const plain = onceFor(folded);
-  const familiesCalled = onceFor((_identity: string) => onceFor((_currency: string) => newFamily()));
-  const familiesOf = onceFor(({ name, institution = '', referenceLast4, isLiability }: Entry['stated']) =>
-    familiesCalled([plain(name), plain(institution), referenceLast4, isLiability === true].join('\n')),
-  );
+  const familiesOf = oncePerIdentity(() => onceFor((_currency: string) => newFamily()));
   // A row that names no kind belongs with the one before it of that name, or else with the first that names one.
   for (const { stated, currency, kindText } of entries)
     if (kindText) familiesOf(stated)(currency).lastKind ||= plain(kindText);

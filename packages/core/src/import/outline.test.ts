@@ -145,6 +145,12 @@ test.each([
     'Date,Name,Value (CAD),Value (USD)/2026-11,A,0,900/2026-11,B,0,7/2026-11,C,5,0/2026-12,B,0,0',
     0,
   ],
+  [
+    'the same under another spelling',
+    'Date,Name,Value (CAD),Value (USD)/2026-11,A,0,900/2026-11,Bond,0,7/2026-11,C,5,0/2026-12,BOND,0,0',
+    0,
+  ],
+  ['namesakes in a currency each', 'Name,Bank,Value (CAD),Value (USD)/A,Alder,5,0/A,Birch,0,900', 0],
   ['a currency that is only a risk', 'Name,Value,Exposure/A,400,EUR/B,500,JPY', 0],
   ['a column for each person', 'Item,Jack,Mia,Total/Pension,300,200,500/Boat,,400,400', 1],
   ['headings in any language', 'Nr;Tili;Arvo/1;Talo;1000/2;Asuntolaina;100/;Yhteensä;900', 1],
